@@ -1,0 +1,60 @@
+import { localeOf, type Language } from './language';
+
+/** `YYYY-MM-DD`: a day that is the same in every time zone, and sorts as text. */
+export type CalendarDate = string;
+
+const DAY_MS = 86_400_000;
+
+// Days are counted on the UTC line alone, so the device's own zone can never shift one.
+const toDayStart = (date: CalendarDate) => Date.parse(`${date}T00:00:00Z`);
+const fromDayStart = (ms: number): CalendarDate => new Date(ms).toISOString().slice(0, 10);
+
+export function isCalendarDate(text: string): boolean {
+  if (!/^[12]\d{3}-\d{2}-\d{2}$/.test(text)) return false;
+  const start = toDayStart(text);
+  return !Number.isNaN(start) && fromDayStart(start) === text;
+}
+
+export function addDays(date: CalendarDate, days: number): CalendarDate {
+  return fromDayStart(toDayStart(date) + days * DAY_MS);
+}
+
+export function daysBetween(from: CalendarDate, to: CalendarDate): number {
+  return (toDayStart(to) - toDayStart(from)) / DAY_MS;
+}
+
+// Making a formatter costs far more than using one.
+const formatters = new Map<string, Intl.DateTimeFormat>();
+
+function formatter(locale: string, options: Intl.DateTimeFormatOptions) {
+  const key = locale + JSON.stringify(options);
+  const known = formatters.get(key) ?? new Intl.DateTimeFormat(locale, options);
+  formatters.set(key, known);
+  return known;
+}
+
+/** The day that it is in a time zone at an instant. With no zone, the device's own. */
+export function dateIn(timeZone?: string, instant = new Date()): CalendarDate {
+  const [month, day, year] = formatter('en-US', {
+    timeZone,
+    year: 'numeric',
+    month: '2-digit',
+    day: '2-digit',
+  })
+    .format(instant)
+    .split('/');
+  return `${year}-${month}-${day}`;
+}
+
+const DAY_PARTS = { year: 'numeric', month: 'short', day: 'numeric' } as const;
+
+/** `Mar 1, 2027` */
+export function formatDate(date: CalendarDate, language: Language): string {
+  return formatter(localeOf[language], { ...DAY_PARTS, timeZone: 'UTC' }).format(toDayStart(date));
+}
+
+/** `Mar 1, 2027, 4:05 PM`. With no zone, in the device's own. */
+export function formatInstant(instant: string | Date, language: Language, timeZone?: string) {
+  const options = { ...DAY_PARTS, hour: 'numeric', minute: '2-digit', timeZone } as const;
+  return formatter(localeOf[language], options).format(new Date(instant));
+}

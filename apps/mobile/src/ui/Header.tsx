@@ -1,0 +1,70 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from './Button';
+import { useCall } from './CallButton';
+import { Heading } from './Text';
+import { makeStyles } from './theme';
+import { column, space } from './tokens';
+import { useT } from './strings';
+
+interface HeaderProps {
+  title: string;
+  onBack?: () => void;
+  /** The number that the phone button calls. */
+  phone?: string;
+  /** More buttons, in the colour `onSign`. */
+  right?: ReactNode;
+}
+
+export function Header({ title, onBack, phone, right }: HeaderProps) {
+  const t = useT();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const call = useCall();
+  const safe = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
+
+  return (
+    <View role="banner" style={[styles.header, safe]}>
+      <View style={styles.bar}>
+        {onBack && (
+          <IconButton icon={ArrowLeft} label={t('back')} color="onSign" onPress={onBack} />
+        )}
+        <Heading
+          level={1}
+          color="onSign"
+          maxFontSizeMultiplier={1.6}
+          style={[styles.title, !onBack && styles.first]}
+        >
+          {title}
+        </Heading>
+        {right}
+        {phone && (
+          <IconButton
+            icon={Phone}
+            label={t('callUs', { phone })}
+            color="onSign"
+            onPress={() => call(phone)}
+          />
+        )}
+      </View>
+      <View style={styles.keyline} />
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  header: { backgroundColor: colors.sign },
+  bar: {
+    ...column,
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 54,
+    paddingHorizontal: space.xs,
+  },
+  title: { flex: 1, paddingTop: space.sm + 3, paddingBottom: space.sm },
+  first: { paddingLeft: space.md },
+  keyline: { height: 1.5, marginBottom: 3, backgroundColor: colors.onSign },
+}));

@@ -1,0 +1,28 @@
+import { Pressable, StyleSheet, type PressableProps, type ViewProps } from 'react-native';
+import { pressOnSpace } from '../platform/keyboard';
+import { TOUCH_TARGET } from './tokens';
+
+export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: () => void;
+  style?: ViewProps['style'];
+}
+
+/** The root of every control: big enough for a thumb, and dimmed while it is pressed. */
+export function Tappable({ role = 'button', style, onPress, disabled, ...props }: TappableProps) {
+  const isChoice = role === 'checkbox' || role === 'radio' || role === 'switch';
+  return (
+    <Pressable
+      {...props}
+      {...(isChoice && !disabled && pressOnSpace(onPress))}
+      role={role}
+      disabled={disabled}
+      onPress={() => onPress()}
+      style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+  pressed: { opacity: 0.7 },
+});

@@ -1,0 +1,34 @@
+import { DateInput, type DateInputProps } from '../../platform/DateInput';
+import { Field, useInputStyles, type FieldProps } from '../Field';
+import { useLanguage } from '../../services/i18n';
+import { useT } from '../strings';
+
+export interface DateFieldProps
+  extends FieldProps, Pick<DateInputProps, 'value' | 'onChange' | 'onBlur'> {
+  /** Asks for the time too, and makes the value an ISO instant in place of `YYYY-MM-DD`. */
+  withTime?: boolean;
+}
+
+export function DateField({ label, hint, error, withTime, ...input }: DateFieldProps) {
+  const t = useT();
+  const language = useLanguage();
+  const { box, text } = useInputStyles(error);
+
+  return (
+    <Field label={label} hint={hint} error={error}>
+      {(describedBy) => (
+        <DateInput
+          {...input}
+          mode={withTime ? 'datetime' : 'date'}
+          label={label}
+          placeholder={t('choose')}
+          language={language}
+          invalid={Boolean(error)}
+          describedBy={describedBy}
+          boxStyle={box}
+          textStyle={text}
+        />
+      )}
+    </Field>
+  );
+}

@@ -16,7 +16,7 @@ import { radius, space } from './tokens';
 import { useT } from './strings';
 
 export const isOffline = (error: unknown) =>
-  error instanceof ApiError && error.failure === 'offline';
+  error instanceof ApiError && error.failure === 'unreachable';
 
 const MARKERS = {
   neutral: { fill: 'surface', ink: 'inkMuted' },

@@ -40,6 +40,9 @@ export const calendarDate = z
   .refine(isCalendarDate, fault('date_format'))
   .meta({ format: 'date' });
 
-export const instant = z.iso.datetime({ offset: true, ...fault('instant_format') });
+export const instant = z.iso
+  .datetime({ offset: true, ...fault('instant_format') })
+  // ISO 8601 allows a year 0 and offsets of a whole day, which PostgreSQL does not.
+  .regex(/^[12].*(Z|[+-](0\d|1[0-4]):\d\d)$/, fault('instant_format'));
 
 export const decimal = z.string(fault('amount_format')).regex(DECIMAL, fault('amount_format'));

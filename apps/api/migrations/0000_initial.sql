@@ -1,0 +1,215 @@
+CREATE TABLE "audit_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"actor_id" uuid,
+	"actor_name" text NOT NULL,
+	"action" text NOT NULL,
+	"subject_id" text NOT NULL,
+	"detail" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "documents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"policy_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"issued_at" date NOT NULL,
+	"storage_key" text NOT NULL,
+	"vehicle_id" uuid,
+	"term_effective" date,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "feed_events" (
+	"id" bigserial PRIMARY KEY NOT NULL,
+	"position" bigint,
+	"type" text NOT NULL,
+	"data" jsonb NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "feed_events_position_unique" UNIQUE("position")
+);
+--> statement-breakpoint
+CREATE TABLE "installation" (
+	"name" text PRIMARY KEY NOT NULL,
+	"value" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_entries" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"policy_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"source_id" uuid NOT NULL,
+	"amount" integer NOT NULL,
+	"minimum" integer NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ledger_entries_sourceId_kind_unique" UNIQUE("source_id","kind")
+);
+--> statement-breakpoint
+CREATE TABLE "demo_notices" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"channel" text NOT NULL,
+	"recipient" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"attachment_names" text[] DEFAULT '{}' NOT NULL,
+	"data" jsonb,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "push_tokens" (
+	"device" text PRIMARY KEY NOT NULL,
+	"user_id" uuid,
+	"token" text NOT NULL,
+	"language" text NOT NULL,
+	CONSTRAINT "push_tokens_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "coverages" (
+	"policy_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"vin" text DEFAULT '' NOT NULL,
+	"limit" text NOT NULL,
+	"deductible" integer,
+	CONSTRAINT "coverages_policy_id_name_vin_pk" PRIMARY KEY("policy_id","name","vin")
+);
+--> statement-breakpoint
+CREATE TABLE "drivers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"policy_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"dob" date NOT NULL,
+	"licence_sealed" text NOT NULL,
+	"licence_digest" text NOT NULL,
+	"licence_masked" text NOT NULL,
+	"licence_state" text NOT NULL,
+	"added_on" date,
+	"removed_on" date,
+	"removed_here" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "policies" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" text NOT NULL,
+	"number_key" text NOT NULL,
+	"account_number" text,
+	"account_key" text,
+	"customer_id" text NOT NULL,
+	"holder_name" text NOT NULL,
+	"holder_email" text,
+	"holder_phone" text,
+	"type" text NOT NULL,
+	"status" text NOT NULL,
+	"street" text NOT NULL,
+	"city" text NOT NULL,
+	"state" text NOT NULL,
+	"zip" text NOT NULL,
+	"address_changed_at" timestamp (3) with time zone,
+	"id_card_eligible" boolean NOT NULL,
+	"billed_due" integer NOT NULL,
+	"billed_minimum" integer NOT NULL,
+	"due_date" date,
+	"as_of" timestamp (3) with time zone NOT NULL,
+	"paperless" boolean DEFAULT false NOT NULL,
+	"delivery_email" text,
+	CONSTRAINT "policies_numberKey_unique" UNIQUE("number_key")
+);
+--> statement-breakpoint
+CREATE TABLE "terms" (
+	"policy_id" uuid NOT NULL,
+	"effective" date NOT NULL,
+	"expires" date NOT NULL,
+	"premium" integer,
+	CONSTRAINT "terms_policy_id_effective_pk" PRIMARY KEY("policy_id","effective")
+);
+--> statement-breakpoint
+CREATE TABLE "vehicles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"policy_id" uuid NOT NULL,
+	"vin" text NOT NULL,
+	"year" integer NOT NULL,
+	"make" text NOT NULL,
+	"model" text NOT NULL,
+	"added_on" date,
+	"removed_on" date,
+	"removed_here" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "vehicles_policyId_vin_unique" UNIQUE("policy_id","vin")
+);
+--> statement-breakpoint
+CREATE TABLE "idempotency_keys" (
+	"owner" text NOT NULL,
+	"key" text NOT NULL,
+	"fingerprint" text NOT NULL,
+	"record_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "idempotency_keys_owner_key_pk" PRIMARY KEY("owner","key")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" text PRIMARY KEY NOT NULL,
+	"spent" integer NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "guest_tokens" (
+	"hash" text PRIMARY KEY NOT NULL,
+	"scope" text NOT NULL,
+	"record_ids" uuid[] NOT NULL,
+	"expires_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"device" text,
+	"device_name" text,
+	"access_hash" text NOT NULL,
+	"refresh_hash" text NOT NULL,
+	"previous_refresh_hash" text,
+	"last_active_at" timestamp (3) with time zone NOT NULL,
+	"remembered_until" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_accessHash_unique" UNIQUE("access_hash"),
+	CONSTRAINT "sessions_refreshHash_unique" UNIQUE("refresh_hash"),
+	CONSTRAINT "sessions_previousRefreshHash_unique" UNIQUE("previous_refresh_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text NOT NULL,
+	"name" text NOT NULL,
+	"role" text NOT NULL,
+	"customer_id" text,
+	"password_hash" text NOT NULL,
+	"language" text DEFAULT 'en' NOT NULL,
+	"notifications_enabled" boolean DEFAULT true NOT NULL,
+	"reminders_enabled" boolean DEFAULT true NOT NULL,
+	"disabled_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "users_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "coverages" ADD CONSTRAINT "coverages_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "drivers" ADD CONSTRAINT "drivers_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "terms" ADD CONSTRAINT "terms_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "audit_entries_created_at_id_index" ON "audit_entries" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "audit_entries_subject_id_index" ON "audit_entries" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "documents_policy_id_index" ON "documents" USING btree ("policy_id");--> statement-breakpoint
+CREATE INDEX "feed_events_unplaced" ON "feed_events" USING btree ("id") WHERE "feed_events"."position" is null;--> statement-breakpoint
+CREATE INDEX "ledger_entries_policy_id_at_index" ON "ledger_entries" USING btree ("policy_id","at");--> statement-breakpoint
+CREATE INDEX "demo_notices_created_at_id_index" ON "demo_notices" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "push_tokens_user_id_index" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "drivers_policy_id_index" ON "drivers" USING btree ("policy_id");--> statement-breakpoint
+CREATE INDEX "policies_customer_id_index" ON "policies" USING btree ("customer_id");--> statement-breakpoint
+CREATE INDEX "policies_account_key_index" ON "policies" USING btree ("account_key");--> statement-breakpoint
+CREATE INDEX "policies_due_date_index" ON "policies" USING btree ("due_date");--> statement-breakpoint
+CREATE INDEX "rate_limits_resets_at_index" ON "rate_limits" USING btree ("resets_at");--> statement-breakpoint
+CREATE INDEX "guest_tokens_record_ids_index" ON "guest_tokens" USING gin ("record_ids");--> statement-breakpoint
+CREATE INDEX "guest_tokens_expires_at_index" ON "guest_tokens" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_customer_id_index" ON "users" USING btree ("customer_id");

@@ -1,0 +1,16 @@
+import type { Database } from '../../db/connection';
+import { demoNotices } from '../../db/schema/notices';
+import type { Pusher } from './pusher';
+
+/** Sends nothing, and keeps each push for the console to show. */
+export function localPusher(db: Database): Pusher {
+  return {
+    async send(pushes) {
+      for (const { token, title, data } of pushes) {
+        await db
+          .insert(demoNotices)
+          .values({ channel: 'push', recipient: token, title, body: '', data });
+      }
+    },
+  };
+}

@@ -1,0 +1,66 @@
+import { drizzle } from 'drizzle-orm/node-postgres';
+import { migrate } from 'drizzle-orm/node-postgres/migrator';
+import pg from 'pg';
+import type { Logger } from 'pino';
+import { StartupError } from '../startup-error';
+import { drizzleOptions, type Connection } from './engine';
+import { migrationOptions, refuseNewerDatabase } from './migrations';
+
+const LONGEST_WAIT_FOR_CONNECTION_MS = 10_000;
+
+export async function connectToServer(url: string, size: number, log: Logger): Promise<Connection> {
+  const pool = new pg.Pool({
+    connectionString: url,
+    max: size,
+    connectionTimeoutMillis: LONGEST_WAIT_FOR_CONNECTION_MS,
+    keepAlive: true,
+  });
+  // A connection that drops emits an error, which ends the process unless somebody listens.
+  const noteLoss = (err: Error) => log.warn({ err }, 'lost a database connection');
+  pool.on('connect', (client) => client.on('error', noteLoss));
+  pool.on('error', () => undefined);
+
+  try {
+    await migrateAlone(pool);
+  } catch (error) {
+    await pool.end();
+    throw error;
+  }
+
+  const db = drizzle(pool, drizzleOptions);
+  // Drizzle's own version never gives the connection back if BEGIN fails, as it does on a restart.
+  db.transaction = async (work, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle(client, drizzleOptions).transaction(work, config);
+    } finally {
+      client.release();
+    }
+  };
+
+  return {
+    db,
+    async executeSql(text, values) {
+      const results = [await pool.query<object>(text, values)].flat();
+      return { rows: results.flatMap((result) => result.rows) };
+    },
+    waiting: () => pool.waitingCount,
+    close: () => pool.end(),
+  };
+}
+
+/** Processes that start together take turns, and the later ones find nothing to do. */
+async function migrateAlone(pool: pg.Pool) {
+  const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new StartupError(`Cannot connect to DATABASE_URL: ${error.message || error.code}`);
+  });
+  try {
+    await client.query("select pg_advisory_lock(hashtext('migrations'))");
+    const db = drizzle(client, drizzleOptions);
+    await refuseNewerDatabase(db);
+    await migrate(db, migrationOptions);
+  } finally {
+    // Closing the connection frees the lock.
+    client.release(true);
+  }
+}

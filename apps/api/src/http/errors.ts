@@ -1,0 +1,66 @@
+import { STATUS_CODES } from 'node:http';
+import { describeProblem, isProblemCode, type ProblemCode } from '@insurance/domain/problems';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { z } from 'zod';
+import { Problem, type Fault, type problemSchema } from './problem';
+
+const MOST_FAULTS = 50;
+
+const codeByStatus: Partial<Record<number, ProblemCode>> = {
+  404: 'not_found',
+  413: 'too_large',
+  415: 'unsupported_media_type',
+};
+
+export function replyWithProblem(
+  error: FastifyError | Problem,
+  request: FastifyRequest,
+  reply: FastifyReply,
+) {
+  const problem = error instanceof Problem ? error : translate(error);
+  if (problem.code === 'internal_error') request.log.error({ err: error }, 'request failed');
+
+  const { code, status, message } = problem;
+  const { values, field, errors, retryAfterSeconds } = problem.particulars;
+  const document: z.infer<typeof problemSchema> = {
+    type: 'about:blank',
+    title: STATUS_CODES[status] ?? 'Error',
+    status,
+    code,
+    detail: message,
+    values,
+    errors: field ? [{ field, code, message }] : errors,
+  };
+  if (retryAfterSeconds) reply.header('Retry-After', retryAfterSeconds);
+  if (status === 401) reply.header('WWW-Authenticate', 'Bearer');
+  return reply.status(status).type('application/problem+json').send(JSON.stringify(document));
+}
+
+function translate(error: FastifyError): Problem {
+  if (error.validation) {
+    // An id of the wrong shape names no record.
+    if (error.validationContext === 'params') return new Problem('not_found');
+    return new Problem('invalid_request', {
+      errors: error.validation.slice(0, MOST_FAULTS).map(toFault),
+    });
+  }
+  // Only Fastify's own statuses describe the request. An SDK's describe a call that we made.
+  const status = String(error.code).startsWith('FST_') ? (error.statusCode ?? 500) : 500;
+  if (status < 500) return new Problem(codeByStatus[status] ?? 'bad_request');
+  return new Problem(
+    error instanceof SyntaxError && error.statusCode === 400 ? 'bad_request' : 'internal_error',
+  );
+}
+
+function toFault({
+  instancePath,
+  message = '',
+}: {
+  instancePath: string;
+  message?: string;
+}): Fault {
+  const field = instancePath.slice(1).replaceAll('/', '.');
+  if (isProblemCode(message))
+    return { field, code: message, message: describeProblem(message, 'en') };
+  return { field, code: 'invalid', message };
+}

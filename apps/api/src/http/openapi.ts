@@ -1,0 +1,55 @@
+import swagger, { type SwaggerTransform } from '@fastify/swagger';
+import swaggerUi from '@fastify/swagger-ui';
+import type { FastifyInstance } from 'fastify';
+import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
+import { z } from 'zod';
+import { version } from '../../../../package.json';
+import { API_PREFIX } from './api';
+import { problemSchema } from './problem';
+
+const problemReply = {
+  description: 'A refusal',
+  content: { 'application/problem+json': { schema: problemSchema } },
+};
+
+/** Adds to each operation what its route's `config` says, and the replies that all of them share. */
+const describeOperation: SwaggerTransform = (operation) => {
+  const { access, idempotencyKey } = operation.route.config ?? {};
+  if (!access) return { url: operation.url, schema: { hide: true } };
+
+  const { response, description } = operation.schema as { response?: object; description?: string };
+  const key = z.string().max(255).describe('Random, and the same on every try');
+  const callers = access === 'public' ? ['anyone'] : access;
+  const schema = {
+    ...operation.schema,
+    description: [description, `Callers: ${callers.join(', ')}.`].filter(Boolean).join('\n\n'),
+    security:
+      access === 'public' ? [] : [{ bearer: [] }, ...(access.includes('visitor') ? [{}] : [])],
+    response: { ...response, default: problemReply },
+    ...(idempotencyKey && {
+      headers: z.object({
+        'Idempotency-Key': idempotencyKey === 'required' ? key : key.optional(),
+      }),
+    }),
+  };
+  return jsonSchemaTransform({ ...operation, schema } as Parameters<typeof jsonSchemaTransform>[0]);
+};
+
+/** Builds the OpenAPI document from the schemas of the routes that are added after this call. */
+export async function documentRoutes(app: FastifyInstance) {
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Car Insurance Account API', version },
+      servers: [{ url: API_PREFIX }],
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: describeOperation,
+    transformObject: jsonSchemaTransformObject,
+  });
+  app.get(`${API_PREFIX}/openapi.json`, () => app.swagger());
+}
+
+export async function serveReference(pages: FastifyInstance) {
+  await pages.register(swaggerUi, { routePrefix: '/api/docs', uiConfig: { docExpansion: 'none' } });
+}

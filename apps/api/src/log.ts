@@ -1,0 +1,25 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+import { pino, type DestinationStream, type Logger } from 'pino';
+import type { Settings } from './settings';
+
+/**
+ * Errors carry what they choked on: a query's parameters, a row, a rejected address. Only the
+ * fields named here reach the log.
+ */
+function describeError(error: unknown): object {
+  if (error instanceof DrizzleQueryError)
+    return { ...describeError(error.cause), query: error.query };
+  if (!(error instanceof Error)) return { type: typeof error };
+  const withoutAddresses = (text = '') => text.replace(/[^\s<>"/]+@[^\s<>"/]+/g, '[address]');
+  return {
+    type: error.name,
+    code: 'code' in error ? error.code : undefined,
+    message: withoutAddresses(error.message),
+    stack: withoutAddresses(error.stack),
+  };
+}
+
+export function createLog(settings: Settings, destination?: DestinationStream): Logger {
+  const level = settings.LOG_LEVEL ?? (settings.mode === 'demo' ? 'warn' : 'info');
+  return pino({ level, serializers: { err: describeError } }, destination);
+}

@@ -1,0 +1,8 @@
+import type { Module } from '../module';
+import { deploymentModule } from './deployment';
+import { noticesModule } from './notices';
+import { policiesModule } from './policies';
+import { sessionsModule } from './sessions';
+
+/** In the order in which the demo is seeded: the book of policies before what refers to it. */
+export const modules: Module[] = [deploymentModule, sessionsModule, noticesModule, policiesModule];

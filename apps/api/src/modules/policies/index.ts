@@ -1,0 +1,16 @@
+import type { Module } from '../../module';
+import { policyRoutes } from './routes';
+
+export {
+  describePolicy,
+  describePolicyInFull,
+  findPolicyByNumber,
+  isOnPolicy,
+  lockPolicy,
+  ownPolicy,
+  type PolicyRow,
+} from './policies';
+export { sealLicence } from './licence';
+export { policyDetailSchema, policySchema } from './schemas';
+
+export const policiesModule: Module = { name: 'policies', routes: policyRoutes };

@@ -1,0 +1,818 @@
+// Made from the API's routes by `npm run generate`. Do not edit.
+
+export interface paths {
+    "/deployment": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * The insurer, and how this server is set up
+         * @description Callers: anyone.
+         */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Deployment"];
+                    };
+                };
+                /** @description A refusal */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/health": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Liveness: the process answers
+         * @description Callers: anyone.
+         */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            /** @enum {string} */
+                            status: "ok";
+                        };
+                    };
+                };
+                /** @description A refusal */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/health/ready": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Readiness: the database answers
+         * @description Callers: anyone.
+         */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": {
+                            /** @enum {string} */
+                            status: "ok";
+                        };
+                    };
+                };
+                /** @description A refusal */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/sign-in": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Sign in with a password
+         * @description Callers: anyone.
+         */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        email: string;
+                        password: string;
+                        deviceName?: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Session"];
+                    };
+                };
+                /** @description A refusal */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/refresh": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * Swap a refresh token for new tokens
+         * @description Callers: anyone.
+         */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        refreshToken: string;
+                    };
+                };
+            };
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Session"];
+                    };
+                };
+                /** @description A refusal */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/auth/sign-out": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /**
+         * End a session, by its Bearer token or its refresh token
+         * @description Callers: anyone.
+         */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": {
+                        refreshToken?: string;
+                    } | null;
+                };
+            };
+            responses: {
+                /** @description Done */
+                204: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content?: never;
+                };
+                /** @description A refusal */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/policies": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * The customer's policies, with what is due
+         * @description Callers: customer.
+         */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Policy"][];
+                    };
+                };
+                /** @description A refusal */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/policies/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * A policy with its terms, vehicles, drivers and coverages
+         * @description Callers: customer.
+         */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path: {
+                    id: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Default Response */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["PolicyDetail"];
+                    };
+                };
+                /** @description A refusal */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/problem+json": components["schemas"]["Problem"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        /** @description An RFC 9457 problem document */
+        ProblemInput: {
+            type: string;
+            title: string;
+            status: number;
+            /** @description Stable, unlike the wording */
+            code: string;
+            detail: string;
+            /** @description What the wording mentions */
+            values?: {
+                [key: string]: string | number;
+            };
+            errors?: {
+                code: string;
+                message: string;
+                /** @description The path of the field at fault, such as `payload.vin` */
+                field?: string;
+                /** @description For an import: the line of the file, from 1 */
+                line?: number;
+                /** @description For an import: the name of the column */
+                column?: string;
+            }[];
+        };
+        InsurerInput: {
+            name: string;
+            legalName: string;
+            naic: string;
+            address: string;
+            supportEmail: string;
+            phones: {
+                service: string;
+                claims: string;
+                roadside: string;
+            };
+            timeZone: string;
+            colors: {
+                brand: string;
+                brandDark: string;
+            };
+            fraudWarning: {
+                default: {
+                    en: string;
+                    es: string;
+                };
+                states: {
+                    [key: string]: {
+                        en: string;
+                        es: string;
+                    };
+                };
+            };
+            idCardNotice: {
+                default: {
+                    en: string;
+                    es: string;
+                };
+                states: {
+                    [key: string]: {
+                        en: string;
+                        es: string;
+                    };
+                };
+            };
+            paperlessConsent: {
+                version: string;
+                text: {
+                    en: string;
+                    es: string;
+                };
+            };
+        };
+        DeploymentInput: {
+            insurer: components["schemas"]["InsurerInput"];
+            demo: boolean;
+            /** @description An older app asks to be updated */
+            minimumAppVersion: string;
+            /** @description Null with the test gateway */
+            stripePublishableKey: string | null;
+            /** @description Null with the built-in style */
+            mapStyleUrl: string | null;
+        };
+        /** @enum {string} */
+        StateCodeInput: "AL" | "AK" | "AS" | "AZ" | "AR" | "CA" | "CO" | "CT" | "DE" | "DC" | "FL" | "GA" | "GU" | "HI" | "ID" | "IL" | "IN" | "IA" | "KS" | "KY" | "LA" | "ME" | "MD" | "MA" | "MI" | "MN" | "MS" | "MO" | "MT" | "NE" | "NV" | "NH" | "NJ" | "NM" | "NY" | "NC" | "ND" | "MP" | "OH" | "OK" | "OR" | "PA" | "PR" | "RI" | "SC" | "SD" | "TN" | "TX" | "VI" | "UT" | "VT" | "VA" | "WA" | "WV" | "WI" | "WY";
+        PolicyInput: {
+            id: string;
+            number: string;
+            /** @enum {string} */
+            type: "auto" | "home" | "other";
+            /** @enum {string} */
+            status: "active" | "cancelled" | "lapsed";
+            state: components["schemas"]["StateCodeInput"];
+            idCardEligible: boolean;
+            /**
+             * @description Negative for a credit
+             * @example 120.00
+             */
+            amountDue: string;
+            /**
+             * @description US dollars
+             * @example 120.00
+             */
+            minimumDue: string;
+            dueDate: string | null;
+            paperless: boolean;
+            deliveryEmail: string | null;
+        };
+        VehicleInput: {
+            id: string;
+            policyId: string;
+            vin: string;
+            year: number;
+            make: string;
+            model: string;
+            /** @description In the future for one that is yet to join the policy */
+            addedOn: string | null;
+            /** @description The first day off the policy */
+            removedOn: string | null;
+        };
+        DriverInput: {
+            id: string;
+            policyId: string;
+            name: string;
+            /** Format: date */
+            dob: string;
+            /** @description Masked */
+            licenceNumber: string;
+            licenceState: components["schemas"]["StateCodeInput"];
+            /** @description In the future for one that is yet to join the policy */
+            addedOn: string | null;
+            /** @description The first day off the policy */
+            removedOn: string | null;
+        };
+        CoverageInput: {
+            name: string;
+            limit: string;
+            deductible: string | null;
+            /** @description Null where the coverage is the whole policy's */
+            vin: string | null;
+        };
+        TermInput: {
+            /** Format: date */
+            effective: string;
+            /** Format: date */
+            expires: string;
+            premium: string | null;
+        };
+        PolicyDetailInput: {
+            id: string;
+            number: string;
+            /** @enum {string} */
+            type: "auto" | "home" | "other";
+            /** @enum {string} */
+            status: "active" | "cancelled" | "lapsed";
+            state: components["schemas"]["StateCodeInput"];
+            idCardEligible: boolean;
+            /**
+             * @description Negative for a credit
+             * @example 120.00
+             */
+            amountDue: string;
+            /**
+             * @description US dollars
+             * @example 120.00
+             */
+            minimumDue: string;
+            dueDate: string | null;
+            paperless: boolean;
+            deliveryEmail: string | null;
+            accountNumber: string | null;
+            holderName: string;
+            holderPhone: string | null;
+            street: string;
+            city: string;
+            zip: string;
+            /** @description Earliest first */
+            terms: components["schemas"]["TermInput"][];
+            vehicles: components["schemas"]["VehicleInput"][];
+            drivers: components["schemas"]["DriverInput"][];
+            coverages: components["schemas"]["CoverageInput"][];
+        };
+        UserInput: {
+            id: string;
+            email: string;
+            name: string;
+            /** @enum {string} */
+            role: "customer" | "handler" | "admin";
+            /** @enum {string} */
+            language: "en" | "es";
+            /** @description For this session */
+            biometricEnabled: boolean;
+        };
+        SessionInput: {
+            accessToken: string;
+            refreshToken: string;
+            user: components["schemas"]["UserInput"];
+        };
+        /** @description An RFC 9457 problem document */
+        Problem: {
+            type: string;
+            title: string;
+            status: number;
+            /** @description Stable, unlike the wording */
+            code: string;
+            detail: string;
+            /** @description What the wording mentions */
+            values?: {
+                [key: string]: string | number;
+            };
+            errors?: {
+                code: string;
+                message: string;
+                /** @description The path of the field at fault, such as `payload.vin` */
+                field?: string;
+                /** @description For an import: the line of the file, from 1 */
+                line?: number;
+                /** @description For an import: the name of the column */
+                column?: string;
+            }[];
+        };
+        Insurer: {
+            name: string;
+            legalName: string;
+            naic: string;
+            address: string;
+            supportEmail: string;
+            phones: {
+                service: string;
+                claims: string;
+                roadside: string;
+            };
+            timeZone: string;
+            colors: {
+                brand: string;
+                brandDark: string;
+            };
+            fraudWarning: {
+                default: {
+                    en: string;
+                    es: string;
+                };
+                states: {
+                    [key: string]: {
+                        en: string;
+                        es: string;
+                    };
+                };
+            };
+            idCardNotice: {
+                default: {
+                    en: string;
+                    es: string;
+                };
+                states: {
+                    [key: string]: {
+                        en: string;
+                        es: string;
+                    };
+                };
+            };
+            paperlessConsent: {
+                version: string;
+                text: {
+                    en: string;
+                    es: string;
+                };
+            };
+        };
+        Deployment: {
+            insurer: components["schemas"]["Insurer"];
+            demo: boolean;
+            /** @description An older app asks to be updated */
+            minimumAppVersion: string;
+            /** @description Null with the test gateway */
+            stripePublishableKey: string | null;
+            /** @description Null with the built-in style */
+            mapStyleUrl: string | null;
+        };
+        /** @enum {string} */
+        StateCode: "AL" | "AK" | "AS" | "AZ" | "AR" | "CA" | "CO" | "CT" | "DE" | "DC" | "FL" | "GA" | "GU" | "HI" | "ID" | "IL" | "IN" | "IA" | "KS" | "KY" | "LA" | "ME" | "MD" | "MA" | "MI" | "MN" | "MS" | "MO" | "MT" | "NE" | "NV" | "NH" | "NJ" | "NM" | "NY" | "NC" | "ND" | "MP" | "OH" | "OK" | "OR" | "PA" | "PR" | "RI" | "SC" | "SD" | "TN" | "TX" | "VI" | "UT" | "VT" | "VA" | "WA" | "WV" | "WI" | "WY";
+        Policy: {
+            id: string;
+            number: string;
+            /** @enum {string} */
+            type: "auto" | "home" | "other";
+            /** @enum {string} */
+            status: "active" | "cancelled" | "lapsed";
+            state: components["schemas"]["StateCode"];
+            idCardEligible: boolean;
+            /**
+             * @description Negative for a credit
+             * @example 120.00
+             */
+            amountDue: string;
+            /**
+             * @description US dollars
+             * @example 120.00
+             */
+            minimumDue: string;
+            dueDate: string | null;
+            paperless: boolean;
+            deliveryEmail: string | null;
+        };
+        Vehicle: {
+            id: string;
+            policyId: string;
+            vin: string;
+            year: number;
+            make: string;
+            model: string;
+            /** @description In the future for one that is yet to join the policy */
+            addedOn: string | null;
+            /** @description The first day off the policy */
+            removedOn: string | null;
+        };
+        Driver: {
+            id: string;
+            policyId: string;
+            name: string;
+            /** Format: date */
+            dob: string;
+            /** @description Masked */
+            licenceNumber: string;
+            licenceState: components["schemas"]["StateCode"];
+            /** @description In the future for one that is yet to join the policy */
+            addedOn: string | null;
+            /** @description The first day off the policy */
+            removedOn: string | null;
+        };
+        Coverage: {
+            name: string;
+            limit: string;
+            deductible: string | null;
+            /** @description Null where the coverage is the whole policy's */
+            vin: string | null;
+        };
+        Term: {
+            /** Format: date */
+            effective: string;
+            /** Format: date */
+            expires: string;
+            premium: string | null;
+        };
+        PolicyDetail: {
+            id: string;
+            number: string;
+            /** @enum {string} */
+            type: "auto" | "home" | "other";
+            /** @enum {string} */
+            status: "active" | "cancelled" | "lapsed";
+            state: components["schemas"]["StateCode"];
+            idCardEligible: boolean;
+            /**
+             * @description Negative for a credit
+             * @example 120.00
+             */
+            amountDue: string;
+            /**
+             * @description US dollars
+             * @example 120.00
+             */
+            minimumDue: string;
+            dueDate: string | null;
+            paperless: boolean;
+            deliveryEmail: string | null;
+            accountNumber: string | null;
+            holderName: string;
+            holderPhone: string | null;
+            street: string;
+            city: string;
+            zip: string;
+            /** @description Earliest first */
+            terms: components["schemas"]["Term"][];
+            vehicles: components["schemas"]["Vehicle"][];
+            drivers: components["schemas"]["Driver"][];
+            coverages: components["schemas"]["Coverage"][];
+        };
+        User: {
+            id: string;
+            email: string;
+            name: string;
+            /** @enum {string} */
+            role: "customer" | "handler" | "admin";
+            /** @enum {string} */
+            language: "en" | "es";
+            /** @description For this session */
+            biometricEnabled: boolean;
+        };
+        Session: {
+            accessToken: string;
+            refreshToken: string;
+            user: components["schemas"]["User"];
+        };
+    };
+    responses: never;
+    parameters: never;
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type $defs = Record<string, never>;
+export type operations = Record<string, never>;

@@ -1,0 +1,13 @@
+import { defineConfig } from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['{apps/api,apps/console,packages/*}/src/**/*.test.ts'],
+    globalSetup: 'apps/api/src/testing/global-setup.ts',
+    setupFiles: 'apps/api/src/testing/seed.ts',
+    // Files share a worker's loaded modules and compiled PGlite, though never a database.
+    isolate: false,
+    testTimeout: process.env.FULL_SIZE ? 1_200_000 : 120_000,
+    hookTimeout: 120_000,
+  },
+});

@@ -1,7 +1,9 @@
 #!/usr/bin/env node
 import { program } from 'commander';
-import { description, name, version } from '../../../package.json';
+import manifest from '../../../package.json' with { type: 'json' };
 import { StartupError } from './startup-error';
+
+const { name, description, version } = manifest;
 
 // Each command loads its own code, so that `--help` and `import` do not wait for the server's.
 program.name(name).description(description).version(version).showHelpAfterError();

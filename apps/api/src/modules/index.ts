@@ -1,8 +1,15 @@
 import type { Module } from '../module';
+import { accountsModule } from './accounts';
 import { deploymentModule } from './deployment';
 import { noticesModule } from './notices';
 import { policiesModule } from './policies';
 import { sessionsModule } from './sessions';
 
 /** In the order in which the demo is seeded: the book of policies before what refers to it. */
-export const modules: Module[] = [deploymentModule, sessionsModule, noticesModule, policiesModule];
+export const modules: Module[] = [
+  deploymentModule,
+  sessionsModule,
+  noticesModule,
+  policiesModule,
+  accountsModule,
+];

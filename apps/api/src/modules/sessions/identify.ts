@@ -13,7 +13,7 @@ import { tokenPrefixes } from './tokens';
 const ACTIVITY_STEP_MS = 10_000;
 
 /** Polls say that they are polls, so that a phone left on a table still times out. */
-export const isBackground = (request: FastifyRequest) => 'x-background' in request.headers;
+const isBackground = (request: FastifyRequest) => 'x-background' in request.headers;
 
 /** Finds who sent a request. Nothing is cached, so a sign-out holds at once in every process. */
 export function callerIdentifier({ db, integrationKey }: Context) {

@@ -3,10 +3,13 @@ import { seedDemoUsers } from './demo';
 import { sessionRoutes } from './routes';
 import { sweepJob } from './sweep';
 
+export { hashNewPassword } from './blocklist';
 export { issueGuestToken, revokeGuestTokens } from './guest-tokens';
 export { callerIdentifier } from './identify';
-export { hashPassword } from './passwords';
-export { endSessions, startSession } from './sessions';
+export { hashPassword, passwordMatches } from './passwords';
+export { deviceName, sessionSchema } from './schemas';
+export { rememberSession, startSession } from './sessions';
+export { endSessions } from './sign-out';
 
 export const sessionsModule: Module = {
   name: 'sessions',

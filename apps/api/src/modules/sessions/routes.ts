@@ -1,32 +1,17 @@
-import { email, optionalText } from '@insurance/domain/fields';
-import { languages } from '@insurance/domain/language';
+import { signInFields } from '@insurance/domain/credentials';
 import { eq, or } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { sessions, users } from '../../db/schema/users';
+import { sessions } from '../../db/schema/users';
 import { bearerOf } from '../../http/access';
 import type { Api } from '../../http/api';
-import { deviceIfAny, hashOf } from '../../http/caller';
+import { deviceIfAny, deviceOf, hashOf } from '../../http/caller';
 import { addressOf } from '../../http/limits';
-import { noContent } from '../../http/wire';
-import { isBackground } from './identify';
-import { endSessions, hasRefreshToken, refreshSession, startSession } from './sessions';
+import { noContent, recordId } from '../../http/wire';
+import { deviceName, sessionSchema } from './schemas';
+import { hasRefreshToken, refreshSession, startSession } from './sessions';
 import { checkPassword } from './sign-in';
-
-const userSchema = z
-  .object({
-    id: z.string(),
-    email: z.string(),
-    name: z.string(),
-    role: z.enum(users.role.enumValues),
-    language: z.enum(languages),
-    biometricEnabled: z.boolean().describe('For this session'),
-  })
-  .meta({ id: 'User' });
-
-const sessionSchema = z
-  .object({ accessToken: z.string(), refreshToken: z.string(), user: userSchema })
-  .meta({ id: 'Session' });
+import { endOnDevice, endSessions } from './sign-out';
 
 const refreshToken = z.string().max(200);
 
@@ -37,18 +22,24 @@ export function sessionRoutes(api: Api, { db }: Context) {
       config: { access: 'public' },
       schema: {
         summary: 'Sign in with a password',
-        body: z.object({
-          email,
-          password: z.string().max(1000),
-          deviceName: optionalText(100).optional(),
+        body: signInFields.extend({
+          deviceName,
+          biometrics: z
+            .boolean()
+            .optional()
+            .describe('The device keeps the refresh token behind them'),
         }),
         response: { 200: sessionSchema },
       },
     },
     async (request) => {
-      const { email, password, deviceName } = request.body;
-      const user = await checkPassword(db, email, password, addressOf(request));
-      return startSession(db, user, { device: deviceIfAny(request), deviceName });
+      const { email, password, ...options } = request.body;
+      const device = deviceIfAny(request);
+      const user = await checkPassword(db, email, password, {
+        address: addressOf(request),
+        device,
+      });
+      return startSession(db, user, { device, ...options });
     },
   );
 
@@ -62,7 +53,7 @@ export function sessionRoutes(api: Api, { db }: Context) {
         response: { 200: sessionSchema },
       },
     },
-    (request) => refreshSession(db, request.body.refreshToken, !isBackground(request)),
+    (request) => refreshSession(db, request.body.refreshToken),
   );
 
   api.post(
@@ -71,11 +62,18 @@ export function sessionRoutes(api: Api, { db }: Context) {
       config: { access: 'public' },
       schema: {
         summary: 'End a session, by its Bearer token or its refresh token',
-        body: z.object({ refreshToken: refreshToken.optional() }).nullish(),
+        description:
+          'A device that holds neither any more sends `sessionId` with its `X-Device-Id`.',
+        body: z
+          .object({ refreshToken: refreshToken.optional(), sessionId: recordId.optional() })
+          .nullish(),
         response: { 204: noContent },
       },
     },
     async (request, reply) => {
+      const sessionId = request.body?.sessionId;
+      if (sessionId) await endOnDevice(db, sessionId, deviceOf(request));
+
       const byAccess = eq(sessions.accessHash, hashOf(bearerOf(request) ?? ''));
       await endSessions(db, or(byAccess, hasRefreshToken(request.body?.refreshToken ?? '')));
       return reply.status(204).send();

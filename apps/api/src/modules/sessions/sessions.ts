@@ -1,6 +1,7 @@
-import { IDLE_LIMIT_MS } from '@insurance/domain/session';
+import { IDLE_LIMIT_MS, REMEMBERED_MS } from '@insurance/domain/session';
 import { and, eq, gt, isNull, ne, sql, type SQL } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
+import { only } from '../../db/engine';
 import { pushTokens } from '../../db/schema/notices';
 import { sessions, users } from '../../db/schema/users';
 import { hashOf } from '../../http/caller';
@@ -19,9 +20,9 @@ function newTokenPair() {
   };
 }
 
-const presentUser = (user: User, session?: Session) => ({
-  ...user,
-  biometricEnabled: Boolean(session?.rememberedUntil),
+const present = (user: User, session: Session) => ({
+  sessionId: session.id,
+  user: { ...user, biometricEnabled: session.rememberedUntil !== null },
 });
 
 /** Whether a session can still be refreshed. */
@@ -31,20 +32,29 @@ export function isAlive(): SQL {
   return sql`(${gt(sessions.lastActiveAt, idleSince)} or coalesce(${gt(sessions.rememberedUntil, now)}, false))`;
 }
 
+async function takeOverDevice(db: Database, user: User, device: string) {
+  // Whoever used this device before must get no more pushes on it.
+  await db
+    .delete(pushTokens)
+    .where(and(eq(pushTokens.device, device), ne(pushTokens.userId, user.id)));
+  // A device keeps one refresh token, so an earlier one has no more need of its long life.
+  await db
+    .update(sessions)
+    .set({ rememberedUntil: null })
+    .where(and(eq(sessions.userId, user.id), eq(sessions.device, device)));
+}
+
 export async function startSession(
   db: Database,
   user: User,
-  from: { device?: string; deviceName?: string },
+  { biometrics, ...from }: { device?: string; deviceName?: string; biometrics?: boolean },
 ) {
   const { tokens, hashes } = newTokenPair();
-  await db.insert(sessions).values({ userId: user.id, ...from, ...hashes });
-  if (from.device) {
-    // Whoever used this device before must get no more pushes on it.
-    await db
-      .delete(pushTokens)
-      .where(and(eq(pushTokens.device, from.device), ne(pushTokens.userId, user.id)));
-  }
-  return { ...tokens, user: presentUser(user) };
+  if (from.device) await takeOverDevice(db, user, from.device);
+  const rememberedUntil = biometrics ? new Date(Date.now() + REMEMBERED_MS) : null;
+  const values = { userId: user.id, ...from, ...hashes, rememberedUntil };
+  const session = only(await db.insert(sessions).values(values).returning());
+  return { ...tokens, ...present(user, session) };
 }
 
 export function hasRefreshToken(refreshToken: string) {
@@ -53,14 +63,14 @@ export function hasRefreshToken(refreshToken: string) {
 }
 
 /** Swaps both tokens. The refresh token just used is good once more, in case this reply is lost. */
-export async function refreshSession(db: Database, refreshToken: string, isActivity: boolean) {
+export async function refreshSession(db: Database, refreshToken: string) {
   const { tokens, hashes } = newTokenPair();
   const [renewed] = await db
     .update(sessions)
     .set({
       ...hashes,
       previousRefreshHash: sql`nullif(${hashOf(refreshToken)}, ${sessions.previousRefreshHash})`,
-      lastActiveAt: isActivity ? new Date() : undefined,
+      lastActiveAt: new Date(),
     })
     .from(users)
     .where(
@@ -73,18 +83,23 @@ export async function refreshSession(db: Database, refreshToken: string, isActiv
     )
     .returning();
   if (!renewed) throw new Problem('unauthorized');
-  return { ...tokens, user: presentUser(renewed.users, renewed) };
+  return { ...tokens, ...present(renewed.users, renewed) };
 }
 
-/** Ends the sessions that match, and stops pushes to their devices. */
-export async function endSessions(db: Database, which: SQL | undefined) {
-  if (!which) return;
-  await db.transaction(async (transaction) => {
-    for (const { device, userId } of await transaction.delete(sessions).where(which).returning()) {
-      if (!device) continue;
-      await transaction
-        .delete(pushTokens)
-        .where(and(eq(pushTokens.device, device), eq(pushTokens.userId, userId)));
-    }
-  });
+/**
+ * Turns biometrics on or off for a session. The 90 days run from the password, so that they cannot
+ * be renewed without it, and refresh tokens from before the change are dead.
+ */
+export async function rememberSession(db: Database, sessionId: string, remembered: boolean) {
+  const { token, hash } = newToken('refresh');
+  const until = sql`${sessions.createdAt} + make_interval(secs => ${REMEMBERED_MS / 1000})`;
+  await db
+    .update(sessions)
+    .set({
+      refreshHash: hash,
+      previousRefreshHash: null,
+      rememberedUntil: remembered ? until : null,
+    })
+    .where(eq(sessions.id, sessionId));
+  return { refreshToken: token };
 }

@@ -3,15 +3,14 @@ import { lt } from 'drizzle-orm';
 import { guestTokens, sessions } from '../../db/schema/users';
 import { forgetOldLimits } from '../../http/limits';
 import type { Job } from '../../module';
+import { endSessions } from './sign-out';
 
 export const sweepJob: Job = {
   name: 'sweep-sessions',
   everySeconds: 3600,
   async run({ db }) {
     // An expired session stays a while, so that a sign-out made offline still finds its device.
-    await db
-      .delete(sessions)
-      .where(lt(sessions.lastActiveAt, new Date(Date.now() - REMEMBERED_MS)));
+    await endSessions(db, lt(sessions.lastActiveAt, new Date(Date.now() - REMEMBERED_MS)));
     await db.delete(guestTokens).where(lt(guestTokens.expiresAt, new Date()));
     await forgetOldLimits(db);
   },

@@ -1,0 +1,42 @@
+/* global self, caches, BUILD */
+// Keeps the app's own files, so that it opens with no network. `BUILD` is put in front of this file
+// by build-web.mjs. Nothing from the API is ever kept here.
+
+const PREFIX = 'app-files-';
+const CACHE = PREFIX + BUILD.id;
+const SERVER_PAGES = /^\/(api|console|metrics|\.well-known)(\/|$)/;
+
+self.addEventListener('install', (event) => {
+  event.waitUntil(caches.open(CACHE).then((cache) => cache.addAll(['/', ...BUILD.atInstall])));
+});
+
+// A new build takes over only once the old one's tabs have closed, so none loses its files.
+self.addEventListener('activate', (event) => {
+  event.waitUntil(dropOlderBuilds().then(() => self.clients.claim()));
+});
+
+self.addEventListener('fetch', (event) => {
+  const { origin, pathname } = new URL(event.request.url);
+  if (event.request.method !== 'GET' || origin !== self.location.origin) return;
+
+  if (BUILD.atInstall.includes(pathname) || BUILD.onFirstUse.includes(pathname)) {
+    event.respondWith(keptOrFetched(pathname));
+  } else if (event.request.mode === 'navigate' && !SERVER_PAGES.test(pathname)) {
+    event.respondWith(keptOrFetched('/'));
+  }
+});
+
+async function dropOlderBuilds() {
+  const names = await caches.keys();
+  const older = names.filter((name) => name.startsWith(PREFIX) && name !== CACHE);
+  await Promise.all(older.map((name) => caches.delete(name)));
+}
+
+async function keptOrFetched(path) {
+  const cache = await caches.open(CACHE);
+  const kept = await cache.match(path, { ignoreVary: true });
+  if (kept) return kept;
+  const response = await fetch(path);
+  if (response.ok) await cache.put(path, response.clone());
+  return response;
+}

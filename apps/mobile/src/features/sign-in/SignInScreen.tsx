@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { knownAccount, useSession } from '../../services/session';
+import { useStored } from '../../services/storage';
+import { MOST_FAILURES, useUnlockTries } from './biometrics';
+import { BiometricUnlock } from './BiometricUnlock';
+import { PasswordForm } from './PasswordForm';
+import { useT } from './strings';
+import { useDashboardOnceSignedIn } from './use-dashboard';
+
+export function SignInScreen() {
+  useDashboardOnceSignedIn();
+  return <SignInPanel />;
+}
+
+/** The way in, for a guest and for someone whose session has locked. */
+export function SignInPanel() {
+  const t = useT();
+  const known = useStored(knownAccount);
+  const reason = useSession((session) => session.reason);
+  const fellBack = useUnlockTries((tries) => tries.failures >= MOST_FAILURES);
+  const [wantsPassword, setWantsPassword] = useState(false);
+
+  const whyLocked = reason === 'idle' || reason === 'expired' ? t(`locked.${reason}`) : undefined;
+  // Biometrics would only bring back the token that the API has just refused.
+  const canUnlock = known?.biometrics && reason !== 'expired';
+
+  if (canUnlock && !fellBack && !wantsPassword) {
+    return (
+      <BiometricUnlock
+        account={known.account}
+        note={whyLocked}
+        atLaunch={reason === 'launch'}
+        onUsePassword={() => setWantsPassword(true)}
+      />
+    );
+  }
+  return (
+    <PasswordForm
+      known={known}
+      note={canUnlock && fellBack ? t('biometrics.fellBack') : whyLocked}
+    />
+  );
+}

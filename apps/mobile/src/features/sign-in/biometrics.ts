@@ -1,0 +1,72 @@
+import { unwrap } from '@insurance/api-client';
+import { create } from 'zustand';
+import { enrollBiometrics, unlockWithBiometrics, type Refusal } from '../../platform/biometrics';
+import { emptyVault, keepBehindBiometrics } from '../../platform/token-vault';
+import { apiAs } from '../../services/api';
+import {
+  knownAccount,
+  onSignIn,
+  openSession,
+  setTokens,
+  useSession,
+  type Account,
+} from '../../services/session';
+import { translate } from './strings';
+
+export const MOST_FAILURES = 3;
+
+/** Since the last sign-in. The system reports whole prompts, so that is what is counted. */
+export const useUnlockTries = create(() => ({ prompted: false, failures: 0 }));
+
+onSignIn(() => useUnlockTries.setState(useUnlockTries.getInitialState()));
+
+const promptFor = ({ email }: Account) => ({
+  message: translate('biometrics.prompt'),
+  cancel: translate('biometrics.cancel'),
+  usePassword: translate('biometrics.usePassword'),
+  email,
+});
+
+/** Needs no network: the session opens on what is cached, and its first call renews the token. */
+export async function unlock(): Promise<void> {
+  const known = knownAccount.get();
+  if (!known) return;
+  useUnlockTries.setState({ prompted: true });
+  const outcome = await unlockWithBiometrics(promptFor(known.account));
+
+  if (outcome === 'failed') useUnlockTries.setState(({ failures }) => ({ failures: failures + 1 }));
+  if (outcome === 'unavailable') useUnlockTries.setState({ failures: MOST_FAILURES });
+  if (typeof outcome === 'string' || knownAccount.get()?.sessionId !== known.sessionId) return;
+  await openSession(known, { refreshToken: outcome.token });
+}
+
+async function remember(account: Account, biometrics: boolean) {
+  const known = knownAccount.get();
+  if (known?.account.id === account.id) await knownAccount.set({ ...known, biometrics });
+}
+
+/** The API answers with a refresh token of the lifetime that now applies. */
+async function tellApi(account: Account, enabled: boolean): Promise<string> {
+  const { refreshToken } = await unwrap(
+    apiAs({ accountId: account.id }).PUT('/me/biometrics', { body: { enabled } }),
+  );
+  const { tokens } = useSession.getState();
+  if (tokens) setTokens(account, { ...tokens, refreshToken });
+  return refreshToken;
+}
+
+export async function turnOnBiometrics(account: Account): Promise<Refusal | null> {
+  const refusal = await enrollBiometrics(promptFor(account));
+  if (refusal) return refusal;
+  await keepBehindBiometrics(await tellApi(account, true));
+  await remember(account, true);
+  return null;
+}
+
+/** Works offline too: with the token gone from the device, nobody can use its long life. */
+export async function turnOffBiometrics(account: Account): Promise<null> {
+  await remember(account, false);
+  await emptyVault();
+  tellApi(account, false).catch(() => {});
+  return null;
+}

@@ -1,0 +1,67 @@
+import type { en } from './en';
+
+export const es: typeof en = {
+  email: 'Correo electrónico',
+  password: 'Contraseña',
+  signIn: 'Iniciar sesión',
+  forgot: '¿Olvidó su contraseña?',
+  activate: '¿Es su primera vez? Active su cuenta',
+  welcomeBack: 'Hola de nuevo',
+  staff: 'Esa es una cuenta del personal, que inicia sesión en la consola.',
+  locked: {
+    idle: 'La aplicación se bloqueó tras 15 minutos sin uso. Seguirá donde estaba.',
+    expired: 'Su sesión terminó. Inicie sesión para seguir donde estaba.',
+  },
+  demo: {
+    signIns: 'Estos clientes son ficticios. Elija uno para llenar el formulario.',
+    code: 'No se envía ningún correo real. El personal ve el código en la consola, en Sent.',
+    openSent: 'Abrir la consola',
+  },
+  biometrics: {
+    toggle: 'Usar biometría',
+    detail: 'Entre con cualquier rostro o huella que esté registrado en este dispositivo.',
+    prompt: 'Desbloquee su cuenta',
+    cancel: 'Cancelar',
+    unlock: 'Desbloquear con biometría',
+    usePassword: 'Usar contraseña',
+    failed_one: 'No se le reconoció. Queda {{count}} intento.',
+    failed_other: 'No se le reconoció. Quedan {{count}} intentos.',
+    fellBack: 'La biometría no funcionó esta vez. Use su contraseña.',
+    notVerified: 'No se le reconoció, así que la biometría sigue desactivada.',
+    unavailable: 'Por ahora la biometría no puede proteger su sesión en este dispositivo.',
+    offer: 'Entre más rápido la próxima vez',
+    done: 'Listo',
+    notNow: 'Ahora no',
+  },
+  code: {
+    send: 'Enviarme un código',
+    check: 'Revise su correo',
+    label: 'Código del correo',
+    hint: '{{digits}} dígitos. Sirve durante {{minutes}} minutos, en este dispositivo.',
+    newPassword: 'Contraseña nueva',
+    passwordHint: 'Al menos {{shortest}} caracteres. Unas palabras sin relación funcionan bien.',
+    again: 'Enviar otro código',
+    sentAgain: 'Pedimos otro código. Use el más reciente.',
+    change: 'Volver y corregirlo',
+    noEmail: '¿No llegó? Busque en el correo no deseado, o llámenos para revisar su dirección.',
+  },
+  activation: {
+    intro:
+      'Escriba el número de una de sus pólizas. Enviaremos un código al correo que figura en ella.',
+    policyNumber: 'Número de póliza',
+    policyHint: 'Aparece en su tarjeta de seguro y en su factura.',
+    sent: 'Si {{subject}} es una de nuestras pólizas, escribimos al correo que figura en ella.',
+    finish: 'Activar cuenta',
+  },
+  reset: {
+    intro: 'Escriba el correo con el que inicia sesión. Le enviaremos un código.',
+    sent: 'Si {{subject}} tiene una cuenta, el código va en camino. La contraseña nueva cierra la sesión en sus otros dispositivos.',
+    finish: 'Guardar contraseña',
+  },
+  signOut: {
+    action: 'Cerrar sesión',
+    title: '¿Cerrar sesión?',
+    body: 'Sus pólizas, reclamos y borradores se quitarán de este dispositivo.',
+    stay: 'Cancelar',
+  },
+};

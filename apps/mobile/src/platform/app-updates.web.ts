@@ -1,0 +1,11 @@
+export function keepAppForOffline(): void {
+  if (__DEV__) return;
+  // Some private windows refuse a service worker. The app then simply needs the network.
+  navigator.serviceWorker?.register('/service-worker.js').catch(() => {});
+}
+
+export async function getNewVersion(): Promise<void> {
+  const registration = await navigator.serviceWorker?.getRegistration();
+  await registration?.unregister();
+  location.reload();
+}

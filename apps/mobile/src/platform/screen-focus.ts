@@ -1,0 +1,2 @@
+/** The native stack already moves VoiceOver and TalkBack to each new screen. */
+export function focusScreenTitle(): void {}

@@ -1,0 +1,3 @@
+export { callerNow, NOBODY, type Caller } from './caller';
+export { absoluteUrl, api, apiAs, fetchAs, headersFor } from './client';
+export { anonymous } from './transport';

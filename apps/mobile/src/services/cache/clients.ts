@@ -1,0 +1,75 @@
+/** One query cache for each account and one for the guest, so that none can show another's data. */
+import { ApiError } from '@insurance/api-client';
+import { focusManager, QueryClient } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { onReconnect } from '../online';
+import { currentAccount, onSignIn, onSignOut } from '../session';
+import { forgetQueries, persistQueries } from './persistence';
+
+const FRESH_FOR_MS = 10_000;
+
+const clients = new Map<string | null, { client: QueryClient; stop: () => void }>();
+
+function createClient(accountId: string | null) {
+  const client: QueryClient = new QueryClient({
+    defaultOptions: {
+      queries: {
+        // Being offline is only a hint, so a call is always tried.
+        networkMode: 'always',
+        staleTime: FRESH_FOR_MS,
+        gcTime: Infinity,
+        retry: (failures, error) =>
+          failures === 0 && error instanceof ApiError && error.problem?.status === 503,
+        // A failure waits for the saved copy, so that no error flashes up just before it.
+        persister: async (fetch, context) => {
+          try {
+            return await fetch(context);
+          } catch (error) {
+            await persistence?.restored;
+            throw error;
+          }
+        },
+      },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+  const persistence = accountId ? persistQueries(client, accountId) : undefined;
+  return { client, stop: () => persistence?.stop() };
+}
+
+export function queryClientOf(accountId: string | null): QueryClient {
+  const entry = clients.get(accountId) ?? createClient(accountId);
+  clients.set(accountId, entry);
+  return entry.client;
+}
+
+export const currentQueryClient = () => queryClientOf(currentAccount()?.id ?? null);
+
+export function dropQueryClient(accountId: string | null): void {
+  clients.get(accountId)?.stop();
+  clients.get(accountId)?.client.clear();
+  clients.delete(accountId);
+}
+
+/** Leaves alone what is already on its way, so that a sign-in makes one round of requests. */
+const refetchShown = () => currentQueryClient().invalidateQueries({}, { cancelRefetch: false });
+
+export function keepQueriesFresh(): () => void {
+  const stopListening = onReconnect(refetchShown);
+  const appState = AppState.addEventListener('change', (state) =>
+    focusManager.setFocused(state === 'active'),
+  );
+  return () => {
+    stopListening();
+    appState.remove();
+  };
+}
+
+onSignIn(refetchShown);
+
+onSignOut({
+  wipe(accountId) {
+    dropQueryClient(accountId);
+    return forgetQueries(accountId);
+  },
+});

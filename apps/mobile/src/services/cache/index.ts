@@ -1,0 +1,1 @@
+export { currentQueryClient, keepQueriesFresh, queryClientOf } from './clients';

@@ -1,0 +1,2 @@
+export { describeError, problemCodeOf, useDescribeError, WordedError } from './describe';
+export { fieldFaults, placeFieldErrors } from './field-errors';

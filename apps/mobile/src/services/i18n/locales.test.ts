@@ -1,0 +1,27 @@
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
+
+const source = path.resolve(__dirname, '../..');
+const folders = readdirSync(source, { recursive: true, encoding: 'utf8' }).filter(
+  (entry) => path.basename(entry) === 'locales',
+);
+
+/** Each string's key with the placeholders that it uses, or `EMPTY`. */
+function outline(strings: unknown, key = ''): string[] {
+  if (typeof strings !== 'string') {
+    return Object.entries(strings as object).flatMap(([name, inner]) =>
+      outline(inner, `${key}.${name}`),
+    );
+  }
+  const placeholders = [...new Set(strings.match(/{{\w+}}/g))].sort();
+  return [`${key} ${strings.trim() ? placeholders.join('') : 'EMPTY'}`];
+}
+
+test.each(folders)('%s has every string in both languages', (folder) => {
+  const english = outline(jest.requireActual(path.join(source, folder, 'en')).en);
+  const spanish = outline(jest.requireActual(path.join(source, folder, 'es')).es);
+
+  expect(english).not.toEqual([]);
+  expect(english.filter((line) => line.endsWith('EMPTY'))).toEqual([]);
+  expect(spanish.sort()).toEqual(english.sort());
+});

@@ -1,0 +1,87 @@
+/** Every screen with its parameters. They go in the URL, so they hold ids and never personal data. */
+export type Routes = {
+  Home: undefined;
+  SignIn: undefined;
+  Activate: undefined;
+  ResetPassword: undefined;
+  Settings: undefined;
+  ChangePassword: undefined;
+  Devices: undefined;
+  DeleteAccount: undefined;
+
+  Dashboard: undefined;
+  Policy: { policyId: string };
+  IdCard: { policyId?: string } | undefined;
+  SavedCards: undefined;
+
+  PayBill: { policyId?: string } | undefined;
+  ExpressPay: undefined;
+  Receipt: { paymentId: string };
+  PaymentMethods: undefined;
+  Autopay: { policyId: string };
+  BillingHistory: { policyId: string };
+
+  AccidentHelp: undefined;
+  ReportClaim: undefined;
+  Claims: undefined;
+  Claim: { claimId: string };
+  Feedback: undefined;
+
+  PolicyChanges: { policyId?: string } | undefined;
+  Documents: undefined;
+
+  Roadside: undefined;
+  Glass: undefined;
+  Finder: { kind: 'repair' | 'rental' | 'agent' };
+
+  NotFound: undefined;
+};
+
+export type RouteName = keyof Routes;
+
+/**
+ * - `public` never shows an account's data, so the lock leaves it alone.
+ * - `either` serves guests too, and is locked once it has shown an account.
+ * - `account` shows Sign In in its place until someone has.
+ */
+export type Access = 'public' | 'either' | 'account';
+
+export const routes: Record<RouteName, { path: string; access: Access }> = {
+  Home: { path: '', access: 'public' },
+  SignIn: { path: 'sign-in', access: 'public' },
+  Activate: { path: 'activate', access: 'public' },
+  ResetPassword: { path: 'reset-password', access: 'public' },
+  Settings: { path: 'settings', access: 'either' },
+  ChangePassword: { path: 'settings/password', access: 'account' },
+  Devices: { path: 'settings/devices', access: 'account' },
+  DeleteAccount: { path: 'settings/delete-account', access: 'account' },
+
+  Dashboard: { path: 'dashboard', access: 'account' },
+  Policy: { path: 'policies/:policyId', access: 'account' },
+  IdCard: { path: 'id-card', access: 'account' },
+  SavedCards: { path: 'saved-cards', access: 'public' },
+
+  PayBill: { path: 'pay', access: 'account' },
+  ExpressPay: { path: 'express-pay', access: 'public' },
+  Receipt: { path: 'receipts/:paymentId', access: 'either' },
+  PaymentMethods: { path: 'payment-methods', access: 'account' },
+  Autopay: { path: 'policies/:policyId/autopay', access: 'account' },
+  BillingHistory: { path: 'policies/:policyId/billing', access: 'account' },
+
+  AccidentHelp: { path: 'accident-help', access: 'public' },
+  ReportClaim: { path: 'report-claim', access: 'either' },
+  Claims: { path: 'claims', access: 'either' },
+  Claim: { path: 'claims/:claimId', access: 'either' },
+  Feedback: { path: 'feedback', access: 'account' },
+
+  PolicyChanges: { path: 'changes', access: 'account' },
+  Documents: { path: 'documents', access: 'account' },
+
+  Roadside: { path: 'roadside', access: 'either' },
+  Glass: { path: 'glass', access: 'either' },
+  Finder: { path: 'find/:kind', access: 'public' },
+
+  NotFound: { path: '*', access: 'public' },
+};
+
+export const routeNames = Object.keys(routes) as RouteName[];

@@ -1,0 +1,20 @@
+export { currentAccount, ScreenAccountContext, useAccount } from './account';
+export { idleMs, noteTouch } from './activity';
+export {
+  onSignIn,
+  onSignOut,
+  openSession,
+  removeAccount,
+  signOutNotices,
+  type SignOutNotices,
+} from './lifecycle';
+export {
+  knownAccount,
+  lock,
+  setTokens,
+  syncReloadMemory,
+  useSession,
+  type Account,
+  type KnownAccount,
+  type Tokens,
+} from './state';

@@ -1,0 +1,88 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, type ComponentType, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { focusScreenTitle } from '../platform/screen-focus';
+import { queryClientOf } from '../services/cache';
+import { useInsurer } from '../services/deployment';
+import { routes, useAppNavigation, type RouteName } from '../services/navigation';
+import { ScreenAccountContext } from '../services/session';
+import { ConcealedContext, ConfirmProvider, Header } from '../ui';
+import { ErrorBoundary } from './ErrorBoundary';
+import { Crashed } from './Fallbacks';
+import { useT } from './strings';
+import { useScreenAccount } from './use-screen-account';
+import { useWayBack } from './use-way-back';
+
+interface Props {
+  name: RouteName;
+  options: NativeStackNavigationOptions;
+  SignIn: ComponentType;
+  children: ReactNode;
+}
+
+/**
+ * What every screen stands in. Sign In covers a screen without leaving its address or unmounting
+ * it, which is how people come back to where they were, with what they had typed.
+ */
+export function ScreenFrame({ name, options, SignIn, children }: Props) {
+  const t = useT();
+  const inFront = useIsFocused();
+  const { access } = routes[name];
+  const { account, covered } = useScreenAccount(access);
+
+  useEffect(() => {
+    if (inFront) focusScreenTitle();
+  }, [inFront, covered]);
+
+  return (
+    <>
+      {covered && inFront && (
+        <Page name={name} options={{ title: t('titles.SignIn') }} accountId={null}>
+          <SignIn />
+        </Page>
+      )}
+      {(account || !covered) && (
+        <View key={account?.id} style={covered ? styles.hidden : styles.shown}>
+          <ConcealedContext value={covered}>
+            <ScreenAccountContext value={account}>
+              <Page name={name} options={options} accountId={account?.id ?? null}>
+                {children}
+              </Page>
+            </ScreenAccountContext>
+          </ConcealedContext>
+        </View>
+      )}
+    </>
+  );
+}
+
+interface PageProps extends Omit<Props, 'SignIn'> {
+  accountId: string | null;
+}
+
+function Page({ name, options, accountId, children }: PageProps) {
+  const t = useT();
+  const navigation = useAppNavigation();
+  const { phones } = useInsurer();
+  const goBack = useWayBack(name);
+
+  return (
+    <QueryClientProvider client={queryClientOf(accountId)}>
+      <ConfirmProvider>
+        {options.headerShown !== false && (
+          <Header
+            title={options.title ?? t(`titles.${name}`)}
+            onBack={goBack}
+            phone={phones.service}
+            right={options.headerRight?.({ canGoBack: navigation.canGoBack() })}
+          />
+        )}
+        <ErrorBoundary Fallback={Crashed}>{children}</ErrorBoundary>
+      </ConfirmProvider>
+    </QueryClientProvider>
+  );
+}
+
+const styles = StyleSheet.create({ shown: { flex: 1 }, hidden: { display: 'none' } });

@@ -1,0 +1,40 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+import { routeNames, type RouteName, type Routes, type ScreenProps } from '../services/navigation';
+import { ScreenFrame } from './ScreenFrame';
+
+export type Screens = { [Name in RouteName]?: ComponentType<ScreenProps<Name>> };
+
+export type AnyScreen = ComponentType<ScreenProps<RouteName>>;
+
+interface Props {
+  screens: Screens;
+  /** Draws every route that `screens` lacks. */
+  Otherwise: AnyScreen;
+  /** Stands in for a screen whose account is not signed in. */
+  SignIn: ComponentType;
+}
+
+const Stack = createNativeStackNavigator<Routes>();
+
+export function ScreenStack({ screens, Otherwise, SignIn }: Props) {
+  return (
+    <Stack.Navigator
+      // The frame draws the header, because the lock changes it.
+      screenOptions={{ header: () => null }}
+      screenLayout={({ route, options, children }) => (
+        <ScreenFrame name={route.name} options={options} SignIn={SignIn}>
+          {children}
+        </ScreenFrame>
+      )}
+    >
+      {routeNames.map((name) => (
+        <Stack.Screen
+          key={name}
+          name={name}
+          component={(screens[name] ?? Otherwise) as AnyScreen}
+        />
+      ))}
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,59 @@
+import type { en } from './en';
+
+export const es: typeof en = {
+  titles: {
+    Home: 'Inicio',
+    SignIn: 'Iniciar sesión',
+    Activate: 'Activar cuenta',
+    ResetPassword: 'Restablecer contraseña',
+    Settings: 'Ajustes',
+    ChangePassword: 'Cambiar contraseña',
+    Devices: 'Dispositivos con sesión',
+    DeleteAccount: 'Eliminar cuenta',
+
+    Dashboard: 'Mi cuenta',
+    Policy: 'Póliza',
+    IdCard: 'Tarjeta de seguro',
+    SavedCards: 'Tarjetas guardadas',
+
+    PayBill: 'Pagar factura',
+    ExpressPay: 'Pago exprés',
+    Receipt: 'Recibo',
+    PaymentMethods: 'Métodos de pago',
+    Autopay: 'Pago automático',
+    BillingHistory: 'Historial de pagos',
+
+    AccidentHelp: 'Ayuda en accidentes',
+    ReportClaim: 'Reportar reclamo',
+    Claims: 'Reclamos',
+    Claim: 'Reclamo',
+    Feedback: 'Su opinión',
+
+    PolicyChanges: 'Cambios a la póliza',
+    Documents: 'Documentos y preferencias',
+
+    Roadside: 'Asistencia vial',
+    Glass: 'Reparación de cristales',
+    Finder: 'Buscador',
+
+    NotFound: 'Página no encontrada',
+  },
+  tryAgain: 'Volver a intentar',
+  goHome: 'Ir al inicio',
+  notFound: 'No hay nada en esta dirección.',
+  offline: 'No tiene conexión',
+  notLoaded: 'Esta parte de la aplicación necesita conexión la primera vez que se abre.',
+  crashed: 'Esta pantalla tuvo un problema',
+  crashedHelp: 'Lo que guardó o envió está a salvo.',
+  update: {
+    title: 'Actualice la aplicación',
+    body: 'Esta versión ya no puede acceder a su cuenta. Sus tarjetas guardadas se siguen abriendo.',
+    action: 'Obtener la actualización',
+  },
+  idle: {
+    title: '¿Sigue ahí?',
+    body: 'Para proteger su cuenta, la aplicación está por bloquearse. Se conservan la pantalla y lo que escribió.',
+    stay: 'Mantener la sesión',
+    lock: 'Bloquear ahora',
+  },
+};

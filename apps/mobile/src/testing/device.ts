@@ -1,0 +1,51 @@
+/** Stand-ins for the native halves of libraries. The app's own phone code runs on top of them. */
+
+jest.mock('expo-constants', () => ({
+  __esModule: true,
+  ...jest.requireActual('expo-constants'),
+  default: {
+    expoConfig: {
+      version: '1.0.0',
+      scheme: 'insurance',
+      extra: {
+        apiOrigin: 'http://localhost:3000',
+        insurer: jest.requireActual('../../../../config/demo-insurer.json'),
+      },
+    },
+  },
+}));
+
+jest.mock('expo-crypto', () => {
+  const { randomBytes, randomUUID } = jest.requireActual('node:crypto');
+  return { getRandomBytes: randomBytes, randomUUID };
+});
+
+jest.mock('expo-linking', () => ({ getLinkingURL: jest.fn(() => null) }));
+
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageTag: 'en-US' }] }));
+
+jest.mock('expo-secure-store', () => {
+  const items = new Map<string, string>();
+  return {
+    getItem: jest.fn((key) => items.get(key) ?? null),
+    setItem: jest.fn((key, value) => void items.set(key, value)),
+    getItemAsync: jest.fn(async (key) => items.get(key) ?? null),
+    setItemAsync: jest.fn(async (key, value) => void items.set(key, value)),
+    deleteItemAsync: jest.fn(async (key) => void items.delete(key)),
+  };
+});
+
+// Real SQLite, in memory. op-sqlite's Node build has no SQLCipher.
+jest.mock('@op-engineering/op-sqlite', () => {
+  const { open } = jest.requireActual('@op-engineering/op-sqlite');
+  return { open: jest.fn(({ name }) => open({ name, location: ':memory:' })) };
+});
+
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock.js'),
+);
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);

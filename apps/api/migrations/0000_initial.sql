@@ -27,9 +27,15 @@ CREATE TABLE "documents" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "feed_cut_off" (
+	"position" bigint NOT NULL,
+	"as_of" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "feed_events" (
 	"id" bigserial PRIMARY KEY NOT NULL,
 	"position" bigint,
+	"event_id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"type" text NOT NULL,
 	"data" jsonb NOT NULL,
 	"at" timestamp (3) with time zone NOT NULL,

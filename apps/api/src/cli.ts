@@ -13,6 +13,11 @@ program
   .description('serve the app, the console and the API (the demo, unless DATABASE_URL is set)')
   .action(async () => (await import('./commands/serve')).serve());
 
+program
+  .command('migrate')
+  .description("bring the database's tables up to this release")
+  .action(async () => (await import('./commands/migrate')).migrate());
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -14,6 +14,7 @@ export async function startServer(settings: Settings) {
     if (settings.mode === 'demo') await seedDemo(context);
 
     const app = await buildApp(context);
+    if (settings.METRICS_PORT) await (await import('./metrics')).serveMetrics(app, context);
     await app.listen({ host: settings.HOST, port: settings.PORT });
     const { port } = app.server.address() as AddressInfo;
     context.publicUrl = settings.PUBLIC_URL ?? `http://localhost:${port}`;
@@ -28,7 +29,8 @@ export async function startServer(settings: Settings) {
     };
   } catch (error) {
     await closeContext(context);
-    if ((error as NodeJS.ErrnoException).code !== 'EADDRINUSE') throw error;
-    throw new StartupError(`Port ${settings.PORT} is in use. Stop what uses it, or set PORT.`);
+    const { code, port } = error as { code?: string; port?: number };
+    if (code !== 'EADDRINUSE') throw error;
+    throw new StartupError(`Port ${port} is in use. Stop what uses it, or set another PORT.`);
   }
 }

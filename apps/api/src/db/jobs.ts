@@ -101,6 +101,14 @@ export async function openJobQueue(connection: Connection, log: Logger) {
       }
     },
 
+    async countUnfinished() {
+      const { rows } = await connection.executeSql(
+        `select name, state, count(*)::int from pgboss.job
+         where state in ('created', 'retry', 'failed') group by name, state`,
+      );
+      return rows as { name: string; state: string; count: number }[];
+    },
+
     start(workers: Worker[]) {
       loops.push(...workers.map(keepWorking));
     },

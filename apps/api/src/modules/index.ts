@@ -1,6 +1,7 @@
 import type { Module } from '../module';
 import { accountsModule } from './accounts';
 import { deploymentModule } from './deployment';
+import { feedModule } from './feed';
 import { noticesModule } from './notices';
 import { policiesModule } from './policies';
 import { sessionsModule } from './sessions';
@@ -11,5 +12,6 @@ export const modules: Module[] = [
   sessionsModule,
   noticesModule,
   policiesModule,
+  feedModule,
   accountsModule,
 ];

@@ -60,6 +60,12 @@ export const commonProblems = {
     es: 'Esta Idempotency-Key ya se usó para otra solicitud.',
   },
 
+  feed_cursor_ahead: {
+    status: 409,
+    en: 'This cursor is past the end of the feed. If the database was restored, read again from the start and skip the event ids that you know.',
+    es: 'Este cursor está más allá del final. Si se restauró la base de datos, lea desde el principio y omita los eventos que ya conoce.',
+  },
+
   required: { status: 422, en: 'This is required.', es: 'Este dato es obligatorio.' },
   invalid: { status: 422, en: 'This is not valid.', es: 'Este dato no es válido.' },
   too_long: { status: 422, en: 'This is too long.', es: 'Es demasiado largo.' },

@@ -1,5 +1,6 @@
 import type { Transaction } from '../../db/connection';
 import { feedEvents } from '../../db/schema/feed';
+import { bookTime } from './cut-off';
 
 type Subject = 'payment' | 'claim' | 'change_request' | 'preferences' | 'service_request';
 
@@ -12,5 +13,5 @@ export async function publish(
   type: `${Subject}.${string}`,
   data: Record<string, unknown>,
 ) {
-  await transaction.insert(feedEvents).values({ type, data });
+  await transaction.insert(feedEvents).values({ type, data, at: await bookTime(transaction) });
 }

@@ -3,6 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import { only, type Database, type Transaction } from '../../db/engine';
 import { ledgerEntries } from '../../db/schema/ledger';
 import { policies } from '../../db/schema/policies';
+import { bookTime } from '../feed';
 
 export interface Balance {
   /** Negative for a credit. */
@@ -45,5 +46,5 @@ export async function appendEntry(
   transaction: Transaction,
   entry: Omit<typeof ledgerEntries.$inferInsert, 'id'>,
 ) {
-  await transaction.insert(ledgerEntries).values(entry);
+  await transaction.insert(ledgerEntries).values({ at: await bookTime(transaction), ...entry });
 }

@@ -67,7 +67,7 @@ export function readSettings(environment: Environment): Settings {
   const insurer = readInsurer(given.INSURER_FILE ?? paths.demoInsurer);
 
   const faults = [
-    ...(isDemo ? [] : productionFaults(given)),
+    ...(isDemo ? demoFaults(given) : productionFaults(given)),
     ...(parsed.error?.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`) ?? []),
     ...insurer.faults,
   ];
@@ -80,6 +80,13 @@ export function readSettings(environment: Environment): Settings {
     mode: isDemo ? 'demo' : 'production',
     insurer: insurer.data,
   };
+}
+
+function demoFaults(given: Environment): string[] {
+  const isLive = given.STRIPE_SECRET_KEY?.includes('_live_');
+  return isLive
+    ? ["STRIPE_SECRET_KEY: the demo's sign-ins are public, so it takes test keys only"]
+    : [];
 }
 
 function productionFaults(given: Environment): string[] {
@@ -97,7 +104,9 @@ function productionFaults(given: Environment): string[] {
 
 function readInsurer(file: string): { data?: Insurer; faults: string[] } {
   try {
-    const { data, error } = insurerSchema.safeParse(JSON.parse(readFileSync(file, 'utf8')));
+    const { data, error } = insurerSchema.safeParse(
+      JSON.parse(new TextDecoder().decode(readFileSync(file))),
+    );
     const issues = error?.issues ?? [];
     return {
       data,

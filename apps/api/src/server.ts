@@ -11,7 +11,7 @@ export async function startServer(settings: Settings) {
   const context = await openContext(settings, createLog(settings));
   try {
     const workers = await declareJobs(context);
-    if (settings.mode === 'demo') await seedDemo(context);
+    if (settings.mode === 'demo') await context.connection.alone(() => seedDemo(context));
 
     const app = await buildApp(context);
     if (settings.METRICS_PORT) await (await import('./metrics')).serveMetrics(app, context);

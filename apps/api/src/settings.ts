@@ -20,7 +20,7 @@ const environmentSchema = z.object({
   DEMO: z.stringbool().default(false),
   DATA_DIR: z.string().default('.data'),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
-  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(10),
   INSURER_FILE: z.string().optional(),
   INTEGRATION_API_KEY: z.string().optional(),
   ENCRYPTION_KEY: z.string().min(32).optional(),

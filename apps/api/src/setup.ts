@@ -6,7 +6,7 @@ import { modules } from './modules';
 /** Makes a queue for every module's jobs, and returns their workers, not yet started. */
 export async function declareJobs(context: Context): Promise<Worker[]> {
   const jobs = modules.flatMap((module) => module.jobs ?? []);
-  await context.jobs.declare(jobs);
+  await context.connection.alone(() => context.jobs.declare(jobs));
   return jobs.map((job) => ({ ...job, work: (payload) => job.run(context, payload) }));
 }
 

@@ -17,6 +17,8 @@ export interface Connection {
   db: Database;
   /** Runs SQL outside any transaction. Without values it may be a script of several statements. */
   executeSql(text: string, values?: unknown[]): Promise<{ rows: unknown[] }>;
+  /** For setup: processes that start together take turns, and later ones find nothing to do. */
+  alone<Result>(work: () => Promise<Result>): Promise<Result>;
   /** How many queries are waiting for a free connection. */
   waiting(): number;
   close(): Promise<void>;

@@ -30,7 +30,7 @@ export async function openJobQueue(connection: Connection, log: Logger) {
     deleteAfterDays: 7,
   });
   boss.on('error', (err) => log.error({ err }, 'job queue failed'));
-  await boss.start();
+  await connection.alone(() => boss.start());
 
   const stopping = new AbortController();
   const loops: Promise<void>[] = [];

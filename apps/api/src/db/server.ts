@@ -20,14 +20,17 @@ export async function connectToServer(url: string, size: number, log: Logger): P
   pool.on('connect', (client) => client.on('error', noteLoss));
   pool.on('error', () => undefined);
 
+  const db = drizzle(pool, drizzleOptions);
   try {
-    await migrateAlone(pool);
+    await alone(pool, async () => {
+      await refuseNewerDatabase(db);
+      await migrate(db, migrationOptions);
+    });
   } catch (error) {
     await pool.end();
     throw error;
   }
 
-  const db = drizzle(pool, drizzleOptions);
   // Drizzle's own version never gives the connection back if BEGIN fails, as it does on a restart.
   db.transaction = async (work, config) => {
     const client = await pool.connect();
@@ -44,21 +47,19 @@ export async function connectToServer(url: string, size: number, log: Logger): P
       const results = [await pool.query<object>(text, values)].flat();
       return { rows: results.flatMap((result) => result.rows) };
     },
+    alone: (work) => alone(pool, work),
     waiting: () => pool.waitingCount,
     close: () => pool.end(),
   };
 }
 
-/** Processes that start together take turns, and the later ones find nothing to do. */
-async function migrateAlone(pool: pg.Pool) {
+async function alone<Result>(pool: pg.Pool, work: () => Promise<Result>): Promise<Result> {
   const client = await pool.connect().catch((error: NodeJS.ErrnoException) => {
     throw new StartupError(`Cannot connect to DATABASE_URL: ${error.message || error.code}`);
   });
   try {
-    await client.query("select pg_advisory_lock(hashtext('migrations'))");
-    const db = drizzle(client, drizzleOptions);
-    await refuseNewerDatabase(db);
-    await migrate(db, migrationOptions);
+    await client.query("select pg_advisory_lock(hashtext('setup'))");
+    return await work();
   } finally {
     // Closing the connection frees the lock.
     client.release(true);

@@ -2,6 +2,7 @@ import type { Module } from '../module';
 import { accountsModule } from './accounts';
 import { deploymentModule } from './deployment';
 import { feedModule } from './feed';
+import { feedbackModule } from './feedback';
 import { noticesModule } from './notices';
 import { policiesModule } from './policies';
 import { sessionsModule } from './sessions';
@@ -14,4 +15,5 @@ export const modules: Module[] = [
   policiesModule,
   feedModule,
   accountsModule,
+  feedbackModule,
 ];

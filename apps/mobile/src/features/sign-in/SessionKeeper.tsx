@@ -3,7 +3,13 @@ import { hideFromAppSwitcher } from '../../platform/app-switcher';
 import { emptyVault } from '../../platform/token-vault';
 import { api } from '../../services/api';
 import { onReconnect } from '../../services/online';
-import { idleMs, knownAccount, useAccount } from '../../services/session';
+import {
+  finishDepartures,
+  idleMs,
+  knownAccount,
+  useAccount,
+  useSession,
+} from '../../services/session';
 import { reportSignOuts } from './sign-out';
 
 const CHECK_EVERY_MS = 5000;
@@ -22,6 +28,10 @@ function keepAliveWhileTouched(): () => void {
 
 export function SessionKeeper() {
   const isOpen = useAccount() !== null;
+  const knownId = useSession((session) => session.account?.id);
+
+  // Also when another tab has signed out, since that tab may not have the database.
+  useEffect(() => void finishDepartures(), [knownId]);
 
   useEffect(() => {
     // The iOS keychain outlives an uninstall, and the rest of the app's data does not.

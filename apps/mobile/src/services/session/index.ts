@@ -1,6 +1,7 @@
 export { currentAccount, ScreenAccountContext, useAccount } from './account';
 export { idleMs, noteTouch } from './activity';
 export {
+  finishDepartures,
   onSignIn,
   onSignOut,
   openSession,

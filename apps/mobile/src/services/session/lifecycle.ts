@@ -1,6 +1,6 @@
 /** An account's arrival on the device and its departure, in which features take part. */
 import { emptyVault } from '../../platform/token-vault';
-import { forgetValuesOf } from '../storage';
+import { forgetValuesOf, stored } from '../storage';
 import { noteTouch } from './activity';
 import {
   knownAccount,
@@ -54,26 +54,53 @@ export async function signOutNotices(accountId: string): Promise<SignOutNotices>
   };
 }
 
-async function wipe(accountId: string, reason: Departure, keep: boolean) {
+/** On disk until done, so that neither a crash nor a tab without the database leaves data behind. */
+const unfinished = stored<{ accountId: string; reason: Departure; keep: boolean }[]>(
+  'departures',
+  [],
+);
+
+const strikeOff = (accountId: string) =>
+  unfinished.set(unfinished.get().filter((departure) => departure.accountId !== accountId));
+
+async function wipeDeparted() {
+  for (const { accountId, ...how } of unfinished.get()) {
+    const steps = [...signOutSteps].map(async (step) => step.wipe?.(accountId, how));
+    const results = await Promise.allSettled(steps);
+    await forgetValuesOf(accountId);
+    if (results.every(({ status }) => status === 'fulfilled')) await strikeOff(accountId);
+  }
+}
+
+let wiping = Promise.resolve();
+
+export function finishDepartures(): Promise<void> {
+  wiping = wiping.then(wipeDeparted, wipeDeparted);
+  return wiping;
+}
+
+async function beginDeparture(accountId: string, reason: Departure, keep: boolean) {
+  await unfinished.set([...unfinished.get(), { accountId, reason, keep }]);
   await emptyVault();
-  await runAll(signOutSteps, (step) => step.wipe?.(accountId, { reason, keep }));
-  await forgetValuesOf(accountId);
 }
 
 /** Takes the known account and its data off the device. */
 export async function removeAccount(reason: Departure, keep = false): Promise<void> {
   const accountId = knownAccount.get()?.account.id;
   if (!accountId) return;
-  await knownAccount.clear();
-  await wipe(accountId, reason, keep);
+  await Promise.all([beginDeparture(accountId, reason, keep), knownAccount.clear()]);
+  await finishDepartures();
 }
 
 export async function openSession(known: KnownAccount, tokens: Tokens): Promise<void> {
   const formerId = knownAccount.get()?.account.id;
   if (formerId && formerId !== known.account.id) {
     lock();
-    await wipe(formerId, 'replaced', false);
+    await beginDeparture(formerId, 'replaced', false);
   }
+  await finishDepartures();
+  await strikeOff(known.account.id);
+
   noteTouch();
   const remembered = knownAccount.set(known);
   setTokens(known.account, tokens);

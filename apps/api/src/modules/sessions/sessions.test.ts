@@ -1,0 +1,179 @@
+import { eq } from 'drizzle-orm';
+import { describe, expect, test } from 'vitest';
+import { pushTokens } from '../../db/schema/notices';
+import { sessions } from '../../db/schema/users';
+import { hashOf } from '../../http/caller';
+import { startApi, testPassword, travel, type TestClient } from '../../testing';
+import { sweepJob } from './sweep';
+
+const api = await startApi();
+
+const signIn = (device: TestClient, email: string, more = {}) =>
+  device.post('/auth/sign-in', { email, password: testPassword, ...more });
+const guess = (device: TestClient, email: string) => signIn(device, email, { password: 'wrong' });
+const refresh = (refreshToken: string) => api.visitor().post('/auth/refresh', { refreshToken });
+const statusWith = async (token: string) =>
+  (await api.visitor().withToken(token).get('/me')).status;
+
+async function registerPush({ deviceId, user }) {
+  const device = hashOf(deviceId);
+  await api.db
+    .insert(pushTokens)
+    .values({ device, userId: user.id, token: device, language: 'en' });
+  return async () => (await api.db.$count(pushTokens, eq(pushTokens.device, device))) === 1;
+}
+
+describe('sign-in', () => {
+  test('takes an email as typed, and stores neither token nor password', async () => {
+    const { user } = await api.customer();
+    const { body } = await signIn(api.visitor(), `  ${user.email.toUpperCase()} `);
+
+    expect(await statusWith(body.accessToken)).toBe(200);
+    expect(user.passwordHash).toMatch(/^\$argon2id\$/);
+    const kept = JSON.stringify([await api.db.select().from(sessions), api.logLines]);
+    for (const secret of [body.accessToken, body.refreshToken, testPassword]) {
+      expect(kept).not.toContain(secret);
+    }
+  });
+
+  test('answers and throttles an unknown email just as a wrong password', async () => {
+    const { user } = await api.customer();
+    async function answers(email: string) {
+      const stranger = api.visitor();
+      const replies = [];
+      for (let count = 0; count < 11; count++) replies.push((await guess(stranger, email)).body);
+      return replies;
+    }
+    const forKnown = await answers(user.email);
+
+    expect(forKnown.map(({ status }) => status)).toEqual([...Array(10).fill(401), 429]);
+    expect(await answers('nobody@example.com')).toEqual(forKnown);
+    expect((await signIn(api.visitor(), user.email)).status).toBe(200);
+  });
+
+  test("guesses from many addresses are capped, but not the owner's own device", async () => {
+    const owner = await api.customer();
+    const { email } = owner.user;
+    const guesses = await Promise.all(
+      Array.from({ length: 55 }, () => guess(api.visitor(), email)),
+    );
+
+    expect(guesses.filter(({ status }) => status === 401)).toHaveLength(50);
+    expect((await signIn(owner, email)).status).toBe(200);
+    expect((await signIn(api.visitor(), email)).status).toBe(429);
+    travel({ minutes: 15, seconds: 1 });
+    expect((await signIn(api.visitor(), email)).status).toBe(200);
+  });
+});
+
+describe('lifetimes', () => {
+  test('use keeps a session alive, polling does not, and the refresh token dies with it', async () => {
+    const customer = await api.customer();
+    const poll = () => customer.get('/me', { headers: { 'x-background': '1' } });
+    travel({ minutes: 12 });
+    expect((await customer.get('/me')).status).toBe(200);
+    travel({ minutes: 12 });
+    expect((await poll()).status).toBe(200);
+    travel({ minutes: 3, seconds: 1 });
+
+    expect((await poll()).status).toBe(401);
+    expect((await refresh(customer.refreshToken)).status).toBe(401);
+  });
+
+  test('a refresh rotates both tokens, and tolerates one lost reply', async () => {
+    const customer = await api.customer();
+    const lost = (await refresh(customer.refreshToken)).body;
+    const received = (await refresh(customer.refreshToken)).body;
+
+    expect(await statusWith(customer.token)).toBe(401);
+    expect(await statusWith(lost.accessToken)).toBe(401);
+    expect(await statusWith(received.accessToken)).toBe(200);
+    expect((await refresh(customer.refreshToken)).status).toBe(401);
+    expect((await refresh(lost.refreshToken)).status).toBe(401);
+    expect((await refresh(received.refreshToken)).status).toBe(200);
+  });
+
+  test('with biometrics, the refresh token lasts 90 days from the password', async () => {
+    const customer = await api.customer();
+    const { body } = await customer.put('/me/biometrics', { enabled: true });
+    travel({ days: 89 });
+    expect(await statusWith(customer.token)).toBe(401);
+    expect((await refresh(customer.refreshToken)).status).toBe(401);
+
+    const unlocked = (await refresh(body.refreshToken)).body;
+    expect(unlocked.user.biometricEnabled).toBe(true);
+    const again = await customer
+      .withToken(unlocked.accessToken)
+      .put('/me/biometrics', { enabled: true });
+    travel({ days: 2 });
+    expect((await refresh(again.body.refreshToken)).status).toBe(401);
+  });
+
+  test('turning biometrics off, or signing in anew on the device, ends the long life', async () => {
+    const customer = await api.customer();
+    const first = (await signIn(customer, customer.user.email, { biometrics: true })).body;
+    const second = (await signIn(customer, customer.user.email, { biometrics: true })).body;
+    travel({ days: 1 });
+    expect((await refresh(first.refreshToken)).status).toBe(401);
+
+    const { accessToken } = (await refresh(second.refreshToken)).body;
+    const off = await customer.withToken(accessToken).put('/me/biometrics', { enabled: false });
+    travel({ minutes: 16 });
+    expect((await refresh(off.body.refreshToken)).status).toBe(401);
+  });
+});
+
+describe('sign-out', () => {
+  test.each(['access token', 'refresh token', 'session id'])(
+    'by %s kills both tokens and the push token',
+    async (by) => {
+      const customer = await api.customer();
+      const elsewhere = await api.signIn(customer.user);
+      const { body } = await signIn(customer, customer.user.email);
+      const getsPushes = await registerPush(customer);
+      const reply = await customer
+        .withToken(by === 'access token' ? body.accessToken : undefined)
+        .post('/auth/sign-out', {
+          refreshToken: by === 'refresh token' ? body.refreshToken : undefined,
+          sessionId: by === 'session id' ? body.sessionId : undefined,
+        });
+
+      expect(reply.status).toBe(204);
+      expect(await statusWith(body.accessToken)).toBe(401);
+      expect((await refresh(body.refreshToken)).status).toBe(401);
+      expect(await getsPushes()).toBe(false);
+      expect(await statusWith(elsewhere.token)).toBe(200);
+    },
+  );
+
+  test('a session id works only from its device, and spares a later sign-in there', async () => {
+    const customer = await api.customer();
+    const { sessionId, accessToken } = (await signIn(customer, customer.user.email)).body;
+    await api.visitor().post('/auth/sign-out', { sessionId });
+    expect(await statusWith(accessToken)).toBe(200);
+
+    travel({ minutes: 1 });
+    const later = (await signIn(customer, customer.user.email)).body;
+    const getsPushes = await registerPush(customer);
+    await customer.withToken().post('/auth/sign-out', { sessionId });
+
+    expect(await statusWith(customer.token)).toBe(401);
+    expect(await statusWith(accessToken)).toBe(401);
+    expect(await statusWith(later.accessToken)).toBe(200);
+    expect(await getsPushes()).toBe(true);
+  });
+
+  test("another account's sign-in, or 90 days unused, stops a device's pushes", async () => {
+    const [first, second] = [await api.customer(), await api.customer()];
+    const [firstGetsPushes, secondGetsPushes] = [
+      await registerPush(first),
+      await registerPush(second),
+    ];
+    await signIn(first, second.user.email);
+    expect([await firstGetsPushes(), await secondGetsPushes()]).toEqual([false, true]);
+
+    travel({ days: 91 });
+    await api.runPeriodic(sweepJob);
+    expect(await secondGetsPushes()).toBe(false);
+  });
+});

@@ -3,6 +3,7 @@ import { accountsModule } from './accounts';
 import { deploymentModule } from './deployment';
 import { feedModule } from './feed';
 import { feedbackModule } from './feedback';
+import { idCardsModule } from './id-cards';
 import { noticesModule } from './notices';
 import { policiesModule } from './policies';
 import { sessionsModule } from './sessions';
@@ -13,6 +14,7 @@ export const modules: Module[] = [
   sessionsModule,
   noticesModule,
   policiesModule,
+  idCardsModule,
   feedModule,
   accountsModule,
   feedbackModule,

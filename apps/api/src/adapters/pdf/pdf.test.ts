@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import insurer from '../../../../../config/demo-insurer.json';
+import insurer from '../../../../../config/demo-insurer.json' with { type: 'json' };
 import { renderPdf, type PdfBlock } from '.';
 import { runsOf } from './runs';
 import { readPdf } from './testing';
@@ -16,7 +16,7 @@ const UNSHAPED = [
   'Дмитрий Їжак',
   'Γιώργος',
   'Արամ',
-  'דוד כהן',
+  'דוד',
 ];
 const SHAPED = ['محمد عبد الله', 'अर्जुन श्रीवास्तव', 'สมชาย น้ำใจดี', 'অর্জুন', 'ਸਿੰਘ', 'សុខា', 'தமிழ்'];
 

@@ -7,7 +7,8 @@ export async function readPdf(bytes: Uint8Array): Promise<string[]> {
   for (let number = 1; number <= pdf.numPages; number++) {
     const { items } = await (await pdf.getPage(number)).getTextContent();
     const pieces = items.map((item) => ('str' in item ? item.str + (item.hasEOL ? ' ' : '') : ''));
-    pages.push(pieces.join('').replace(/\s+/g, ' '));
+    // A mark that the font draws apart from its letter reads as a control character.
+    pages.push(pieces.join('').replace(/[\s\p{Cc}]+/gu, ' '));
   }
   await pdf.destroy();
   return pages;

@@ -1,0 +1,16 @@
+export const en = {
+  useCurrent: 'Use my current position',
+  locating: 'Finding your position…',
+  current: 'Your current position',
+  near: 'Near {{town}}',
+  rough: 'It may be off by {{feet}} feet, so add a landmark.',
+  change: 'Change',
+  changeLocation: 'Change the location',
+  denied: 'Location is off for this app',
+  unavailable: 'We could not get your position',
+  typeInstead: 'Enter an address or ZIP code instead.',
+  address: 'Address or ZIP code',
+  addressHint: 'A road and a town will do.',
+  landmark: 'Landmark (optional)',
+  landmarkHint: 'An exit, a cross street or a store nearby.',
+};

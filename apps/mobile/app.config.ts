@@ -35,6 +35,17 @@ const config: ExpoConfig = {
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-local-authentication', { faceIDPermission: 'Face ID unlocks your account.' }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Your position tells roadside help where you are, and finds places near you.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    '@maplibre/maplibre-react-native',
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
   ],
   experiments: { reactCompiler: true },

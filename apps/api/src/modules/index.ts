@@ -4,6 +4,7 @@ import { deploymentModule } from './deployment';
 import { feedModule } from './feed';
 import { feedbackModule } from './feedback';
 import { idCardsModule } from './id-cards';
+import { geocodingModule } from './geocoding';
 import { noticesModule } from './notices';
 import { policiesModule } from './policies';
 import { sessionsModule } from './sessions';
@@ -18,4 +19,5 @@ export const modules: Module[] = [
   feedModule,
   accountsModule,
   feedbackModule,
+  geocodingModule,
 ];

@@ -13,7 +13,9 @@ interface RowProps {
   icon?: Glyph;
   /** A short text at the end, such as an amount or a distance. */
   value?: string;
-  /** Stands under the text: a badge, say. */
+  /** Stands beside the text, or under it where there is no room. */
+  badge?: ReactNode;
+  /** Stands under the text. */
   children?: ReactNode;
   /** Stands at the end, in place of the chevron. It may be a button only if the row is not one. */
   trailing?: ReactNode;
@@ -28,14 +30,19 @@ export function Row({ title, detail, icon, value, trailing, onPress, danger, ...
     <>
       {icon && <Icon as={icon} color={danger ? 'danger' : 'accent'} />}
       <Stack grow gap="none">
-        <Text variant="strong" color={danger ? 'danger' : 'ink'}>
-          {title}
-        </Text>
-        {detail ? (
-          <Text variant="caption" color="inkMuted">
-            {detail}
-          </Text>
-        ) : null}
+        <View style={styles.words}>
+          <View style={styles.wraps}>
+            <Text variant="strong" color={danger ? 'danger' : 'ink'}>
+              {title}
+            </Text>
+            {detail ? (
+              <Text variant="caption" color="inkMuted">
+                {detail}
+              </Text>
+            ) : null}
+          </View>
+          {props.badge ? <View style={styles.wraps}>{props.badge}</View> : null}
+        </View>
         {props.children ? <View style={styles.under}>{props.children}</View> : null}
       </Stack>
       {value ? <Text style={styles.value}>{value}</Text> : null}
@@ -81,6 +88,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: radius.plate,
+  },
+  words: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.xs,
   },
   under: { marginTop: space.xs, gap: space.xs },
   value: { maxWidth: '45%', textAlign: 'right' },

@@ -11,6 +11,8 @@ export { Header } from './Header';
 export { Icon, type Glyph } from './Icon';
 export { useReducedMotion } from './motion';
 export { DemoHint, Notice } from './Notice';
+export { PdfButton } from './PdfButton';
+export { PdfView } from './PdfView';
 export { QueryView } from './QueryView';
 export { KeyValue, Row } from './Row';
 export { Screen } from './Screen';

@@ -19,4 +19,14 @@ export const en = {
   notLoaded: 'This did not load',
   notRefreshed: 'Could not refresh',
   stale: 'This is what was last saved on this device.',
+  pdf: {
+    printOrShare: 'Print/Share PDF',
+    ready: 'Your PDF is ready',
+    print: 'Print',
+    share: 'Share',
+    download: 'Download',
+    page: 'Page {{page}} of {{total}}',
+    notShown: 'This PDF cannot be shown here',
+    notShownHelp: 'You can still print or share it.',
+  },
 };

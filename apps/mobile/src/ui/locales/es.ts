@@ -21,4 +21,14 @@ export const es: typeof en = {
   notLoaded: 'No se pudo cargar',
   notRefreshed: 'No se pudo actualizar',
   stale: 'Esto es lo último que se guardó en este dispositivo.',
+  pdf: {
+    printOrShare: 'Imprimir/Compartir PDF',
+    ready: 'Su PDF está listo',
+    print: 'Imprimir',
+    share: 'Compartir',
+    download: 'Descargar',
+    page: 'Página {{page}} de {{total}}',
+    notShown: 'No se puede mostrar este PDF aquí',
+    notShownHelp: 'Aún puede imprimirlo o compartirlo.',
+  },
 };

@@ -1,0 +1,15 @@
+export const en = {
+  greeting: 'Hello, {{name}}',
+  idCard: 'ID Card',
+  pay: 'Pay',
+  policies: 'Your policies',
+  noPolicies: 'No policies yet',
+  noPoliciesHelp: 'If you expected to see one, call us.',
+  help: 'Help on the road',
+  claims: 'Claims',
+  account: 'Your account',
+  changes: 'Policy Changes',
+  documents: 'Documents',
+  feedback: 'Feedback',
+  settings: 'Settings',
+};

@@ -1,0 +1,64 @@
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import CreditCard from 'lucide-react-native/icons/credit-card';
+import Languages from 'lucide-react-native/icons/languages';
+import Phone from 'lucide-react-native/icons/phone';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useLayoutEffect } from 'react';
+import { useDeployment } from '../../services/deployment';
+import { chooseLanguage, useLanguage } from '../../services/i18n';
+import type { ScreenProps } from '../../services/navigation';
+import { DemoHint, List, Row, Screen, Stack, Tile, useCall } from '../../ui';
+import { SavedCardButton, useSavedCards } from '../saved-cards';
+import { useT } from './strings';
+import { EmergencyTiles, ServiceTiles } from './Tiles';
+
+export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
+  const t = useT();
+  const call = useCall();
+  const { insurer, demo } = useDeployment();
+  const otherLanguage = useLanguage() === 'en' ? 'es' : 'en';
+  const hasSavedCard = useSavedCards().length > 0;
+  const { navigate } = navigation;
+
+  useLayoutEffect(() => navigation.setOptions({ title: insurer.name }), [navigation, insurer.name]);
+
+  return (
+    <Screen footer={hasSavedCard && <SavedCardButton kind="primary" />}>
+      {demo ? <DemoHint message={t('demo', { insurer: insurer.name })} /> : null}
+      <Stack gap="sm">
+        <Tile
+          wide
+          kind="sign"
+          icon={UserRound}
+          label={t('tiles.signIn')}
+          detail={t('signInFor')}
+          onPress={() => navigate('SignIn')}
+        />
+        <EmergencyTiles />
+        <ServiceTiles
+          first={
+            <Tile
+              icon={CreditCard}
+              label={t('tiles.expressPay')}
+              onPress={() => navigate('ExpressPay')}
+            />
+          }
+        />
+      </Stack>
+      <List>
+        <Row
+          icon={Phone}
+          title={t('talk')}
+          detail={insurer.phones.service}
+          onPress={() => call(insurer.phones.service)}
+        />
+        <Row icon={ClipboardList} title={t('ownClaims')} onPress={() => navigate('Claims')} />
+        <Row
+          icon={Languages}
+          title={t('otherLanguage')}
+          onPress={() => void chooseLanguage(otherLanguage)}
+        />
+      </List>
+    </Screen>
+  );
+}

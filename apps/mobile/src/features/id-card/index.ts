@@ -1,0 +1,3 @@
+export { IdCardScreen } from './IdCardScreen';
+export { SavedCardsSync } from './SavedCardsSync';
+export { SaveCardsOffer } from './Saving';

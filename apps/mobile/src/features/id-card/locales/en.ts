@@ -1,0 +1,20 @@
+export const en = {
+  policy: 'Policy',
+  paperTitle: 'Your card is on paper',
+  notAvailable: 'Digital ID card is not available in your state; a paper card has been mailed.',
+  notActive: 'This policy is not active',
+  lapsed: 'Policy {{number}} has lapsed, so it has no ID card. Call us before you drive.',
+  cancelled: 'Policy {{number}} was canceled, so it has no ID card. Call us before you drive.',
+  noCard: 'No ID card to show',
+  noAutoPolicy: 'ID cards come with an auto policy, and this account has none.',
+  noVehicle: 'We have no insured vehicle on file for this policy. Call us if that is wrong.',
+  save: 'Save to device',
+  saved: 'Saved on this device',
+  savedMeans: 'Anyone holding this device can open the card, with no signal and no password.',
+  addToHomeScreen: 'Add this page to your home screen, so that your browser keeps it.',
+  offer: {
+    title: 'Ready for a traffic stop?',
+    body: 'A saved card opens in one tap, with no signal and no password.',
+    notNow: 'Not now',
+  },
+};

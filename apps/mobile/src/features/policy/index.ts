@@ -1,0 +1,11 @@
+export { AmountDue } from './AmountDue';
+export { policyIcons, PolicyStatusBadge, usePolicyName, vehicleName } from './naming';
+export { PolicyScreen } from './PolicyScreen';
+export {
+  policiesQuery,
+  policyQuery,
+  usePolicies,
+  usePolicy,
+  type Policy,
+  type PolicyDetail,
+} from './queries';

@@ -1,0 +1,100 @@
+import { inShowingOrder, standingOf } from '@insurance/domain/id-card';
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import Maximize from 'lucide-react-native/icons/maximize';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useFormat } from '../../services/i18n';
+import { useAppNavigation } from '../../services/navigation';
+import { Button, Choice, ErrorNotice, PdfButton, PdfView, QueryView, Screen } from '../../ui';
+import { cardPdfQuery, loadCardPdf } from './card-pdf';
+import { CardFace } from './CardFace';
+import { handOver } from './hand-over';
+import { StandingBadge } from './StandingBadge';
+import type { IdCard } from './store';
+import { useT } from './strings';
+import { useToday } from './today';
+
+const STATE_FORM_HEIGHT = 440;
+
+interface Props {
+  /** At least one. */
+  cards: IdCard[];
+  above: ReactNode;
+  below: (card: IdCard) => ReactNode;
+}
+
+/** A screen that shows one card at a time, starting with one that is in force. */
+export function CardDeck({ cards, above, below }: Props) {
+  const t = useT();
+  const format = useFormat();
+  const navigation = useAppNavigation();
+  const client = useQueryClient();
+  const today = useToday();
+  const [chosenId, setChosenId] = useState<string>();
+
+  const fullScreen = useMutation({
+    async mutationFn(card: IdCard) {
+      const pdf = card.form === 'state' ? await client.fetchQuery(cardPdfQuery(card)) : undefined;
+      handOver(navigation, { card, pdf });
+    },
+  });
+
+  const ordered = inShowingOrder(cards, today);
+  const card = ordered.find(({ id }) => id === chosenId) ?? ordered[0];
+  if (!card) return null;
+
+  function nameOf(each: IdCard) {
+    const notes = {
+      inForce: '',
+      upcoming: t('starts', { date: format.date(each.effective) }),
+      expired: t('ended', { date: format.date(each.expires) }),
+    };
+    return [each.vehicle.name, notes[standingOf(each, today)]].filter(Boolean).join('\n');
+  }
+
+  return (
+    <Screen
+      footer={
+        <>
+          <ErrorNotice error={fullScreen.error} />
+          <Button icon={Maximize} label={t('fullScreen')} onPress={() => fullScreen.mutate(card)} />
+        </>
+      }
+    >
+      {above}
+      {card.form === 'state' ? <StateForm key={card.id} card={card} /> : <CardFace card={card} />}
+      {ordered.length > 1 && (
+        <Choice
+          segmented
+          label={t('whichCard')}
+          options={ordered.map((each) => ({ value: each.id, label: nameOf(each) }))}
+          value={card.id}
+          onChange={setChosenId}
+        />
+      )}
+      {below(card)}
+      <PdfButton
+        key={`pdf ${card.id}`}
+        filename={`ID card ${card.vehicle.name}.pdf`}
+        load={() => loadCardPdf(card)}
+      />
+    </Screen>
+  );
+}
+
+/** A state's own form is shown as the insurer supplied it, barcode and all. */
+function StateForm({ card }: { card: IdCard }) {
+  const pdf = useQuery(cardPdfQuery(card));
+  return (
+    <>
+      <StandingBadge card={card} />
+      <QueryView query={pdf}>
+        {(bytes) => (
+          <View style={{ height: STATE_FORM_HEIGHT }}>
+            <PdfView bytes={bytes} title={card.vehicle.name} />
+          </View>
+        )}
+      </QueryView>
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+export const en = {
+  show: 'Show saved ID card',
+  savedCopy: 'Saved copy, last updated {{date}}',
+  expired: 'Expired',
+  starts: 'Starts {{date}}',
+  ended: 'Ended {{date}}',
+  whichCard: 'Your cards',
+  fullScreen: 'Full-screen view',
+  leaveFullScreen: 'Close full screen',
+  proof: 'Proof of insurance',
+  none: 'No saved ID card',
+  howToSave: 'Save your card to this device, and it opens here with no signal and no password.',
+  withdrawn: 'Your saved card was withdrawn, because its policy or vehicle changed.',
+  openCards: 'Go to my ID cards',
+  keepAtSignOut: 'Keep my saved ID cards on this device',
+  remove: {
+    action: 'Remove from device',
+    question: 'Remove the saved cards?',
+    consequence: 'To show this policy’s cards again, you will have to sign in.',
+    confirm: 'Remove',
+  },
+};

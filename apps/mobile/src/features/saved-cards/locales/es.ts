@@ -1,0 +1,24 @@
+import type { en } from './en';
+
+export const es: typeof en = {
+  show: 'Mostrar tarjeta guardada',
+  savedCopy: 'Copia guardada, actualizada el {{date}}',
+  expired: 'Vencida',
+  starts: 'Empieza el {{date}}',
+  ended: 'Terminó el {{date}}',
+  whichCard: 'Sus tarjetas',
+  fullScreen: 'Pantalla completa',
+  leaveFullScreen: 'Cerrar pantalla completa',
+  proof: 'Comprobante de seguro',
+  none: 'No hay tarjetas guardadas',
+  howToSave: 'Guarde su tarjeta en este dispositivo y se abrirá aquí sin señal ni contraseña.',
+  withdrawn: 'Su tarjeta guardada se retiró porque cambió la póliza o el vehículo.',
+  openCards: 'Ir a mis tarjetas',
+  keepAtSignOut: 'Conservar mis tarjetas guardadas en este dispositivo',
+  remove: {
+    action: 'Quitar del dispositivo',
+    question: '¿Quitar las tarjetas guardadas?',
+    consequence: 'Para volver a mostrar las tarjetas de esta póliza tendrá que iniciar sesión.',
+    confirm: 'Quitar',
+  },
+};

@@ -1,6 +1,9 @@
 /** All that the first screen can do without. A browser loads it as one script of its own. */
 import '../services/zod-settings';
 import type { ComponentType } from 'react';
+import { DashboardScreen } from '../features/dashboard';
+import { IdCardScreen, SavedCardsSync } from '../features/id-card';
+import { PolicyScreen } from '../features/policy';
 import {
   ChangePasswordScreen,
   DeleteAccountScreen,
@@ -26,7 +29,10 @@ export const screens: Screens = {
   ChangePassword: ChangePasswordScreen,
   Devices: DevicesScreen,
   DeleteAccount: DeleteAccountScreen,
+  Dashboard: DashboardScreen,
+  Policy: PolicyScreen,
+  IdCard: IdCardScreen,
 };
 
 /** Components that draw nothing and work for as long as the app runs. */
-export const background: ComponentType[] = [SessionKeeper, EmailLanguage];
+export const background: ComponentType[] = [SessionKeeper, EmailLanguage, SavedCardsSync];

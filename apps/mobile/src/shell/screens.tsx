@@ -1,4 +1,6 @@
 import { useEffect } from 'react';
+import { HomeScreen } from '../features/home';
+import { FullScreenCardScreen, SavedCardsScreen } from '../features/saved-cards';
 import { useUpdateNeeded } from '../services/deployment';
 import type { RouteName, ScreenProps } from '../services/navigation';
 import { NotFoundScreen, NotLoaded, StillLoading, UpdateNeeded } from './Fallbacks';
@@ -7,6 +9,9 @@ import { loadDeferred, useDeferred } from './use-deferred';
 
 /** The only screens in the entry script. All others are listed in `deferred.ts`. */
 export const firstScreens: Screens = {
+  Home: HomeScreen,
+  SavedCards: SavedCardsScreen,
+  FullScreenCard: FullScreenCardScreen,
   NotFound: NotFoundScreen,
 };
 

@@ -4,6 +4,7 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useEffect } from 'react';
 import type { Account } from '../../services/session';
 import { Button, ErrorNotice, Notice, Outcome, Screen } from '../../ui';
+import { SavedCardButton, useSavedCards } from '../saved-cards';
 import { MOST_FAILURES, unlock, useUnlockTries } from './biometrics';
 import { SignOutButton } from './SignOutButton';
 import { useT } from './strings';
@@ -21,7 +22,7 @@ export function BiometricUnlock({ account, note, atLaunch, onUsePassword }: Prop
   const { mutate: ask, isPending, error } = useMutation({ mutationFn: unlock });
 
   // Unasked, a prompt would cover the saved card, and a glance could unlock at a traffic stop.
-  const askAtOnce = atLaunch;
+  const askAtOnce = useSavedCards().length === 0 && atLaunch;
   useEffect(() => {
     if (askAtOnce && !useUnlockTries.getState().prompted) ask();
   }, [askAtOnce, ask]);
@@ -40,6 +41,7 @@ export function BiometricUnlock({ account, note, atLaunch, onUsePassword }: Prop
         </>
       }
     >
+      <SavedCardButton />
       {note ? <Notice message={note} /> : null}
       {failures > 0 && (
         <Notice

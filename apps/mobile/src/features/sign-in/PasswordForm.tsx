@@ -11,6 +11,7 @@ import type { KnownAccount } from '../../services/session';
 import { useStored } from '../../services/storage';
 import { Button, DemoHint, ErrorNotice, List, Notice, Row, Screen, Stack, Toggle } from '../../ui';
 import { FormText } from '../../ui/form';
+import { SavedCardButton } from '../saved-cards';
 import { useHasBiometrics } from './BiometricsToggle';
 import { passwordHasWorked, signIn, type Credentials } from './sign-in';
 import { SignOutButton } from './SignOutButton';
@@ -31,6 +32,7 @@ export function PasswordForm({ known, note }: { known: KnownAccount | null; note
 
   return (
     <Screen footer={<Button label={t('signIn')} busy={busy} onPress={submit} />}>
+      <SavedCardButton />
       {note && !error ? <Notice message={note} /> : null}
       <ErrorNotice error={error} />
       <FormText

@@ -13,6 +13,7 @@ export type Routes = {
   Policy: { policyId: string };
   IdCard: { policyId?: string } | undefined;
   SavedCards: undefined;
+  FullScreenCard: undefined;
 
   PayBill: { policyId?: string } | undefined;
   ExpressPay: undefined;
@@ -60,6 +61,7 @@ export const routes: Record<RouteName, { path: string; access: Access }> = {
   Policy: { path: 'policies/:policyId', access: 'account' },
   IdCard: { path: 'id-card', access: 'account' },
   SavedCards: { path: 'saved-cards', access: 'public' },
+  FullScreenCard: { path: 'full-screen-card', access: 'public' },
 
   PayBill: { path: 'pay', access: 'account' },
   ExpressPay: { path: 'express-pay', access: 'public' },

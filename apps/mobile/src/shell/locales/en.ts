@@ -12,6 +12,7 @@ export const en = {
     Dashboard: 'Dashboard',
     Policy: 'Policy',
     IdCard: 'ID Card',
+    FullScreenCard: 'Proof of Insurance',
     SavedCards: 'Saved ID Cards',
 
     PayBill: 'Pay Bill',

@@ -14,6 +14,7 @@ export const es: typeof en = {
     Dashboard: 'Mi cuenta',
     Policy: 'Póliza',
     IdCard: 'Tarjeta de seguro',
+    FullScreenCard: 'Comprobante de seguro',
     SavedCards: 'Tarjetas guardadas',
 
     PayBill: 'Pagar factura',

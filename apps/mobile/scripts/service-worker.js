@@ -1,4 +1,4 @@
-/* global self, caches, BUILD */
+/* global BUILD */
 // Keeps the app's own files, so that it opens with no network. `BUILD` is put in front of this file
 // by build-web.mjs. Nothing from the API is ever kept here.
 
@@ -8,9 +8,9 @@ const SERVER_PAGES = /^\/(api|console|metrics|\.well-known)(\/|$)/;
 
 self.addEventListener('install', (event) => {
   event.waitUntil(caches.open(CACHE).then((cache) => cache.addAll(['/', ...BUILD.atInstall])));
+  self.skipWaiting();
 });
 
-// A new build takes over only once the old one's tabs have closed, so none loses its files.
 self.addEventListener('activate', (event) => {
   event.waitUntil(dropOlderBuilds().then(() => self.clients.claim()));
 });
@@ -21,15 +21,18 @@ self.addEventListener('fetch', (event) => {
 
   if (BUILD.atInstall.includes(pathname) || BUILD.onFirstUse.includes(pathname)) {
     event.respondWith(keptOrFetched(pathname));
+  } else if (pathname.startsWith('/_expo/')) {
+    event.respondWith(caches.match(pathname).then((kept) => kept ?? fetch(event.request)));
   } else if (event.request.mode === 'navigate' && !SERVER_PAGES.test(pathname)) {
     event.respondWith(keptOrFetched('/'));
   }
 });
 
+/** Spares the build before this one, which an open tab may still be running. */
 async function dropOlderBuilds() {
   const names = await caches.keys();
   const older = names.filter((name) => name.startsWith(PREFIX) && name !== CACHE);
-  await Promise.all(older.map((name) => caches.delete(name)));
+  await Promise.all(older.slice(0, -1).map((name) => caches.delete(name)));
 }
 
 async function keptOrFetched(path) {

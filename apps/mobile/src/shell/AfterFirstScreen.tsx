@@ -3,6 +3,7 @@ import { AppState } from 'react-native';
 import { keepAppForOffline } from '../platform/app-updates';
 import { refreshDeployment } from '../services/deployment';
 import { onReconnect } from '../services/online';
+import { ErrorBoundary } from './ErrorBoundary';
 import { loadDeferred, useDeferred } from './use-deferred';
 
 /** Long enough for the one tap that opens a saved card to find the app idle. */
@@ -13,6 +14,9 @@ function startTheRest() {
   void refreshDeployment();
   keepAppForOffline();
 }
+
+/** One task's fault must not take the screens down with it. */
+const Nothing = () => null;
 
 export function AfterFirstScreen() {
   const background = useDeferred((loading) => loading.parts?.background);
@@ -30,5 +34,9 @@ export function AfterFirstScreen() {
     };
   }, []);
 
-  return background?.map((Task, index) => <Task key={index} />);
+  return background?.map((Task, index) => (
+    <ErrorBoundary key={index} Fallback={Nothing}>
+      <Task />
+    </ErrorBoundary>
+  ));
 }

@@ -34,7 +34,7 @@ export function DeferredScreen(props: ScreenProps<RouteName>) {
 }
 
 export function DeferredSignIn() {
-  const SignInPanel = useDeferred((loading) => loading.parts?.SignInPanel);
+  const { parts } = useDeferred();
   if (useUpdateNeeded()) return <UpdateNeeded />;
-  return SignInPanel ? <SignInPanel /> : <WaitingForDeferred />;
+  return parts ? <parts.SignInPanel /> : <WaitingForDeferred />;
 }

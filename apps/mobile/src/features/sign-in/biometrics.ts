@@ -1,16 +1,19 @@
 import { unwrap } from '@insurance/api-client';
 import { create } from 'zustand';
 import { enrollBiometrics, unlockWithBiometrics, type Refusal } from '../../platform/biometrics';
+import { randomId } from '../../platform/random';
 import { emptyVault, keepBehindBiometrics } from '../../platform/token-vault';
 import { apiAs } from '../../services/api';
 import {
   knownAccount,
+  lock,
   onSignIn,
   openSession,
   setTokens,
   useSession,
   type Account,
 } from '../../services/session';
+import { stored } from '../../services/storage';
 import { translate } from './strings';
 
 export const MOST_FAILURES = 3;
@@ -19,6 +22,14 @@ export const MOST_FAILURES = 3;
 export const useUnlockTries = create(() => ({ prompted: false, failures: 0 }));
 
 onSignIn(() => useUnlockTries.setState(useUnlockTries.getInitialState()));
+
+// Unlocking renews the session's one refresh token. Two browser tabs would take it from each other
+// until neither had it, so the tab that was open before locks instead.
+const unlockedTab = stored('unlocked-tab', '');
+const thisTab = randomId();
+unlockedTab.subscribe(() => {
+  if (![thisTab, ''].includes(unlockedTab.get())) lock();
+});
 
 const promptFor = ({ email }: Account) => ({
   message: translate('biometrics.prompt'),
@@ -37,6 +48,7 @@ export async function unlock(): Promise<void> {
   if (outcome === 'failed') useUnlockTries.setState(({ failures }) => ({ failures: failures + 1 }));
   if (outcome === 'unavailable') useUnlockTries.setState({ failures: MOST_FAILURES });
   if (typeof outcome === 'string' || knownAccount.get()?.sessionId !== known.sessionId) return;
+  await unlockedTab.set(thisTab);
   await openSession(known, { refreshToken: outcome.token });
 }
 

@@ -2,8 +2,9 @@ import type { PDFDocumentProxy } from 'pdfjs-dist';
 import { useEffect, useEffectEvent, useRef, useState, type CSSProperties } from 'react';
 import type { PdfPagesProps } from './PdfPages';
 
-/** Enough for small print to stay sharp when it is pinched to twice its size. */
-const CANVAS_WIDTH = 1600;
+/** Small print stays sharp when it is pinched to twice its size. */
+const SHARPNESS = 2;
+const WIDEST_CANVAS = 2000;
 const LETTER_SHAPE = 8.5 / 11;
 
 /** The service worker keeps the viewer's files once they have been fetched. */
@@ -83,8 +84,9 @@ function Page({ pdf, number, label, onError }: PageProps) {
     async function draw(onto: HTMLCanvasElement) {
       const page = await pdf.getPage(number);
       if (!wanted) return;
+      const width = Math.min(WIDEST_CANVAS, onto.clientWidth * devicePixelRatio * SHARPNESS);
       const viewport = page.getViewport({
-        scale: CANVAS_WIDTH / page.getViewport({ scale: 1 }).width,
+        scale: width / page.getViewport({ scale: 1 }).width,
       });
       setShape(viewport.width / viewport.height);
       onto.width = viewport.width;

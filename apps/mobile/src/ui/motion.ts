@@ -1,14 +1,10 @@
-import { useEffect, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
 
-export function useReducedMotion() {
-  const [reduced, setReduced] = useState(false);
+/** Asked once at launch, so that whatever mounts later knows before its first frame. */
+export const useReducedMotion = create(() => false);
 
-  useEffect(() => {
-    void AccessibilityInfo.isReduceMotionEnabled().then((enabled) => enabled && setReduced(true));
-    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setReduced);
-    return () => subscription.remove();
-  }, []);
+const remember = (reduced: boolean) => useReducedMotion.setState(reduced, true);
 
-  return reduced;
-}
+void AccessibilityInfo.isReduceMotionEnabled().then(remember);
+AccessibilityInfo.addEventListener('reduceMotionChanged', remember);

@@ -46,10 +46,10 @@ function Face({ card, large }: Props) {
     <View style={styles.card}>
       <View style={styles.top}>
         <Heading variant="action" color="onSign">
-          {card.stateName} {cardWord('title', language)}
+          {`${card.stateName}\n${cardWord('title', language)}`}
         </Heading>
         <Text variant="caption" color="onSign">
-          {insurer.legalName} · NAIC&nbsp;{insurer.naic}
+          {`${insurer.legalName}\nNAIC ${insurer.naic}`}
         </Text>
       </View>
       <Stack style={styles.body}>

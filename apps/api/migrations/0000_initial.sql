@@ -86,6 +86,17 @@ CREATE TABLE "push_tokens" (
 	CONSTRAINT "push_tokens_token_unique" UNIQUE("token")
 );
 --> statement-breakpoint
+CREATE TABLE "places" (
+	"id" text PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"name" text NOT NULL,
+	"phone" text NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"address_text" text NOT NULL,
+	"removed_on" date
+);
+--> statement-breakpoint
 CREATE TABLE "coverages" (
 	"policy_id" uuid NOT NULL,
 	"name" text NOT NULL,

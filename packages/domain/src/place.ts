@@ -1,0 +1,2 @@
+export const placeKinds = ['repair', 'rental', 'agent'] as const;
+export type PlaceKind = (typeof placeKinds)[number];

@@ -5,6 +5,7 @@ import { feedModule } from './feed';
 import { feedbackModule } from './feedback';
 import { idCardsModule } from './id-cards';
 import { geocodingModule } from './geocoding';
+import { importsModule } from './imports';
 import { noticesModule } from './notices';
 import { policiesModule } from './policies';
 import { sessionsModule } from './sessions';
@@ -15,6 +16,7 @@ export const modules: Module[] = [
   sessionsModule,
   noticesModule,
   policiesModule,
+  importsModule,
   idCardsModule,
   feedModule,
   accountsModule,

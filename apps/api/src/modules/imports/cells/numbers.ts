@@ -1,0 +1,39 @@
+import { cents, parseMoney, type Cents } from '@insurance/domain/money';
+import { ambiguous, invalid } from '../faults';
+
+/** Excel's accounting format shows zero as a dash. */
+const ACCOUNTING_ZERO = /^\$ ?-$/;
+
+export function money(cell: string): Cents {
+  if (ACCOUNTING_ZERO.test(cell)) return cents(0);
+  // Databases export money with four decimals.
+  const amount = parseMoney(cell.replace(/(\.\d\d)00+$/, '$1').replace(/^USD ?| ?(USD|\$)$/, ''));
+  if (amount !== null) return amount;
+  if (/^\D*[1-9]\d{0,2}\.\d{3}\D*$/.test(cell)) {
+    throw ambiguous('the dot could mark thousands or decimals. Write it like 1200.00 or 1.20.');
+  }
+  throw invalid('Write dollars and whole cents under ten million, like 1200.50.');
+}
+
+export function unsignedMoney(cell: string): Cents {
+  const amount = money(cell);
+  if (amount < 0) throw invalid('This cannot be negative.');
+  return amount;
+}
+
+export function modelYear(cell: string): number {
+  if (/^'?\d\d$/.test(cell)) throw ambiguous('the year has two digits. Write all four.');
+  const year = Number(/^(\d),?(\d{3})(?:\.0+)?$/.exec(cell)?.slice(1).join(''));
+  if (!(year >= 1886 && year <= new Date().getUTCFullYear() + 2)) {
+    throw invalid('Write a model year, like 2021.');
+  }
+  return year;
+}
+
+export const degrees = (most: number) => (cell: string) => {
+  const plain = cell.replace(',', '.').replace('−', '-');
+  if (!/^[-+]?\d+(?:\.\d+)?$/.test(plain) || Math.abs(Number(plain)) > most) {
+    throw invalid(`Write decimal degrees from -${most} to ${most}, like 41.7658.`);
+  }
+  return Number(plain);
+};

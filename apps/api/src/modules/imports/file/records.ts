@@ -1,0 +1,56 @@
+import { finished } from 'node:stream/promises';
+import { CsvError, parse } from 'csv-parse';
+import { refuseLine } from '../faults';
+import { LONGEST_ROW } from '../limits';
+
+export interface CsvRecord {
+  /** Where it starts in the file, from 1. */
+  line: number;
+  cells: string[];
+}
+
+const LINE_BREAK = /\r\n|\n|\r/g;
+
+/** The parser's own messages quote the file, so they are not passed on. */
+function whyUnreadable({ code }: CsvError): string {
+  return code === 'CSV_MAX_RECORD_SIZE'
+    ? `This row is longer than ${LONGEST_ROW} characters, or a quote in it is never closed.`
+    : 'A quote in this row is never closed, or has more text after it.';
+}
+
+/** A file's records, a chunk at a time, so that other requests have their turn in between. */
+export async function* recordsOf(text: AsyncIterable<string>, delimiter: string) {
+  const parser = parse({
+    delimiter,
+    record_delimiter: ['\r\n', '\n', '\r'],
+    relax_column_count: true,
+    relax_quotes: true,
+    max_record_size: LONGEST_ROW,
+  });
+  const ending = finished(parser).catch((error: unknown) => error);
+  const batch: CsvRecord[] = [];
+  let line = 1;
+  let sinceLastRecord = 0;
+  parser.on('data', (cells: string[]) => {
+    batch.push({ line, cells });
+    sinceLastRecord = 0;
+    line++;
+    for (const cell of cells) line += cell.match(LINE_BREAK)?.length ?? 0;
+  });
+
+  for await (const chunk of text) {
+    sinceLastRecord += chunk.length;
+    const error = await new Promise((resolve) => parser.write(chunk, resolve));
+    yield batch.splice(0);
+    if (error) break;
+    // The parser's limit leaves out separators, of which a row could have millions.
+    if (sinceLastRecord > 5 * LONGEST_ROW) {
+      throw refuseLine(line, 'unreadable', `This row is longer than ${LONGEST_ROW} characters.`);
+    }
+  }
+  parser.end();
+  const error = await ending;
+  yield batch;
+  if (error instanceof CsvError) throw refuseLine(line, 'unreadable', whyUnreadable(error));
+  if (error instanceof Error) throw error;
+}

@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
+import { eq } from 'drizzle-orm';
 import { pushTokens } from '../apps/api/src/db/schema/notices';
+import { sessions } from '../apps/api/src/db/schema/users';
 import { expect, look, test } from './support';
 import { button, field, fillSignIn, goOffline, goOnline, signIn, title } from './support/app';
 
@@ -149,9 +151,7 @@ test('after one user signs out and another signs in, nothing of the first is lef
   await signIn(page, first.email);
   const { accessToken } = JSON.parse(await page.evaluate(() => sessionStorage['app/open-session']));
   const { id: userId } = await server.call('GET', '/me', undefined, accessToken);
-  const { device } = await db.query.sessions.findFirst({
-    where: (s, { eq }) => eq(s.userId, userId),
-  });
+  const [{ device }] = await db.select().from(sessions).where(eq(sessions.userId, userId));
   await db.insert(pushTokens).values({ device, userId, token: userId, language: 'en' });
   const getsPushes = async () =>
     (await db.select().from(pushTokens)).some((row) => row.device === device);

@@ -1,8 +1,8 @@
 /** What shows in place of a screen that cannot. Each leaves the saved card within reach. */
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Download from 'lucide-react-native/icons/download';
 import Signpost from 'lucide-react-native/icons/signpost';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { SavedCardButton } from '../features/saved-cards';
 import { getNewVersion } from '../platform/app-updates';
 import { useAppNavigation } from '../services/navigation';
 import { Button, Loading, Outcome, Screen } from '../ui';
@@ -13,16 +13,8 @@ export function NotFoundScreen() {
   const navigation = useAppNavigation();
   return (
     <Screen footer={<Button label={t('goHome')} onPress={() => navigation.replace('Home')} />}>
+      <SavedCardButton />
       <Outcome icon={Signpost} title={t('notFound')} />
-    </Screen>
-  );
-}
-
-export function Crashed({ retry }: { retry: () => void }) {
-  const t = useT();
-  return (
-    <Screen footer={<Button label={t('tryAgain')} onPress={retry} />}>
-      <Outcome icon={CircleAlert} tone="danger" title={t('crashed')} message={t('crashedHelp')} />
     </Screen>
   );
 }
@@ -30,6 +22,7 @@ export function Crashed({ retry }: { retry: () => void }) {
 export function StillLoading() {
   return (
     <Screen>
+      <SavedCardButton />
       <Loading />
     </Screen>
   );
@@ -39,6 +32,7 @@ export function NotLoaded({ retry }: { retry: () => void }) {
   const t = useT();
   return (
     <Screen footer={<Button label={t('tryAgain')} onPress={retry} />}>
+      <SavedCardButton />
       <Outcome icon={WifiOff} title={t('offline')} message={t('notLoaded')} />
     </Screen>
   );
@@ -48,6 +42,7 @@ export function UpdateNeeded() {
   const t = useT();
   return (
     <Screen footer={<Button label={t('update.action')} onPress={getNewVersion} />}>
+      <SavedCardButton />
       <Outcome
         icon={Download}
         tone="warning"

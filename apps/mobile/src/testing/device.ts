@@ -65,3 +65,5 @@ jest.mock('expo-screen-capture', () => ({
   preventScreenCaptureAsync: jest.fn(),
   allowScreenCaptureAsync: jest.fn(),
 }));
+
+jest.mock('react-native-pdf', () => 'Pdf');

@@ -6,7 +6,7 @@ import type { Account } from '../../services/session';
 import { Button, ErrorNotice, Notice, Outcome, Screen } from '../../ui';
 import { SavedCardButton, useSavedCards } from '../saved-cards';
 import { MOST_FAILURES, unlock, useUnlockTries } from './biometrics';
-import { SignOutButton } from './SignOutButton';
+import { LockedOptions } from './LockedOptions';
 import { useT } from './strings';
 
 interface Props {
@@ -51,7 +51,7 @@ export function BiometricUnlock({ account, note, atLaunch, onUsePassword }: Prop
       )}
       <ErrorNotice error={error} />
       <Outcome icon={LockKeyhole} title={t('welcomeBack')} message={account.email}>
-        <SignOutButton plain accountId={account.id} />
+        <LockedOptions accountId={account.id} />
       </Outcome>
     </Screen>
   );

@@ -14,7 +14,7 @@ import { FormText } from '../../ui/form';
 import { SavedCardButton } from '../saved-cards';
 import { useHasBiometrics } from './BiometricsToggle';
 import { passwordHasWorked, signIn, type Credentials } from './sign-in';
-import { SignOutButton } from './SignOutButton';
+import { LockedOptions } from './LockedOptions';
 import { useT } from './strings';
 
 export function PasswordForm({ known, note }: { known: KnownAccount | null; note?: string }) {
@@ -63,7 +63,7 @@ export function PasswordForm({ known, note }: { known: KnownAccount | null; note
           onPress={() => navigation.navigate('ResetPassword')}
         />
         {known ? (
-          <SignOutButton plain accountId={known.account.id} />
+          <LockedOptions accountId={known.account.id} />
         ) : (
           <Button
             kind="plain"

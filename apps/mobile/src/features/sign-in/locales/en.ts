@@ -4,6 +4,7 @@ export const en = {
   signIn: 'Sign In',
   forgot: 'Forgot your password?',
   activate: 'New here? Activate your account',
+  guestHelp: 'Roadside and accident help',
   welcomeBack: 'Welcome back',
   staff: 'That is a staff account. Staff sign in at the console.',
   locked: {

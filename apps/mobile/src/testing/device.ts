@@ -67,3 +67,6 @@ jest.mock('expo-screen-capture', () => ({
 }));
 
 jest.mock('react-native-pdf', () => 'Pdf');
+
+// A view that keeps its props, so that a test can read `source` and call `onLoadComplete`.
+jest.mock('react-native-pdf', () => 'Pdf');

@@ -15,6 +15,87 @@ CREATE TABLE "audit_entries" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "claim_events" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"claim_id" uuid NOT NULL,
+	"position" bigserial NOT NULL,
+	"status" text NOT NULL,
+	"note" text NOT NULL,
+	"next_step" text,
+	"expected_on" date,
+	"at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "claim_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"claim_id" uuid NOT NULL,
+	"position" bigserial NOT NULL,
+	"from_handler" boolean NOT NULL,
+	"author_name" text NOT NULL,
+	"body" text NOT NULL,
+	"unread" boolean NOT NULL,
+	"idempotency_key" text,
+	"sent_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "claim_notes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"claim_id" uuid NOT NULL,
+	"position" bigserial NOT NULL,
+	"author_name" text NOT NULL,
+	"body" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "claim_photos" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"claim_id" uuid NOT NULL,
+	"position" bigserial NOT NULL,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"idempotency_key" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "claims" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" text NOT NULL,
+	"policy_number" text NOT NULL,
+	"policy_id" uuid,
+	"customer_id" text,
+	"device" text,
+	"idempotency_key" text,
+	"reporter_name" text NOT NULL,
+	"reporter_phone" text,
+	"reporter_role" text NOT NULL,
+	"loss_at" timestamp (3) with time zone NOT NULL,
+	"loss_type" text NOT NULL,
+	"location_text" text NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"description" text NOT NULL,
+	"injuries" boolean NOT NULL,
+	"vehicle_id" uuid,
+	"vehicle_text" text,
+	"scene" jsonb NOT NULL,
+	"status" text DEFAULT 'reported' NOT NULL,
+	"next_step" text,
+	"expected_on" date,
+	"outcome" text,
+	"amount_paid" integer,
+	"handler_id" uuid,
+	"handler_name" text,
+	"handler_phone" text,
+	"awaiting_reply" boolean DEFAULT false NOT NULL,
+	"unread_count" integer DEFAULT 0 NOT NULL,
+	"rank" integer GENERATED ALWAYS AS (7 - 4 * (injuries and status <> 'closed')::int - 2 * (policy_id is null and status <> 'closed')::int - awaiting_reply::int) STORED NOT NULL,
+	"search_words" "tsvector" NOT NULL,
+	"revision" integer DEFAULT 1 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "claims_number_unique" UNIQUE("number")
+);
+--> statement-breakpoint
 CREATE TABLE "documents" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"policy_id" uuid NOT NULL,
@@ -221,6 +302,13 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+ALTER TABLE "claim_events" ADD CONSTRAINT "claim_events_claim_id_claims_id_fk" FOREIGN KEY ("claim_id") REFERENCES "public"."claims"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claim_messages" ADD CONSTRAINT "claim_messages_claim_id_claims_id_fk" FOREIGN KEY ("claim_id") REFERENCES "public"."claims"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claim_notes" ADD CONSTRAINT "claim_notes_claim_id_claims_id_fk" FOREIGN KEY ("claim_id") REFERENCES "public"."claims"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claim_photos" ADD CONSTRAINT "claim_photos_claim_id_claims_id_fk" FOREIGN KEY ("claim_id") REFERENCES "public"."claims"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "claims" ADD CONSTRAINT "claims_handler_id_users_id_fk" FOREIGN KEY ("handler_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feedback" ADD CONSTRAINT "feedback_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -234,6 +322,17 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 CREATE INDEX "emailed_codes_expires_at_index" ON "emailed_codes" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "audit_entries_created_at_id_index" ON "audit_entries" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_subject_id_index" ON "audit_entries" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "claim_events_claim_id_index" ON "claim_events" USING btree ("claim_id");--> statement-breakpoint
+CREATE INDEX "claim_messages_claim_id_index" ON "claim_messages" USING btree ("claim_id");--> statement-breakpoint
+CREATE INDEX "claim_notes_claim_id_index" ON "claim_notes" USING btree ("claim_id");--> statement-breakpoint
+CREATE INDEX "claim_photos_claim_id_index" ON "claim_photos" USING btree ("claim_id");--> statement-breakpoint
+CREATE INDEX "claims_customer_id_created_at_id_index" ON "claims" USING btree ("customer_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "claims_device_index" ON "claims" USING btree ("device");--> statement-breakpoint
+CREATE INDEX "claims_created_at_id_index" ON "claims" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "claims_queue" ON "claims" USING btree ("rank","created_at","id") WHERE (status <> 'closed' or awaiting_reply);--> statement-breakpoint
+CREATE INDEX "claims_of_handler" ON "claims" USING btree ("handler_id","rank","created_at","id") WHERE (status <> 'closed' or awaiting_reply);--> statement-breakpoint
+CREATE INDEX "claims_new" ON "claims" USING btree ("rank","created_at","id") WHERE status = 'reported';--> statement-breakpoint
+CREATE INDEX "claims_search_words_index" ON "claims" USING gin ("search_words");--> statement-breakpoint
 CREATE INDEX "documents_policy_id_index" ON "documents" USING btree ("policy_id");--> statement-breakpoint
 CREATE INDEX "feed_events_unplaced" ON "feed_events" USING btree ("id") WHERE "feed_events"."position" is null;--> statement-breakpoint
 CREATE INDEX "feedback_created_at_id_index" ON "feedback" USING btree ("created_at","id");--> statement-breakpoint

@@ -1,5 +1,6 @@
 import type { Module } from '../module';
 import { accountsModule } from './accounts';
+import { claimsModule } from './claims';
 import { deploymentModule } from './deployment';
 import { feedModule } from './feed';
 import { feedbackModule } from './feedback';
@@ -22,4 +23,5 @@ export const modules: Module[] = [
   accountsModule,
   feedbackModule,
   geocodingModule,
+  claimsModule,
 ];

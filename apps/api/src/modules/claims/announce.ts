@@ -1,0 +1,46 @@
+/** How the insurer's systems and the customer learn of a change to a claim. */
+import { eq } from 'drizzle-orm';
+import type { Context } from '../../context';
+import type { Transaction } from '../../db/connection';
+import { policies } from '../../db/schema/policies';
+import { publish } from '../feed';
+import { sendPush } from '../notices';
+import { describeClaim, type ClaimRow } from './claims';
+import { claimSchema } from './schemas';
+
+type Happening = 'reported' | 'updated' | 'linked' | 'joined' | 'message_added' | 'photo_added';
+
+export async function publishClaim(
+  transaction: Transaction,
+  happening: Happening,
+  claim: ClaimRow,
+  particulars: Record<string, unknown> = {},
+) {
+  const [policy] = claim.policyId
+    ? await transaction.select().from(policies).where(eq(policies.id, claim.policyId))
+    : [];
+  await publish(transaction, `claim.${happening}`, {
+    ...claimSchema.parse(describeClaim(claim)),
+    policyNumber: policy?.number ?? claim.policyNumber,
+    matched: policy !== undefined,
+    customerId: claim.customerId,
+    ...particulars,
+  });
+}
+
+const titles = {
+  status: { en: 'There is an update on your claim', es: 'Hay novedades sobre su reclamo' },
+  message: { en: 'New message about your claim', es: 'Nuevo mensaje sobre su reclamo' },
+};
+
+/** Goes to whoever reported it. A policy that merely matched hears nothing. */
+export async function notifyReporter(
+  context: Context,
+  transaction: Transaction,
+  { id, customerId, device }: ClaimRow,
+  type: keyof typeof titles,
+) {
+  const to = customerId ? { customerId } : device && { device };
+  if (!to) return;
+  await sendPush(context, transaction, { to, title: titles[type], data: { claimId: id, type } });
+}

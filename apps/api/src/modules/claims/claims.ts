@@ -1,0 +1,101 @@
+import { toDecimal } from '@insurance/domain/money';
+import { eq, sql } from 'drizzle-orm';
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
+import { only, type Database, type Transaction } from '../../db/engine';
+import { claimEvents, claimMessages, claimPhotos, claims } from '../../db/schema/claims';
+import { API_PREFIX } from '../../http/api';
+import { guestHolds, type Caller } from '../../http/caller';
+import { found } from '../../http/problem';
+
+export type ClaimRow = typeof claims.$inferSelect;
+export type PhotoRow = typeof claimPhotos.$inferSelect;
+
+function maySee(caller: Caller, claim: ClaimRow): boolean {
+  switch (caller.kind) {
+    case 'customer':
+      return claim.customerId === caller.customerId;
+    case 'guest':
+    case 'visitor':
+      return claim.customerId === null && guestHolds(caller, 'claim', claim.id);
+    case 'handler':
+    case 'admin':
+    case 'integration':
+      return true;
+  }
+}
+
+export async function getClaim(db: Database, id: string): Promise<ClaimRow> {
+  const [claim] = await db.select().from(claims).where(eq(claims.id, id));
+  return found(claim);
+}
+
+/** A claim that this caller may see, or a 404. */
+export async function claimFor(db: Database, caller: Caller, id: string): Promise<ClaimRow> {
+  const claim = await getClaim(db, id);
+  return found(maySee(caller, claim) ? claim : null);
+}
+
+/** Whatever changes a claim or adds to it takes this lock first, and reads afterwards. */
+export async function lockClaim(transaction: Transaction, id: string): Promise<ClaimRow> {
+  const [claim] = await transaction
+    .select()
+    .from(claims)
+    .where(eq(claims.id, id))
+    .for('no key update');
+  return found(claim);
+}
+
+/** For a change that the customer can see, which their next poll must fetch. */
+export async function reviseClaim(
+  transaction: Transaction,
+  id: string,
+  changes: PgUpdateSetSource<typeof claims> = {},
+): Promise<ClaimRow> {
+  const revised = { updatedAt: new Date(), ...changes, revision: sql`${claims.revision} + 1` };
+  return only(await transaction.update(claims).set(revised).where(eq(claims.id, id)).returning());
+}
+
+export function describeClaim(claim: ClaimRow) {
+  return { ...claim, amountPaid: claim.amountPaid === null ? null : toDecimal(claim.amountPaid) };
+}
+
+export function describeMessage(message: typeof claimMessages.$inferSelect) {
+  return { ...message, pending: false };
+}
+
+export function photoKeys(claimId: string, photoId: string) {
+  const stem = `claims/${claimId}/${photoId}`;
+  return { full: `${stem}.jpg`, thumbnail: `${stem}.thumbnail.jpg` };
+}
+
+export function describePhoto(photo: PhotoRow) {
+  const url = `${API_PREFIX}/claims/${photo.claimId}/photos/${photo.id}`;
+  const storageKey = photoKeys(photo.claimId, photo.id).full;
+  return { ...photo, storageKey, uploaded: true, url, thumbnailUrl: `${url}?size=thumbnail` };
+}
+
+export async function describeClaimInFull(db: Database, claim: ClaimRow) {
+  const [events, messages, photos] = await Promise.all([
+    db
+      .select()
+      .from(claimEvents)
+      .where(eq(claimEvents.claimId, claim.id))
+      .orderBy(claimEvents.position),
+    db
+      .select()
+      .from(claimMessages)
+      .where(eq(claimMessages.claimId, claim.id))
+      .orderBy(claimMessages.position),
+    db
+      .select()
+      .from(claimPhotos)
+      .where(eq(claimPhotos.claimId, claim.id))
+      .orderBy(claimPhotos.position),
+  ]);
+  return {
+    ...describeClaim(claim),
+    events,
+    messages: messages.map(describeMessage),
+    photos: photos.map(describePhoto),
+  };
+}

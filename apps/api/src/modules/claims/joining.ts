@@ -1,0 +1,48 @@
+/** How a guest's report moves into the policyholder's account. */
+import { and, eq, isNull } from 'drizzle-orm';
+import type { Database, Transaction } from '../../db/connection';
+import { claims } from '../../db/schema/claims';
+import { policies } from '../../db/schema/policies';
+import { Problem } from '../../http/problem';
+import { revokeGuestTokens } from '../sessions';
+import { publishClaim } from './announce';
+import { reviseClaim, type ClaimRow } from './claims';
+
+const MOST_OFFERED = 50;
+
+/** The reports made as the insured, on this device, against this customer's policies. */
+export async function joinableClaims(db: Database, customerId: string, device: string) {
+  const rows = await db
+    .select({ claim: claims })
+    .from(claims)
+    .innerJoin(policies, eq(policies.id, claims.policyId))
+    .where(
+      and(
+        eq(claims.device, device),
+        isNull(claims.customerId),
+        eq(claims.reporterRole, 'insured'),
+        eq(policies.customerId, customerId),
+      ),
+    )
+    .orderBy(claims.createdAt)
+    .limit(MOST_OFFERED);
+  return rows.map((row) => row.claim);
+}
+
+/** The caller holds the claim's lock, and has made sure that the reporter is the holder. */
+export async function joinAccount(transaction: Transaction, claim: ClaimRow) {
+  if (claim.customerId) throw new Problem('claim_in_account');
+  const [policy] = claim.policyId
+    ? await transaction.select().from(policies).where(eq(policies.id, claim.policyId))
+    : [];
+  if (!policy || claim.reporterRole !== 'insured') throw new Problem('claim_not_joinable');
+
+  const joined = await reviseClaim(transaction, claim.id, {
+    customerId: policy.customerId,
+    policyNumber: policy.number,
+    device: null,
+  });
+  await revokeGuestTokens(transaction, claim.id);
+  await publishClaim(transaction, 'joined', joined);
+  return joined;
+}

@@ -1,0 +1,137 @@
+import { claimReportFields } from '@insurance/domain/claim-fields';
+import { and, eq } from 'drizzle-orm';
+import { z } from 'zod';
+import type { Context } from '../../context';
+import { claims } from '../../db/schema/claims';
+import type { Api } from '../../http/api';
+import { customerOf, deviceIfAny, deviceOf } from '../../http/caller';
+import { attemptOf, createOnce, madeEarlier } from '../../http/idempotency';
+import { newestFirst, pageOf, pageQuery } from '../../http/paging';
+import { found } from '../../http/problem';
+import { idParams } from '../../http/wire';
+import { issueGuestToken } from '../sessions';
+import { claimFor, describeClaim, describeClaimInFull, getClaim, lockClaim } from './claims';
+import { joinableClaims, joinAccount } from './joining';
+import { spendTry } from './limits';
+import { fileReport } from './report';
+import { claimDetailSchema, claimSchema } from './schemas';
+
+const filedClaimSchema = claimDetailSchema
+  .extend({
+    token: z.string().optional().describe("A guest's Bearer token, until it joins an account"),
+  })
+  .meta({ id: 'FiledClaim' });
+
+export function claimRoutes(api: Api, { db }: Context) {
+  api.post(
+    '/claims',
+    {
+      config: { access: ['visitor', 'guest', 'customer'], idempotencyKey: 'optional' },
+      schema: {
+        summary: 'Report a claim',
+        description: 'A guest gets the same answer whether or not the policy number exists.',
+        body: claimReportFields,
+        response: { 201: filedClaimSchema },
+      },
+    },
+    async (request, reply) => {
+      const { caller, body: report } = request;
+      const reporter = caller.kind === 'customer' ? caller : { device: deviceIfAny(request) };
+      const attempt = attemptOf(request);
+      if (!(await madeEarlier(db, attempt))) await spendTry(db, request, 'report');
+
+      const made = await createOnce(db, attempt, (transaction, id) =>
+        fileReport(transaction, { id, report, reporter, idempotencyKey: attempt?.key }),
+      );
+      const claim = await getClaim(db, made.id);
+      reply.status(201);
+      if (caller.kind === 'customer') return describeClaimInFull(db, claim);
+      // It has joined an account since: the device learns that it arrived, and reads no further.
+      if (claim.customerId)
+        return { ...describeClaim(claim), events: [], messages: [], photos: [] };
+
+      const token = await issueGuestToken(db, 'claim', [claim.id]);
+      return { ...(await describeClaimInFull(db, claim)), token };
+    },
+  );
+
+  api.get(
+    '/claims',
+    {
+      config: { access: ['customer'] },
+      schema: {
+        summary: "The customer's claims, newest first",
+        querystring: pageQuery,
+        response: { 200: pageOf(claimSchema) },
+      },
+    },
+    async (request) => {
+      const page = newestFirst(claims, request.query);
+      const rows = await db
+        .select()
+        .from(claims)
+        .where(and(eq(claims.customerId, customerOf(request).customerId), page.where))
+        .orderBy(...page.orderBy)
+        .limit(page.limit);
+      return page.toPage(rows.map(describeClaim));
+    },
+  );
+
+  api.get(
+    '/claims/:id',
+    {
+      config: { access: ['guest', 'customer'] },
+      schema: {
+        summary: 'A claim with its timeline, messages and photos',
+        description: 'To poll, send its `ETag` back as `If-None-Match`.',
+        params: idParams,
+        response: { 200: claimDetailSchema, 304: z.undefined().describe('Unchanged') },
+      },
+    },
+    async ({ caller, params, headers }, reply) => {
+      const claim = await claimFor(db, caller, params.id);
+      // With the time, so that a revision number which recurs after a restore is another tag.
+      const tag = `"${claim.revision}-${claim.updatedAt.getTime()}"`;
+      reply.header('ETag', `W/${tag}`);
+      if (headers['if-none-match']?.includes(tag)) return reply.status(304).send();
+      return describeClaimInFull(db, claim);
+    },
+  );
+
+  api.get(
+    '/claims/joinable',
+    {
+      config: { access: ['customer'] },
+      schema: {
+        summary: "Guest reports from this device that can join the customer's account",
+        response: { 200: z.array(claimSchema) },
+      },
+    },
+    async (request) => {
+      const joinable = await joinableClaims(db, customerOf(request).customerId, deviceOf(request));
+      return joinable.map(describeClaim);
+    },
+  );
+
+  api.post(
+    '/claims/:id/join',
+    {
+      config: { access: ['customer'] },
+      schema: {
+        summary: 'Move such a report into the account, which ends its guest token',
+        params: idParams,
+        response: { 200: claimSchema },
+      },
+    },
+    (request) =>
+      db.transaction(async (transaction) => {
+        const { customerId } = customerOf(request);
+        const claim = await lockClaim(transaction, request.params.id);
+        if (claim.customerId === customerId) return describeClaim(claim);
+
+        const joinable = await joinableClaims(transaction, customerId, deviceOf(request));
+        const own = found(joinable.find(({ id }) => id === claim.id));
+        return describeClaim(await joinAccount(transaction, own));
+      }),
+  );
+}

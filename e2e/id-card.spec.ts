@@ -12,6 +12,9 @@ import { button, fillSignIn, goOffline, goOnline, signIn, title } from './suppor
 const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 const SAVED_COPY = /^Saved copy, last updated \w+ \d+, \d{4}$/;
 
+// West of UTC, where a date that passes through midnight shows as the day before.
+test.use({ timezoneId: 'America/Los_Angeles' });
+
 test('1. Fresh install shows guest home', async ({ page }) => {
   await page.goto('/');
   const tiles = [
@@ -47,7 +50,10 @@ test('4. ID card ineligible state', async ({ page, server }) => {
 });
 
 test('5. Offline ID card', async ({ page, server }) => {
-  const { email, policy } = await server.addCustomer({ holderName: 'Nguyễn Thị Phương' });
+  const { email, policy } = await server.addCustomer({
+    holderName: 'Nguyễn Thị Phương',
+    dueDate: '2027-03-01',
+  });
   const policyId = policy.id;
   const older = { vin: '4T1BF1FK5CU000003', year: 2012, make: 'Toyota', model: 'Camry' };
   await server.context.db.insert(vehicles).values({ policyId, ...older });
@@ -55,6 +61,7 @@ test('5. Offline ID card', async ({ page, server }) => {
 
   await signIn(page, email);
   await expect(shown(page, 'You have a credit of $42.10')).toBeVisible();
+  await expect(shown(page, 'Mar 1, 2027')).toBeVisible();
   await look(page, 'dashboard');
   await button(page, 'ID Card').click();
   await expect(shown(page, policy.vehicle.vin)).toBeVisible();
@@ -105,9 +112,8 @@ test('5. Offline ID card', async ({ page, server }) => {
     await goOnline(page);
     await fillSignIn(page, email);
     await expect(shown(page, 'This policy is not active')).toBeVisible();
-    await page.waitForFunction(async () => {
-      return (await (await caches.open('saved-files')).keys()).length === 0;
-    });
+    const savedFiles = async () => (await (await caches.open('saved-files')).keys()).length;
+    await expect.poll(() => page.evaluate(savedFiles)).toBe(0);
     await page.goto('/saved-cards');
     await expect(shown(page, 'Your saved card was withdrawn')).toBeVisible();
   });

@@ -18,6 +18,23 @@ program
   .description("bring the database's tables up to this release")
   .action(async () => (await import('./commands/migrate')).migrate());
 
+program
+  .command('import')
+  .description('import CSV files of policies, vehicles, drivers, coverages or places')
+  .argument('<files...>', 'files or folders, in any order')
+  .option('--dry-run', 'check and count, but write nothing')
+  .option('--url <url>', 'the running server (default: localhost, on PORT)')
+  .option('--kind <kind>', "the files' kind (default: told by each file's header)")
+  .addHelpText(
+    'after',
+    '\nThe key is INTEGRATION_API_KEY, or that of the demo that runs in this folder.' +
+      '\nExit codes: 0 imported, 1 a file was refused, 2 the import could not be tried.',
+  )
+  .action(async (files: string[], options: object) => {
+    const { importBook } = await import('./commands/import');
+    process.exitCode = await importBook(files, options, process.env);
+  });
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -43,14 +43,10 @@ export function CardDeck({ cards, above, below }: Props) {
   const card = ordered.find(({ id }) => id === chosenId) ?? ordered[0];
   if (!card) return null;
 
-  function nameOf(each: IdCard) {
-    const notes = {
-      inForce: '',
-      upcoming: t('starts', { date: format.date(each.effective) }),
-      expired: t('ended', { date: format.date(each.expires) }),
-    };
-    return [each.vehicle.name, notes[standingOf(each, today)]].filter(Boolean).join('\n');
-  }
+  const ofVehicle = ordered.filter(({ vehicleId }) => vehicleId === card.vehicleId);
+  const firstOfEachVehicle = ordered.filter(
+    (each) => each === ordered.find(({ vehicleId }) => vehicleId === each.vehicleId),
+  );
 
   return (
     <Screen
@@ -62,12 +58,28 @@ export function CardDeck({ cards, above, below }: Props) {
       }
     >
       {above}
-      {card.form === 'state' ? <StateForm key={card.id} card={card} /> : <CardFace card={card} />}
-      {ordered.length > 1 && (
+      {firstOfEachVehicle.length > 1 && (
         <Choice
           segmented
-          label={t('whichCard')}
-          options={ordered.map((each) => ({ value: each.id, label: nameOf(each) }))}
+          hideLabel
+          label={t('whichVehicle')}
+          options={firstOfEachVehicle.map(({ id, vehicle }) => ({
+            value: id,
+            label: vehicle.name,
+          }))}
+          value={ofVehicle[0]?.id}
+          onChange={setChosenId}
+        />
+      )}
+      {card.form === 'state' ? <StateForm key={card.id} card={card} /> : <CardFace card={card} />}
+      {ofVehicle.length > 1 && (
+        <Choice
+          label={t('whichTerm')}
+          options={ofVehicle.map((each) => ({
+            value: each.id,
+            label: t(`standings.${standingOf(each, today)}`),
+            detail: `${format.date(each.effective)} – ${format.date(each.expires)}`,
+          }))}
           value={card.id}
           onChange={setChosenId}
         />

@@ -31,10 +31,15 @@ async function addAuthenticator(page: Page) {
 /** Everything that the site keeps in the browser, the bytes of its SQLite files included. */
 function storageOf(page: Page) {
   return page.evaluate(async () => {
+    // A read fails if SQLite writes to the file meanwhile.
+    const read = async (entry, tries = 50) =>
+      (await entry.getFile())
+        .text()
+        .catch((error) => (tries ? read(entry, tries - 1) : Promise.reject(error)));
     const kept = [JSON.stringify(localStorage), JSON.stringify(sessionStorage)];
     const entries = [await navigator.storage.getDirectory()];
     for (const entry of entries) {
-      if (entry.kind === 'file') kept.push(await (await entry.getFile()).text());
+      if (entry.kind === 'file') kept.push(await read(entry));
       else for await (const child of entry.values()) entries.push(child);
     }
     for (const name of await caches.keys()) {

@@ -1,3 +1,4 @@
+import { useQuery } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getLinkingURL } from 'expo-linking';
 import { http } from 'msw';
@@ -31,6 +32,19 @@ test('the lock hides a screen and its dialogs, and gives it back only to the sam
   expect(note()).toHaveDisplayValue('half typed');
   await act(() => signInAs({ ...testAccount, id: 'account-2' }));
   expect(note()).toHaveDisplayValue('');
+});
+
+test('a call that was on its way while locked is made again at sign-in', async () => {
+  const answers = [new Promise(() => {}), Promise.resolve('Fresh')];
+  function Waiting() {
+    const { data } = useQuery({ queryKey: ['waiting'], queryFn: () => answers.shift() });
+    return <Text>{String(data)}</Text>;
+  }
+  await renderScreen('Policy', Waiting, { signedIn: true });
+  await act(async () => lock());
+  await act(() => signInAs());
+
+  expect(await screen.findByText('Fresh')).toBeOnTheScreen();
 });
 
 test('a screen that throws keeps its header, and can be tried again', async () => {

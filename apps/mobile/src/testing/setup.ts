@@ -1,4 +1,4 @@
-import { cleanup, configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { emptyVault } from '../platform/token-vault';
 import { dropQueryClient } from '../services/cache/clients';
 import { reportOnline } from '../services/online';
@@ -16,8 +16,8 @@ afterAll(() => server.close());
 beforeEach(noteTouch);
 
 afterEach(async () => {
-  cleanup();
   jest.useRealTimers();
+  await cleanupAsync();
   await removeAccount('deleted');
   dropQueryClient(null);
   await forgetValues('');

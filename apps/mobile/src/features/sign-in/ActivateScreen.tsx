@@ -1,11 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { unwrap } from '@insurance/api-client';
 import { activationFields } from '@insurance/domain/credentials';
+import { demoNewcomer } from '@insurance/domain/demo';
 import { useForm } from 'react-hook-form';
 import { deviceName } from '../../platform/device-name';
 import { anonymous } from '../../services/api';
+import { useDeployment } from '../../services/deployment';
 import { useSubmit } from '../../services/forms';
-import { Button, ErrorNotice, Screen, Text } from '../../ui';
+import { Button, DemoHint, ErrorNotice, Screen, Text } from '../../ui';
 import { FormText } from '../../ui/form';
 import { CodeForm, type CodeAndPassword } from './CodeForm';
 import { useT } from './strings';
@@ -18,6 +20,7 @@ const activate = (typed: CodeAndPassword & { policyNumber: string }) =>
 
 export function ActivateScreen() {
   const t = useT();
+  const { demo } = useDeployment();
   const form = useForm({
     resolver: zodResolver(activationFields),
     defaultValues: { policyNumber: '' },
@@ -49,6 +52,16 @@ export function ActivateScreen() {
         onSubmitEditing={submit}
       />
       <ErrorNotice error={error} />
+      {demo && (
+        <DemoHint message={t('demo.newcomer')}>
+          <Button
+            compact
+            kind="secondary"
+            label={demoNewcomer.policyNumber}
+            onPress={() => form.reset({ policyNumber: demoNewcomer.policyNumber })}
+          />
+        </DemoHint>
+      )}
     </Screen>
   );
 }

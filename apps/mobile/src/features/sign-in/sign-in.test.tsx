@@ -1,4 +1,4 @@
-import { act, cleanup, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as LocalAuthentication from 'expo-local-authentication';
 import * as ScreenCapture from 'expo-screen-capture';
 import * as SecureStore from 'expo-secure-store';
@@ -43,7 +43,7 @@ async function signInWithPassword() {
 
 /** All that a new process would lack. */
 async function relaunch() {
-  cleanup();
+  await cleanupAsync();
   lock('launch');
   useUnlockTries.setState(useUnlockTries.getInitialState());
   device.authenticateAsync.mockClear();

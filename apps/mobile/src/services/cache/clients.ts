@@ -3,7 +3,7 @@ import { ApiError } from '@insurance/api-client';
 import { focusManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { onReconnect } from '../online';
-import { currentAccount, onSignIn, onSignOut } from '../session';
+import { currentAccount, onSignOut, useSession } from '../session';
 import { forgetQueries, persistQueries } from './persistence';
 
 const FRESH_FOR_MS = 10_000;
@@ -25,7 +25,7 @@ function createClient(accountId: string | null) {
           try {
             return await fetch(context);
           } catch (error) {
-            await persistence?.restored;
+            if (context.meta?.persist) await persistence?.restored;
             throw error;
           }
         },
@@ -51,8 +51,7 @@ export function dropQueryClient(accountId: string | null): void {
   clients.delete(accountId);
 }
 
-/** Leaves alone what is already on its way, so that a sign-in makes one round of requests. */
-const refetchShown = () => currentQueryClient().invalidateQueries({}, { cancelRefetch: false });
+const refetchShown = () => currentQueryClient().invalidateQueries();
 
 export function keepQueriesFresh(): () => void {
   const stopListening = onReconnect(refetchShown);
@@ -65,7 +64,13 @@ export function keepQueriesFresh(): () => void {
   };
 }
 
-onSignIn(refetchShown);
+// Whatever was asked while locked can only fail. This runs before any new screen has mounted and
+// asked for itself, so a sign-in still makes one round of requests.
+useSession.subscribe((now, before) => {
+  if (now.status !== 'open' || before.status === 'open') return;
+  void currentQueryClient().cancelQueries();
+  void refetchShown();
+});
 
 onSignOut({
   wipe(accountId) {

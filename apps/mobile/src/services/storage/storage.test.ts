@@ -49,7 +49,11 @@ test('only queries that ask are kept, and they show after a relaunch with no net
 
   dropQueryClient(testAccount.id);
   const offline = () => Promise.reject(new Error('offline'));
-  await currentQueryClient().prefetchQuery({ queryKey: ['policies'], queryFn: offline });
+  await currentQueryClient().prefetchQuery({
+    queryKey: ['policies'],
+    queryFn: offline,
+    meta: { persist: true },
+  });
   expect(currentQueryClient().getQueryData(['policies'])).toBe('policies');
 });
 

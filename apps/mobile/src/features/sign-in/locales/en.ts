@@ -14,6 +14,7 @@ export const en = {
   demo: {
     signIns: 'These customers are made up. Pick one to fill in the form.',
     code: 'No real email is sent. Staff see the code in the console, under Sent.',
+    newcomer: 'This made-up policy starts with no account.',
     openSent: 'Open the console',
   },
   biometrics: {

@@ -9,7 +9,7 @@ export function paintBackdrop({ dark, ground, ink }: Backdrop) {
     :root { color-scheme: ${dark ? 'dark' : 'light'}; }
     html, body { background: ${ground}; }
     :focus-visible { outline: 2px solid ${ink}; outline-offset: 2px; box-shadow: 0 0 0 2px ${ground}; }
-    main > :focus-visible { outline-offset: -2px; }
+    div[tabindex]:not([role]):focus-visible { outline-offset: -2px; }
     [role='heading']:focus-visible { outline: none; box-shadow: none; }
   `);
 }

@@ -31,7 +31,8 @@ export async function prepare(context: Context, name: KindName, file: Spool, row
   const stagedNames = Object.keys(kind.staged);
   let count = 0;
 
-  for await (const batch of recordsOf(textOf(file, header.encoding), header.delimiter)) {
+  const records = recordsOf(textOf(file, header.encoding), header.delimiter, header.line);
+  for await (const batch of records) {
     let lines = '';
     for (const record of batch) {
       const row = readRow(record);
@@ -42,7 +43,9 @@ export async function prepare(context: Context, name: KindName, file: Spool, row
       lines += `${record.line}\t${fields.join('\t')}\n`;
       count++;
     }
-    if (count > mostRows) {
+    // Blank rows take time too.
+    const lastLine = batch.at(-1)?.line ?? 0;
+    if (count > mostRows || lastLine > 2 * MOST_ROWS) {
       const limit = `${mostRows.toLocaleString('en-US')} rows`;
       throw new Problem('import_too_large', { values: { limit } });
     }

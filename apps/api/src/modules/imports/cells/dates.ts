@@ -17,8 +17,11 @@ function remembered<Result>(read: (key: string) => Result) {
   const known = new Map<string, Result>();
   return (key: string): Result => {
     if (known.size > 50_000) known.clear();
-    const result = known.get(key) ?? read(key);
-    known.set(key, result);
+    let result = known.get(key);
+    if (result === undefined) {
+      result = read(key);
+      known.set(key, result);
+    }
     return result;
   };
 }
@@ -79,7 +82,7 @@ const readMoment = remembered((key) => {
   if (moment.getPossibleOffsets().length > 1) {
     throw ambiguous('clocks showed this time twice that night. Add its offset, like -05:00.');
   }
-  return moment.toMillis();
+  return { ms: moment.toMillis(), iso: moment.toJSDate().toISOString() };
 });
 
 /** A bare date is the start of that day, and a time with no offset is the insurer's own. */
@@ -87,8 +90,8 @@ export function cutOff(cell: string, { timeZone, latestCutOff }: Circumstances):
   const { day = cell, time = '0:00', half, offset = '' } = DAY_AND_TIME.exec(cell)?.groups ?? {};
   const clock = onTwentyFourHourClock(time, half) + offset.replace(/UTC|GMT/i, 'Z');
   const moment = readMoment(`${offset ? 'UTC' : timeZone} ${readDay(day)}T${clock}`);
-  if (moment > latestCutOff) {
+  if (moment.ms > latestCutOff) {
     throw invalid('This is in the future. Give the cut-off up to which payments are posted.');
   }
-  return new Date(moment).toISOString();
+  return moment.iso;
 }

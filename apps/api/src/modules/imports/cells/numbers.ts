@@ -1,16 +1,22 @@
-import { cents, parseMoney, type Cents } from '@insurance/domain/money';
+import { cents, fromDecimal, parseMoney, type Cents } from '@insurance/domain/money';
 import { ambiguous, invalid } from '../faults';
 
+/** Nearly every cell, so it skips the search through other spellings. */
+const PLAIN_AMOUNT = /^-?\d{1,7}\.\d\d$/;
 /** Excel's accounting format shows zero as a dash. */
 const ACCOUNTING_ZERO = /^\$ ?-$/;
 
 export function money(cell: string): Cents {
+  if (PLAIN_AMOUNT.test(cell)) return fromDecimal(cell);
   if (ACCOUNTING_ZERO.test(cell)) return cents(0);
   // Databases export money with four decimals.
   const amount = parseMoney(cell.replace(/(\.\d\d)00+$/, '$1').replace(/^USD ?| ?(USD|\$)$/, ''));
   if (amount !== null) return amount;
   if (/^\D*[1-9]\d{0,2}\.\d{3}\D*$/.test(cell)) {
     throw ambiguous('the dot could mark thousands or decimals. Write it like 1200.00 or 1.20.');
+  }
+  if (/^-?\d[.,\d]*E[+-]?\d+$/i.test(cell)) {
+    throw ambiguous('a spreadsheet may have rounded this amount. Write it in full, like 1200.50.');
   }
   throw invalid('Write dollars and whole cents under ten million, like 1200.50.');
 }
@@ -32,7 +38,7 @@ export function modelYear(cell: string): number {
 
 export const degrees = (most: number) => (cell: string) => {
   const plain = cell.replace(',', '.').replace('−', '-');
-  if (!/^[-+]?\d+(?:\.\d+)?$/.test(plain) || Math.abs(Number(plain)) > most) {
+  if (!/^[-+]?\d+(?:\.\d+)?(?:e[+-]?0?\d)?$/i.test(plain) || Math.abs(Number(plain)) > most) {
     throw invalid(`Write decimal degrees from -${most} to ${most}, like 41.7658.`);
   }
   return Number(plain);

@@ -15,7 +15,7 @@ function unrounded(cell: string): string {
       'a spreadsheet rounded this to a number like 1.2E+11. Export it again with the column as text.',
     );
   }
-  return cell.replace(/^(\d+)\.0$/, '$1');
+  return /^\d+\.0$/.test(cell) ? cell.slice(0, -2) : cell;
 }
 
 export const identifier = (longest: number) => {

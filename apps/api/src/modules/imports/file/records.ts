@@ -18,8 +18,24 @@ function whyUnreadable({ code }: CsvError): string {
     : 'A quote in this row is never closed, or has more text after it.';
 }
 
+/** The parser is half as fast when its first row, such as a title, is unlike the others. */
+async function* startingAt(firstLine: number, text: AsyncIterable<string>) {
+  const earlierLines = new RegExp(`^(?:[^\\r\\n]*(?:\\r?\\n|\\r(?=[^\\n]))){${firstLine - 1}}`);
+  let held = '';
+  let hasStarted = false;
+  for await (const chunk of text) {
+    if (hasStarted) {
+      yield chunk;
+      continue;
+    }
+    held += chunk;
+    hasStarted = earlierLines.test(held);
+    if (hasStarted) yield held.replace(earlierLines, '');
+  }
+}
+
 /** A file's records, a chunk at a time, so that other requests have their turn in between. */
-export async function* recordsOf(text: AsyncIterable<string>, delimiter: string) {
+export async function* recordsOf(text: AsyncIterable<string>, delimiter: string, firstLine = 1) {
   const parser = parse({
     delimiter,
     record_delimiter: ['\r\n', '\n', '\r'],
@@ -29,7 +45,7 @@ export async function* recordsOf(text: AsyncIterable<string>, delimiter: string)
   });
   const ending = finished(parser).catch((error: unknown) => error);
   const batch: CsvRecord[] = [];
-  let line = 1;
+  let line = firstLine;
   let sinceLastRecord = 0;
   parser.on('data', (cells: string[]) => {
     batch.push({ line, cells });
@@ -38,7 +54,7 @@ export async function* recordsOf(text: AsyncIterable<string>, delimiter: string)
     for (const cell of cells) line += cell.match(LINE_BREAK)?.length ?? 0;
   });
 
-  for await (const chunk of text) {
+  for await (const chunk of startingAt(firstLine, text)) {
     sinceLastRecord += chunk.length;
     const error = await new Promise((resolve) => parser.write(chunk, resolve));
     yield batch.splice(0);

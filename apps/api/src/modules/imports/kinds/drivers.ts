@@ -31,8 +31,12 @@ const matched = `
         + (stored.licence_digest = given.licence_number)::int * 2 as score
     from given join drivers stored using (policy_id)
   ),
+  candidates as (
+    select *, max(score) over (partition by id) as best_for_driver from likeness where score >= 5
+  ),
   best_for_row as (
-    select distinct on (line) * from likeness where score >= 5 order by line, score desc, id
+    select distinct on (line) * from candidates
+    where score = best_for_driver order by line, score desc, id
   ),
   claims as (select distinct on (id) * from best_for_row order by id, score desc, line)
   select given.*, claims.id as driver_id from given left join claims using (line)`;

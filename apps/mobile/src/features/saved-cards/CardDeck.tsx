@@ -84,12 +84,12 @@ export function CardDeck({ cards, above, below }: Props) {
           onChange={setChosenId}
         />
       )}
-      {below(card)}
       <PdfButton
         key={`pdf ${card.id}`}
         filename={`ID card ${card.vehicle.name}.pdf`}
         load={() => loadCardPdf(card)}
       />
+      {below(card)}
     </Screen>
   );
 }

@@ -2,11 +2,11 @@ import Phone from 'lucide-react-native/icons/phone';
 import { Linking } from 'react-native';
 import { Button, type ButtonProps } from './Button';
 import { useConfirm } from './Confirm';
-import { useT } from './strings';
+import { useWording } from './wording';
 
 /** Opens the dialler. A device that has none, such as a tablet, shows the number instead. */
 export function useCall() {
-  const t = useT();
+  const { t } = useWording();
   const confirm = useConfirm();
 
   return (phone: string) => {
@@ -23,7 +23,7 @@ interface CallButtonProps extends Omit<ButtonProps, 'label' | 'onPress' | 'icon'
 }
 
 export function CallButton({ phone, label, kind = 'secondary', ...props }: CallButtonProps) {
-  const t = useT();
+  const { t } = useWording();
   const call = useCall();
   return (
     <Button

@@ -2,7 +2,7 @@ import { createContext, use, useCallback, useState, type ReactNode } from 'react
 import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
-import { useT } from './strings';
+import { useWording } from './wording';
 
 interface Question {
   title: string;
@@ -27,7 +27,7 @@ export function useConfirm(): Confirm {
 }
 
 export function ConfirmProvider({ children }: { children: ReactNode }) {
-  const t = useT();
+  const { t } = useWording();
   const [waiting, setWaiting] = useState<(Question & { resolve: (yes: boolean) => void })[]>([]);
   const [question] = waiting;
 

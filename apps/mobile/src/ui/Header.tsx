@@ -8,7 +8,7 @@ import { useCall } from './CallButton';
 import { Heading } from './Text';
 import { makeStyles } from './theme';
 import { column, space } from './tokens';
-import { useT } from './strings';
+import { useWording } from './wording';
 
 interface HeaderProps {
   title: string;
@@ -20,7 +20,7 @@ interface HeaderProps {
 }
 
 export function Header({ title, onBack, phone, right }: HeaderProps) {
-  const t = useT();
+  const { t } = useWording();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const call = useCall();

@@ -8,7 +8,7 @@ import { Text } from './Text';
 import { makeStyles, useTheme } from './theme';
 import { radius, space, type Tone } from './tokens';
 import { toneIcons } from './tone-icons';
-import { useT } from './strings';
+import { useWording } from './wording';
 
 interface NoticeProps {
   tone?: Tone;
@@ -47,7 +47,7 @@ export function Notice({ tone = 'info', title, message, icon, quiet, children }:
 
 /** What only the demo shows, such as a sign-in to try. Its dashes set it apart from the product. */
 export function DemoHint({ message, children }: { message: string; children?: ReactNode }) {
-  const t = useT();
+  const { t } = useWording();
   const styles = useStyles();
   return (
     <View style={[styles.notice, styles.demo]}>

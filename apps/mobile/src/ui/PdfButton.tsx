@@ -6,7 +6,7 @@ import { canPrint, canShare, printPdf, sharePdf } from '../platform/pdf-files';
 import { Button, type ButtonProps } from './Button';
 import { Sheet } from './Sheet';
 import { ErrorNotice } from './States';
-import { useT } from './strings';
+import { useWording } from './wording';
 
 interface PdfButtonProps extends Pick<ButtonProps, 'kind' | 'compact'> {
   /** Such as `ID card 2019 Honda Accord.pdf`. */
@@ -17,7 +17,7 @@ interface PdfButtonProps extends Pick<ButtonProps, 'kind' | 'compact'> {
 
 /** Fetches a PDF and then asks what to do with it, since a browser shares only straight after a tap. */
 export function PdfButton({ filename, load, label, kind = 'secondary', compact }: PdfButtonProps) {
-  const t = useT();
+  const { t } = useWording();
   const safeName = filename.replace(/[^\w.-]+/g, '-').slice(-100);
   const pdf = useMutation({ mutationFn: load });
   const handOver = useMutation({

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { PdfPages } from '../platform/PdfPages';
 import { Button } from './Button';
 import { Loading, Outcome } from './States';
-import { useT } from './strings';
+import { useWording } from './wording';
 import { makeStyles } from './theme';
 import { space } from './tokens';
 
 /** The pages of a PDF, which scroll. It fills its parent. */
 export function PdfView({ bytes, title }: { bytes: Uint8Array; title: string }) {
-  const t = useT();
+  const { t } = useWording();
   const styles = useStyles();
   const [status, setStatus] = useState<'opening' | 'open' | 'failed'>('opening');
 

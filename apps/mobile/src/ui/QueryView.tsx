@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Button } from './Button';
 import { Notice } from './Notice';
 import { ErrorState, isOffline, Loading, OfflineNotice } from './States';
-import { useT } from './strings';
+import { useWording } from './wording';
 
 /** The part of a TanStack query's result that decides what to show. */
 interface Query<Data> {
@@ -22,7 +22,7 @@ interface QueryViewProps<Data> {
 
 /** Shows what is known at once, and otherwise says why there is nothing yet. */
 export function QueryView<Data>({ query, children, empty, quiet }: QueryViewProps<Data>) {
-  const t = useT();
+  const { t } = useWording();
   const { data, error } = query;
   const retry = () => void query.refetch();
 

@@ -14,7 +14,7 @@ import { useReducedMotion } from './motion';
 import { Heading } from './Text';
 import { makeStyles } from './theme';
 import { column, radius, space } from './tokens';
-import { useT } from './strings';
+import { useWording } from './wording';
 
 /** True inside a screen that the lock hides. A modal floats above the lock, so it must hide too. */
 export const ConcealedContext = createContext(false);
@@ -35,7 +35,7 @@ export function Sheet({ visible, ...props }: SheetProps) {
 }
 
 function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, 'visible'>) {
-  const t = useT();
+  const { t } = useWording();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const reducedMotion = useReducedMotion();

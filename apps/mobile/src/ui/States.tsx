@@ -3,7 +3,6 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { useDescribeError } from '../services/errors';
 import { useAnnouncement } from './announcement';
 import { Button } from './Button';
 import { Icon, type Glyph } from './Icon';
@@ -13,7 +12,7 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 import { makeStyles, useTheme } from './theme';
 import { radius, space } from './tokens';
-import { useT } from './strings';
+import { useWording } from './wording';
 
 export const isOffline = (error: unknown) =>
   error instanceof ApiError && error.failure === 'unreachable';
@@ -63,7 +62,7 @@ export function Outcome({ icon, title, message, tone = 'neutral', children }: Ou
 }
 
 export function Loading({ label }: { label?: string }) {
-  const t = useT();
+  const { t } = useWording();
   const styles = useStyles();
   const { colors } = useTheme();
   return (
@@ -85,8 +84,7 @@ interface FailureProps {
 
 /** In place of content that could not be loaded. */
 export function ErrorState({ error, onRetry }: FailureProps) {
-  const t = useT();
-  const describeError = useDescribeError();
+  const { t, describeError } = useWording();
   const offline = isOffline(error);
   return (
     <Outcome
@@ -101,8 +99,7 @@ export function ErrorState({ error, onRetry }: FailureProps) {
 
 /** Beside a form or a button whose action failed. With no error it shows nothing. */
 export function ErrorNotice({ error, onRetry }: FailureProps) {
-  const t = useT();
-  const describeError = useDescribeError();
+  const { t, describeError } = useWording();
   if (!error) return null;
 
   const retry = onRetry && <Button kind="secondary" label={t('tryAgain')} onPress={onRetry} />;
@@ -115,7 +112,7 @@ export function ErrorNotice({ error, onRetry }: FailureProps) {
 }
 
 export function OfflineNotice({ message, children }: { message?: string; children?: ReactNode }) {
-  const t = useT();
+  const { t } = useWording();
   return (
     <Notice
       tone="warning"

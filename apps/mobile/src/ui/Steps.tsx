@@ -3,7 +3,7 @@ import { useAnnouncement } from './announcement';
 import { Inline, Stack } from './Stack';
 import { Heading, Text } from './Text';
 import { makeStyles } from './theme';
-import { useT } from './strings';
+import { useWording } from './wording';
 
 interface StepsProps {
   /** Counted from 1. */
@@ -14,7 +14,7 @@ interface StepsProps {
 
 /** Where a wizard stands, as the dashes of a lane line, and the question of this step. */
 export function Steps({ current, total, title }: StepsProps) {
-  const t = useT();
+  const { t } = useWording();
   const styles = useStyles();
   const position = t('step', { current, total });
   useAnnouncement(`${position}. ${title}`);

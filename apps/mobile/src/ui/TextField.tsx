@@ -7,7 +7,7 @@ import { Field, useInputStyles, type FieldProps } from './Field';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { space, TOUCH_TARGET } from './tokens';
-import { useT } from './strings';
+import { useWording } from './wording';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
 
@@ -34,7 +34,7 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
 }
 
 export function TextField({ label, hint, error, kind = 'text', ...props }: TextFieldProps) {
-  const t = useT();
+  const { t } = useWording();
   const { colors } = useTheme();
   const { box, text } = useInputStyles(error);
   const [revealed, setRevealed] = useState(false);

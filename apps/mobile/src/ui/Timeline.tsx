@@ -5,7 +5,7 @@ import { Stack } from './Stack';
 import { Text } from './Text';
 import { makeStyles } from './theme';
 import { space } from './tokens';
-import { useT } from './strings';
+import { useWording } from './wording';
 
 export interface TimelineStop {
   title: string;
@@ -17,7 +17,7 @@ export interface TimelineStop {
 
 /** A road with stops: solid as far as it has been travelled, and dashed from there on. */
 export function Timeline({ stops }: { stops: TimelineStop[] }) {
-  const t = useT();
+  const { t } = useWording();
   const styles = useStyles();
 
   return (

@@ -28,3 +28,6 @@ export { makeStyles, Paper, ThemeProvider, useTheme, type Color, type Theme } fr
 export { Tile, TileGrid } from './Tile';
 export { Timeline, type TimelineStop } from './Timeline';
 export { column, radius, space, TOUCH_TARGET, type Tone } from './tokens';
+export { WordingContext } from './wording';
+export { en as uiEnglish } from './locales/en';
+export { es as uiSpanish } from './locales/es';

@@ -5,8 +5,8 @@ import fc from 'fast-check';
 import { useForm } from 'react-hook-form';
 import { AccessibilityInfo, Linking } from 'react-native';
 import { z } from 'zod';
-import insurer from '../../../../config/demo-insurer.json';
-import { Button, CallButton, ConfirmProvider, ThemeProvider } from '.';
+import { Button, CallButton, ConfirmProvider } from '.';
+import { Providers } from '../shell/Providers';
 import { contrast } from './contrast';
 import { FormDate, FormSelect, FormText, stateOptions } from './form';
 import { createTheme } from './theme';
@@ -15,9 +15,9 @@ jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
 const show = (element: React.ReactNode) =>
   render(
-    <ThemeProvider colors={insurer.colors}>
+    <Providers>
       <ConfirmProvider>{element}</ConfirmProvider>
-    </ThemeProvider>,
+    </Providers>,
   );
 
 test('text is readable in both themes, whatever colours the insurer picks', () => {

@@ -1,7 +1,6 @@
 import { DateInput, type DateInputProps } from '../../platform/DateInput';
 import { Field, useInputStyles, type FieldProps } from '../Field';
-import { useLanguage } from '../../services/i18n';
-import { useT } from '../strings';
+import { useWording } from '../wording';
 
 export interface DateFieldProps
   extends FieldProps, Pick<DateInputProps, 'value' | 'onChange' | 'onBlur'> {
@@ -10,8 +9,7 @@ export interface DateFieldProps
 }
 
 export function DateField({ label, hint, error, withTime, ...input }: DateFieldProps) {
-  const t = useT();
-  const language = useLanguage();
+  const { t, language } = useWording();
   const { box, text } = useInputStyles(error);
 
   return (

@@ -6,7 +6,7 @@ import { Icon } from '../Icon';
 import { Sheet } from '../Sheet';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
-import { useT } from '../strings';
+import { useWording } from '../wording';
 
 export interface SelectProps<Value extends string> extends FieldProps {
   options: readonly { value: Value; label: string }[];
@@ -17,7 +17,7 @@ export interface SelectProps<Value extends string> extends FieldProps {
 /** One of many, picked from a sheet. */
 export function Select<Value extends string>(props: SelectProps<Value>) {
   const { label, hint, error, options, value, onChange } = props;
-  const t = useT();
+  const { t } = useWording();
   const { box, text } = useInputStyles(error);
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);

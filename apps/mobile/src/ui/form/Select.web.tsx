@@ -6,12 +6,12 @@ import { Field, useInputStyles } from '../Field';
 import { Icon } from '../Icon';
 import { space, TOUCH_TARGET } from '../tokens';
 import type { SelectProps } from './Select';
-import { useT } from '../strings';
+import { useWording } from '../wording';
 
 /** The browser's own list, which finds an option by its first letters. */
 export function Select<Value extends string>(props: SelectProps<Value>) {
   const { label, hint, error, options, value, onChange } = props;
-  const t = useT();
+  const { t } = useWording();
   const { box, text } = useInputStyles(error);
 
   function choose({ target }: ChangeEvent<HTMLSelectElement>) {

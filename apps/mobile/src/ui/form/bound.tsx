@@ -1,9 +1,9 @@
 /** The fields, bound to react-hook-form. A field's error is a problem code, which they translate. */
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { useDescribeError } from '../../services/errors';
 import { Checkbox, type OnOffProps } from '../Checkbox';
 import { Choice, type ChoiceProps } from '../Choice';
 import { TextField, type TextFieldProps } from '../TextField';
+import { useWording } from '../wording';
 import { DateField, type DateFieldProps } from './DateField';
 import { Select, type SelectProps } from './Select';
 
@@ -17,7 +17,7 @@ type Bound<Props, Values extends FieldValues, Parsed> = Binding<Values, Parsed> 
 
 /** An error that is no problem code was worded by the form itself, and is shown as it is. */
 export function useField<Values extends FieldValues, Parsed>(binding: Binding<Values, Parsed>) {
-  const describeError = useDescribeError();
+  const { describeError } = useWording();
   const { field, fieldState } = useController(binding);
   const message = fieldState.error?.message;
   const error = message && describeError(message);

@@ -2,7 +2,7 @@ import type { en } from './en';
 
 export const es: typeof en = {
   greeting: 'Hola, {{name}}',
-  idCard: 'Tarjeta del seguro',
+  idCard: 'Tarjeta de seguro',
   pay: 'Pagar',
   policies: 'Sus pólizas',
   noPolicies: 'Aún no hay pólizas',
@@ -10,8 +10,8 @@ export const es: typeof en = {
   help: 'Ayuda en el camino',
   claims: 'Reclamos',
   account: 'Su cuenta',
-  changes: 'Cambios en la póliza',
+  changes: 'Cambios a la póliza',
   documents: 'Documentos',
-  feedback: 'Comentarios',
+  feedback: 'Su opinión',
   settings: 'Ajustes',
 };

@@ -6,7 +6,7 @@ export const es: typeof en = {
     expressPay: 'Pago exprés',
     roadside: 'Asistencia vial',
     accidentHelp: 'Ayuda en accidentes',
-    reportClaim: 'Reportar un reclamo',
+    reportClaim: 'Reportar reclamo',
     repair: 'Buscar taller',
     glass: 'Reparar cristales',
     rental: 'Auto de alquiler',

@@ -19,8 +19,8 @@ export const es: typeof en = {
   pay: 'Pagar ahora',
   payPolicy: 'Pagar ahora {{number}}',
   links: {
-    idCard: 'Tarjeta del seguro',
-    changes: 'Cambios en la póliza',
+    idCard: 'Tarjeta de seguro',
+    changes: 'Cambios a la póliza',
     billing: 'Historial de pagos',
     autopay: 'Pago automático',
     documents: 'Documentos',

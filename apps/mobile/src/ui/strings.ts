@@ -1,5 +1,0 @@
-import { defineStrings } from '../services/i18n';
-import { en } from './locales/en';
-import { es } from './locales/es';
-
-export const { useT } = defineStrings('ui', { en, es });

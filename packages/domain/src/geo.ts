@@ -19,7 +19,7 @@ export interface Box {
 export const EARTH_RADIUS_MI = 3958.7613;
 
 export const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
-const toDegrees = (radians: number) => (radians * 180) / Math.PI;
+export const toDegrees = (radians: number) => (radians * 180) / Math.PI;
 
 /** The same meridian, between -180 and 180. */
 export const wrapLongitude = (lng: number) => lng - 360 * Math.round(lng / 360);

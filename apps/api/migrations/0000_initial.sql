@@ -264,6 +264,36 @@ CREATE TABLE "rate_limits" (
 	"resets_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "service_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "service_requests_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 100001 CACHE 1),
+	"kind" text NOT NULL,
+	"subtype" text NOT NULL,
+	"status" text DEFAULT 'sent' NOT NULL,
+	"outcome" text,
+	"cancel_reason" text,
+	"policy_number" text,
+	"policy_id" uuid,
+	"customer_id" text,
+	"device" text,
+	"reporter_name" text NOT NULL,
+	"reporter_phone" text NOT NULL,
+	"vehicle" text,
+	"everyone_safe" boolean,
+	"lat" double precision,
+	"lng" double precision,
+	"accuracy_m" double precision,
+	"location_text" text,
+	"landmark" text,
+	"area" text,
+	"provider" text,
+	"provider_phone" text,
+	"arrival_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"dispatched_at" timestamp (3) with time zone,
+	"done_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "guest_tokens" (
 	"hash" text PRIMARY KEY NOT NULL,
 	"scope" text NOT NULL,
@@ -318,6 +348,7 @@ ALTER TABLE "coverages" ADD CONSTRAINT "coverages_policy_id_policies_id_fk" FORE
 ALTER TABLE "drivers" ADD CONSTRAINT "drivers_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "terms" ADD CONSTRAINT "terms_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "emailed_codes_expires_at_index" ON "emailed_codes" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "audit_entries_created_at_id_index" ON "audit_entries" USING btree ("created_at","id");--> statement-breakpoint
@@ -342,11 +373,18 @@ CREATE INDEX "feedback_user_id_index" ON "feedback" USING btree ("user_id");--> 
 CREATE INDEX "ledger_entries_policy_id_at_index" ON "ledger_entries" USING btree ("policy_id","at");--> statement-breakpoint
 CREATE INDEX "demo_notices_created_at_id_index" ON "demo_notices" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "push_tokens_user_id_index" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "places_repair_spot" ON "places" USING gist (point(lng, lat)) WHERE kind = 'repair';--> statement-breakpoint
+CREATE INDEX "places_rental_spot" ON "places" USING gist (point(lng, lat)) WHERE kind = 'rental';--> statement-breakpoint
+CREATE INDEX "places_agent_spot" ON "places" USING gist (point(lng, lat)) WHERE kind = 'agent';--> statement-breakpoint
 CREATE INDEX "drivers_policy_id_index" ON "drivers" USING btree ("policy_id");--> statement-breakpoint
 CREATE INDEX "policies_customer_id_index" ON "policies" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "policies_account_key_index" ON "policies" USING btree ("account_key");--> statement-breakpoint
 CREATE INDEX "policies_due_date_index" ON "policies" USING btree ("due_date");--> statement-breakpoint
 CREATE INDEX "rate_limits_resets_at_index" ON "rate_limits" USING btree ("resets_at");--> statement-breakpoint
+CREATE INDEX "service_requests_queue" ON "service_requests" USING btree ("status",(kind = 'glass'),"created_at","id") WHERE status <> 'done';--> statement-breakpoint
+CREATE INDEX "service_requests_created_at_id_index" ON "service_requests" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "service_requests_customer_id_created_at_id_index" ON "service_requests" USING btree ("customer_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "service_requests_number_index" ON "service_requests" USING btree ("number");--> statement-breakpoint
 CREATE INDEX "guest_tokens_record_ids_index" ON "guest_tokens" USING gin ("record_ids");--> statement-breakpoint
 CREATE INDEX "guest_tokens_expires_at_index" ON "guest_tokens" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint

@@ -89,7 +89,7 @@ function writeGlyph([font, codePoint]: [Font, number], pbf: PbfWriter) {
 }
 
 function writeFontStack(font: Font, pbf: PbfWriter) {
-  pbf.writeStringField(1, font.fullName);
+  pbf.writeStringField(1, 'Overpass');
   pbf.writeStringField(2, '0-255');
   for (const codePoint of font.characterSet.filter((code) => code >= 32 && code < 256)) {
     pbf.writeMessage(3, writeGlyph, [font, codePoint]);

@@ -7,8 +7,11 @@ import { feedbackModule } from './feedback';
 import { idCardsModule } from './id-cards';
 import { geocodingModule } from './geocoding';
 import { importsModule } from './imports';
+import { mapModule } from './map';
 import { noticesModule } from './notices';
+import { placesModule } from './places';
 import { policiesModule } from './policies';
+import { serviceRequestsModule } from './service-requests';
 import { sessionsModule } from './sessions';
 
 /** In the order in which the demo is seeded: the book of policies before what refers to it. */
@@ -24,4 +27,7 @@ export const modules: Module[] = [
   feedbackModule,
   geocodingModule,
   claimsModule,
+  mapModule,
+  placesModule,
+  serviceRequestsModule,
 ];

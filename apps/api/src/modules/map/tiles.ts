@@ -7,7 +7,9 @@ import type { Feature } from 'geojson';
 import { paths } from '../../paths';
 import { townTable, type Town } from '../geocoding';
 
-type Outline = Feature & { bbox: [west: number, south: number, east: number, north: number] };
+type Outline = Omit<Feature, 'bbox'> & {
+  bbox: [west: number, south: number, east: number, north: number];
+};
 type Tile = { z: number; x: number; y: number };
 
 const COUNTIES_FROM_ZOOM = 6;

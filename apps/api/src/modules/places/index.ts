@@ -1,4 +1,9 @@
 import type { Module } from '../../module';
+import { seedDemoPlaces } from './demo';
 import { placeRoutes } from './routes';
 
-export const placesModule: Module = { name: 'places', routes: placeRoutes };
+export const placesModule: Module = {
+  name: 'places',
+  routes: placeRoutes,
+  seedDemo: seedDemoPlaces,
+};

@@ -1,0 +1,3 @@
+export { outbox, useOutbox } from './device-outbox';
+export type { FiledReport, Item, ItemOf, NewItem, ReportBody } from './items';
+export { keepSending } from './keep-sending';

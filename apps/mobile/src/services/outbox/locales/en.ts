@@ -1,0 +1,4 @@
+export const en = {
+  unsent_one: '1 item has not been sent yet. Signing out deletes it.',
+  unsent_other: '{{count}} items have not been sent yet. Signing out deletes them.',
+};

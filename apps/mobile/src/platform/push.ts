@@ -4,8 +4,8 @@ import * as Notifications from 'expo-notifications';
 export type PushPermission = 'granted' | 'undecided' | 'denied' | 'unavailable';
 
 interface PushListeners {
-  onArrive(data: unknown): void;
-  onTap(data: unknown): void;
+  onArrive(data: Record<string, unknown>): void;
+  onTap(data: Record<string, unknown>): void;
 }
 
 export async function pushPermission(): Promise<PushPermission> {
@@ -44,14 +44,14 @@ export function listenToPush({ onArrive, onTap }: PushListeners): () => void {
   function answer(response: Notifications.NotificationResponse | null) {
     if (!response) return;
     Notifications.clearLastNotificationResponse();
-    onTap(response.notification.request.content.data);
+    onTap(response.notification.request.content.data ?? {});
   }
 
   // The tap that launched the app came before anything listened.
   answer(Notifications.getLastNotificationResponse());
   const taps = Notifications.addNotificationResponseReceivedListener(answer);
   const arrivals = Notifications.addNotificationReceivedListener(({ request }) =>
-    onArrive(request.content.data),
+    onArrive(request.content.data ?? {}),
   );
   return () => {
     taps.remove();

@@ -1,5 +1,5 @@
 export { AccidentHelpScreen } from './AccidentHelpScreen';
 export { ExchangeDetailsScreen } from './ExchangeDetailsScreen';
 export { GuideScreen } from './GuideScreen';
-export { clearScene, hasDetails, noDetails, sceneDetails, type SceneDetails } from './scene';
-export { SceneFields } from './SceneFields';
+export { clearScene, hasDetails, sceneDetails, tidyScene } from './scene';
+export { PoliceFields, SceneFields } from './SceneFields';

@@ -1,4 +1,5 @@
 /** What was ticked and written down at the scene. It stays on the device until a report takes it. */
+import type { Scene } from '@insurance/domain/claim-fields';
 import { stored } from '../../services/storage';
 
 export const checklistItems = ['safety', 'injuries', 'exchange', 'photos'] as const;
@@ -8,21 +9,22 @@ export const checklist = stored<Partial<Record<(typeof checklistItems)[number], 
   {},
 );
 
-export const noDetails = {
-  name: '',
-  phone: '',
-  plate: '',
-  insurer: '',
-  policyNumber: '',
-  witnesses: '',
-  policeReportNumber: '',
-};
+export const sceneDetails = stored<Scene>('accident-details', {});
 
-export type SceneDetails = typeof noDetails;
+const isFilledIn = (entry: Record<string, string | undefined>) =>
+  Object.values(entry).some((value) => value?.trim());
 
-export const sceneDetails = stored('accident-details', noDetails);
+/** Leaves out the drivers and witnesses that were added and never filled in. */
+export function tidyScene({ otherParties = [], witnesses = [], ...police }: Scene) {
+  return {
+    ...police,
+    otherParties: otherParties.filter(isFilledIn),
+    witnesses: witnesses.filter(isFilledIn),
+  };
+}
 
-export const hasDetails = (details: SceneDetails) =>
-  Object.values(details).some((value) => value.trim() !== '');
+export function hasDetails({ otherParties = [], witnesses = [], ...police }: Scene): boolean {
+  return [...otherParties, ...witnesses, police].some(isFilledIn);
+}
 
 export const clearScene = () => Promise.all([checklist.clear(), sceneDetails.clear()]);

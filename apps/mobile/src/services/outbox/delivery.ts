@@ -12,7 +12,7 @@ export interface Connection {
 }
 
 export type Delivered =
-  | { kind: 'report'; claim: Schemas['Claim']; token: string | null }
+  | { kind: 'report'; claim: Schemas['ClaimDetail']; token: string | null }
   | { kind: 'message'; claimId: string; message: Schemas['ClaimMessage'] }
   | { kind: 'photo'; claimId: string; photo: Schemas['ClaimPhoto'] }
   | { kind: 'feedback' };
@@ -23,18 +23,20 @@ export async function deliver(
   item: Item,
   filed: FiledReport | undefined,
 ): Promise<Delivered> {
-  const caller = item.accountId ? { accountId: item.accountId } : { token: filed?.token ?? null };
+  // A report goes without a token even when it is a repeat, since that token may have ended.
+  const token = item.kind === 'report' ? null : (filed?.token ?? null);
+  const caller = item.accountId ? { accountId: item.accountId } : { token };
   const header = { 'Idempotency-Key': item.id };
   const claimId = filed?.claim.id ?? item.lane;
   const params = { header, path: { id: claimId } };
 
   switch (item.kind) {
     case 'report': {
-      const api = apiAs(item.accountId ? caller : { token: null });
       const { token, ...claim } = await unwrap(
-        api.POST('/claims', { params: { header }, body: item.body }),
+        apiAs(caller).POST('/claims', { params: { header }, body: item.body }),
       );
-      return { kind: 'report', claim, token: token ?? null };
+      const detail = { ...claim, events: [], messages: [], photos: [] };
+      return { kind: 'report', claim: detail, token: token ?? null };
     }
     case 'message': {
       const call = apiAs(caller).POST('/claims/{id}/messages', { params, body: item.body });

@@ -39,10 +39,10 @@ export type ItemOf<Kind extends Item['kind']> = Extract<Item, { kind: Kind }>;
 export interface FiledReport {
   reportId: string;
   accountId: string | null;
-  /** What lets a guest follow the claim. */
+  /** What lets a guest follow the claim, until it joins an account. */
   token: string | null;
   /** As last seen. */
-  claim: Schemas['Claim'];
+  claim: Schemas['ClaimDetail'];
 }
 
 export interface Contents {

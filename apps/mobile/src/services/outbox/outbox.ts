@@ -111,7 +111,7 @@ export function createOutbox(device: Device) {
     },
 
     async refile(report: FiledReport) {
-      await tables.file(report);
+      await tables.refile(report);
       await load();
     },
 

@@ -65,5 +65,12 @@ export const outboxTables = (query: Query) => ({
       JSON.stringify(claim),
     ]),
 
+  refile: ({ reportId, token, claim }: FiledReport) =>
+    query('UPDATE filed_reports SET token = ?, claim = ? WHERE report_id = ?', [
+      token,
+      JSON.stringify(claim),
+      reportId,
+    ]),
+
   unfile: (reportId: string) => query('DELETE FROM filed_reports WHERE report_id = ?', [reportId]),
 });

@@ -1,0 +1,3 @@
+export { AddPhotos } from './AddPhotos';
+export { PhotoGrid } from './PhotoGrid';
+export { Picture, type Photo } from './Picture';

@@ -1,0 +1,10 @@
+export const en = {
+  take: 'Take photo',
+  add: 'Add photos',
+  refusedTitle: 'No access to the camera or photos',
+  photo: 'Photo {{number}} of {{total}}',
+  pending: 'Pending',
+  previous: 'Previous photo',
+  next: 'Next photo',
+  remove: 'Remove photo',
+};

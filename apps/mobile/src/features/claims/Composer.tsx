@@ -1,0 +1,60 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { LONGEST_MESSAGE } from '@insurance/domain/claim';
+import { messageFields } from '@insurance/domain/claim-fields';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { randomId } from '../../platform/random';
+import { useDraft, useSubmit } from '../../services/forms';
+import { outbox, type ItemOf } from '../../services/outbox';
+import { storedFor } from '../../services/storage';
+import { Button, ErrorNotice, Sheet } from '../../ui';
+import { FormText } from '../../ui/form';
+import type { Lane } from './lane';
+import { useT } from './strings';
+
+interface Props {
+  lane: Lane;
+  /** A message to correct, in place of a new one. */
+  refused?: ItemOf<'message'>;
+  onQueued: () => void;
+  onClose: () => void;
+}
+
+export function Composer({ lane: { accountId, lane }, refused, onQueued, onClose }: Props) {
+  const t = useT();
+  const [id] = useState(randomId);
+  const draft = storedFor(
+    accountId,
+    `message-draft/${refused?.id ?? lane}`,
+    refused?.body ?? { body: '' },
+  );
+  const form = useForm({ resolver: zodResolver(messageFields), defaultValues: draft.get() });
+  useDraft(form, draft);
+
+  const { submit, busy, error } = useSubmit(form, async (body) => {
+    if (refused) await outbox.revise(refused.id, body);
+    else await outbox.add({ kind: 'message', id, accountId, lane, body });
+    await draft.clear();
+    onClose();
+    onQueued();
+  });
+
+  return (
+    <Sheet
+      visible
+      title={t('messages.write')}
+      onClose={onClose}
+      footer={<Button label={t('messages.send')} busy={busy} onPress={submit} />}
+    >
+      <ErrorNotice error={error} />
+      <FormText
+        autoFocus
+        multiline
+        control={form.control}
+        name="body"
+        label={t('messages.field')}
+        maxLength={LONGEST_MESSAGE}
+      />
+    </Sheet>
+  );
+}

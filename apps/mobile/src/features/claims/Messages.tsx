@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import type { ItemOf } from '../../services/outbox';
+import { Button, Section, Stack, Text } from '../../ui';
+import { notAmong, type Lane } from './lane';
+import { SentMessage, UnsentMessage } from './MessageBubbles';
+import type { ClaimDetail } from './queries';
+import { useT } from './strings';
+
+const SHOWN_AT_FIRST = 3;
+
+interface Props {
+  messages: ClaimDetail['messages'];
+  newIds: string[];
+  lane: Lane;
+  onEdit: (refused: ItemOf<'message'>) => void;
+}
+
+export function Messages({ messages, newIds, lane, onEdit }: Props) {
+  const t = useT();
+  const [hidden, setHidden] = useState(() => {
+    const read = messages.findIndex(({ unread }) => unread);
+    return Math.max(0, Math.min(messages.length - SHOWN_AT_FIRST, read < 0 ? Infinity : read));
+  });
+  const unsent = notAmong(
+    messages,
+    lane.unsent.filter((item) => item.kind === 'message'),
+  );
+
+  return (
+    <Section title={t('messages.title')}>
+      {messages.length + unsent.length === 0 && <Text color="inkMuted">{t('messages.none')}</Text>}
+      {hidden > 0 && (
+        <Button kind="plain" label={t('messages.earlier')} onPress={() => setHidden(0)} />
+      )}
+      <Stack role="log" aria-label={t('messages.title')}>
+        {messages.slice(hidden).map((message) => (
+          <SentMessage key={message.id} message={message} isNew={newIds.includes(message.id)} />
+        ))}
+        {unsent.map((item) => (
+          <UnsentMessage key={item.id} item={item} onEdit={() => onEdit(item)} />
+        ))}
+      </Stack>
+    </Section>
+  );
+}

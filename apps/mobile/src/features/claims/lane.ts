@@ -1,0 +1,16 @@
+import type { Item } from '../../services/outbox';
+
+/** Where in the outbox one claim's items wait, and as whom. */
+export interface Lane {
+  accountId: string | null;
+  lane: string;
+  unsent: Item[];
+}
+
+/** Leaves out those that the claim already shows, whose reply was lost or is on its way. */
+export function notAmong<Unsent extends Item>(
+  arrived: { idempotencyKey: string | null }[],
+  items: Unsent[],
+) {
+  return items.filter(({ id }) => !arrived.some(({ idempotencyKey }) => idempotencyKey === id));
+}

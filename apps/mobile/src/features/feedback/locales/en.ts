@@ -1,0 +1,26 @@
+export const en = {
+  rating: 'How are we doing?',
+  ratingHint: '1 is poor and 5 is excellent',
+  outOfFive: '{{rating}} out of 5',
+  topic: 'What is it about?',
+  topics: {
+    app: 'This app',
+    billing: 'Billing',
+    claims: 'A claim',
+    policy: 'My policy',
+    roadside: 'Roadside help',
+    other: 'Something else',
+  },
+  comment: 'Comment (optional)',
+  counter: '{{used}} of {{most}} characters',
+  send: 'Send feedback',
+  thanks: 'Thank you',
+  sent: 'Your feedback has been sent.',
+  pending: 'Pending',
+  pendingHelp:
+    'We do not have your feedback yet. It is saved, and will be sent once there is a connection.',
+  notSent: 'Not sent',
+  edit: 'Edit',
+  discard: 'Discard',
+  done: 'Done',
+};

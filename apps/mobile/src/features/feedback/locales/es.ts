@@ -1,0 +1,27 @@
+import type { en } from './en';
+
+export const es: typeof en = {
+  rating: '¿Cómo lo estamos haciendo?',
+  ratingHint: '1 es malo y 5 es excelente',
+  outOfFive: '{{rating}} de 5',
+  topic: '¿De qué se trata?',
+  topics: {
+    app: 'Esta aplicación',
+    billing: 'Facturación',
+    claims: 'Un reclamo',
+    policy: 'Mi póliza',
+    roadside: 'Asistencia en carretera',
+    other: 'Otro tema',
+  },
+  comment: 'Comentario (opcional)',
+  counter: '{{used}} de {{most}} caracteres',
+  send: 'Enviar opinión',
+  thanks: 'Gracias',
+  sent: 'Su opinión fue enviada.',
+  pending: 'Pendiente',
+  pendingHelp: 'Aún no tenemos su opinión. Está guardada y se enviará cuando haya conexión.',
+  notSent: 'No se envió',
+  edit: 'Editar',
+  discard: 'Descartar',
+  done: 'Listo',
+};

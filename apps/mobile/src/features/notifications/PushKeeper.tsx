@@ -1,0 +1,43 @@
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { listenToPush } from '../../platform/push';
+import { currentQueryClient } from '../../services/cache';
+import { useLanguage } from '../../services/i18n';
+import { useAppNavigation } from '../../services/navigation';
+import { onReconnect } from '../../services/online';
+import { useSession } from '../../services/session';
+import { registerForPush } from './registration';
+
+/** Keeps the API's copy of the push token current, and opens what a tapped notification is about. */
+export function PushKeeper() {
+  const navigation = useAppNavigation();
+  const status = useSession((session) => session.status);
+  const language = useLanguage();
+
+  useEffect(() => void registerForPush(), [status, language]);
+
+  useEffect(() => {
+    const stopRetrying = onReconnect(registerForPush);
+    // The user may have allowed notifications in the device's settings meanwhile.
+    const appState = AppState.addEventListener('change', (state) => {
+      if (state === 'active') void registerForPush();
+    });
+    return () => {
+      stopRetrying();
+      appState.remove();
+    };
+  }, []);
+
+  useEffect(() => {
+    const refresh = () => void currentQueryClient().invalidateQueries();
+    return listenToPush({
+      onArrive: refresh,
+      onTap({ claimId }) {
+        refresh();
+        if (typeof claimId === 'string') navigation.navigate('Claim', { claimId });
+      },
+    });
+  }, [navigation]);
+
+  return null;
+}

@@ -1,0 +1,2 @@
+export { PushKeeper } from './PushKeeper';
+export { PushOffer } from './PushOffer';

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import type { ScreenProps } from '../../services/navigation';
+import { useOutbox } from '../../services/outbox';
+import { useAccount } from '../../services/session';
+import { QueryView, Screen } from '../../ui';
+import { Wizard } from './Wizard';
+
+export function ReportClaimScreen({ route }: ScreenProps<'ReportClaim'>) {
+  const accountId = useAccount()?.id ?? null;
+  const reportId = route.params?.reportId;
+  const own = useOutbox(accountId);
+  const guest = useOutbox(null);
+  const [attempt, setAttempt] = useState(0);
+  const refused = [...own.items, ...guest.items]
+    .filter((item) => item.kind === 'report')
+    .find(({ id, parked }) => id === reportId && parked);
+
+  if (reportId && !own.reading.data) {
+    return (
+      <Screen>
+        <QueryView query={own.reading}>{() => null}</QueryView>
+      </Screen>
+    );
+  }
+  // A report is corrected as whoever queued it.
+  return (
+    <Wizard
+      key={attempt}
+      accountId={refused ? refused.accountId : accountId}
+      refused={refused}
+      onStartOver={() => setAttempt(attempt + 1)}
+    />
+  );
+}

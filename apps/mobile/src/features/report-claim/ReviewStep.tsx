@@ -1,0 +1,71 @@
+import { MOST_PHOTOS } from '@insurance/domain/claim';
+import { wordingFor } from '@insurance/domain/wording';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { removePhoto } from '../../platform/photo-files';
+import { useInsurer } from '../../services/deployment';
+import { useLanguage } from '../../services/i18n';
+import { Notice, Section, Text } from '../../ui';
+import { AddPhotos, PhotoGrid } from '../claim-photos';
+import { ReportFacts } from '../claims';
+import { useStateOf } from '../location';
+import { reportOf, type Draft } from './draft';
+import { useT } from './strings';
+import { useChosenPolicy } from './use-chosen-policy';
+
+interface Props {
+  form: UseFormReturn<Draft>;
+  isGuest: boolean;
+  /** The photos of a report that is being corrected are in the outbox already. */
+  withPhotos: boolean;
+}
+
+export function ReviewStep({ form, isGuest, withPhotos }: Props) {
+  const t = useT();
+  const language = useLanguage();
+  const { fraudWarning } = useInsurer();
+  const draft = useWatch({ control: form.control, compute: (values: Draft) => values });
+  const { photoIds } = draft;
+  const { policy } = useChosenPolicy(draft.policyNumber);
+  // A guest is never told a policy's state, so the place of the loss decides.
+  const stateOfLoss = useStateOf(draft.where);
+
+  function remove(id: string) {
+    form.setValue(
+      'photoIds',
+      photoIds.filter((other) => other !== id),
+    );
+    void removePhoto(id);
+  }
+
+  return (
+    <>
+      {withPhotos && (
+        <Section title={t('photos', { number: photoIds.length, most: MOST_PHOTOS })}>
+          <Text color="inkMuted">
+            {t(draft.policyType === 'auto' ? 'shots.auto' : 'shots.property')}
+          </Text>
+          <PhotoGrid photos={photoIds.map((id) => ({ id }))} onRemove={remove} />
+          <AddPhotos
+            count={photoIds.length}
+            refusalHelp={t('canSkip')}
+            onAdd={(ids) => form.setValue('photoIds', [...form.getValues('photoIds'), ...ids])}
+          />
+          {photoIds.length === 0 && (
+            <Text variant="caption" color="inkMuted">
+              {t('optional')}
+            </Text>
+          )}
+        </Section>
+      )}
+      <Section title={t('review')}>
+        <ReportFacts report={reportOf(draft, isGuest)} />
+      </Section>
+      <Notice
+        quiet
+        tone="neutral"
+        title={t('fraudWarning')}
+        message={wordingFor(fraudWarning, policy?.state ?? stateOfLoss, language)}
+      />
+    </>
+  );
+}

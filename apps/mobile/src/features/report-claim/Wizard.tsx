@@ -1,0 +1,125 @@
+import { useRef, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+import type { ScrollView } from 'react-native';
+import { focusScreenTitle } from '../../platform/screen-focus';
+import { useDraft, useSubmit } from '../../services/forms';
+import { useAppNavigation } from '../../services/navigation';
+import { outbox, type ItemOf } from '../../services/outbox';
+import { Button, ErrorNotice, Inline, Notice, Screen, Stack, Steps, useConfirm } from '../../ui';
+import { clearScene } from '../accident-help';
+import {
+  draftOf,
+  newDraft,
+  removePhotosOf,
+  reportOf,
+  savedDraft,
+  steps,
+  type Draft,
+} from './draft';
+import { PolicyStep } from './PolicyStep';
+import { ReviewStep } from './ReviewStep';
+import { checkStep } from './step-rules';
+import { useT } from './strings';
+import { WhatStep } from './WhatStep';
+import { WhenStep } from './WhenStep';
+
+interface Props {
+  accountId: string | null;
+  /** A report to correct, in place of a new one. */
+  refused?: ItemOf<'report'>;
+  onStartOver: () => void;
+}
+
+async function queue(draft: Draft, { accountId, refused }: Omit<Props, 'onStartOver'>) {
+  const { id, photoIds } = draft;
+  const body = { ...reportOf(draft, accountId === null), writtenAt: new Date().toISOString() };
+  if (refused) return outbox.revise(id, body);
+
+  const place = { accountId, lane: id };
+  await outbox.add(
+    { kind: 'report', id, body, ...place },
+    ...photoIds.map((photoId) => ({ kind: 'photo', id: photoId, body: null, ...place }) as const),
+  );
+  if (draft.policyType === 'auto') await clearScene();
+}
+
+export function Wizard({ accountId, refused, onStartOver }: Props) {
+  const t = useT();
+  const navigation = useAppNavigation();
+  const confirm = useConfirm();
+  const scroll = useRef<ScrollView>(null);
+  const isGuest = accountId === null;
+  const saved = savedDraft(accountId, refused?.id);
+  const [first] = useState(() => saved.get() ?? (refused ? draftOf(refused) : newDraft()));
+  const [isResumed, setResumed] = useState(!refused && first.step !== 'policy');
+
+  const form = useForm<Draft>({ resolver: checkStep(isGuest), defaultValues: first });
+  useDraft(form, saved);
+  const step = useWatch({ control: form.control, name: 'step' });
+  const position = steps.indexOf(step);
+
+  function move(by: number) {
+    form.clearErrors();
+    form.setValue('step', steps[position + by] ?? step);
+    setResumed(false);
+    scroll.current?.scrollTo({ y: 0, animated: false });
+    focusScreenTitle();
+  }
+
+  const { submit, busy, error } = useSubmit(form, async (draft) => {
+    await queue(draft, { accountId, refused });
+    await saved.clear();
+    navigation.replace('Claim', { claimId: draft.id });
+  });
+
+  async function startOver() {
+    const question = {
+      title: t('startOverTitle'),
+      message: t('startOverMessage'),
+      confirmLabel: t('startOver'),
+      danger: true,
+    };
+    if (!(await confirm(question))) return;
+    await saved.clear();
+    await removePhotosOf(form.getValues());
+    onStartOver();
+  }
+
+  const footer = (
+    <>
+      <ErrorNotice error={error} />
+      <Inline gap="sm">
+        {position > 0 && (
+          <Button
+            kind="secondary"
+            label={t('back')}
+            aria-label={t('backAStep')}
+            onPress={() => move(-1)}
+          />
+        )}
+        <Stack grow>
+          {step === 'review' ? (
+            <Button label={t('submit')} busy={busy} onPress={submit} />
+          ) : (
+            <Button label={t('next')} onPress={() => form.handleSubmit(() => move(1))()} />
+          )}
+        </Stack>
+      </Inline>
+    </>
+  );
+
+  return (
+    <Screen scrollRef={scroll} footer={footer}>
+      {isResumed && (
+        <Notice message={t('resumed')}>
+          <Button compact kind="secondary" label={t('startOver')} onPress={startOver} />
+        </Notice>
+      )}
+      <Steps current={position + 1} total={steps.length} title={t(`steps.${step}`)} />
+      {step === 'policy' && <PolicyStep form={form} isGuest={isGuest} />}
+      {step === 'when' && <WhenStep form={form} />}
+      {step === 'what' && <WhatStep form={form} />}
+      {step === 'review' && <ReviewStep form={form} isGuest={isGuest} withPhotos={!refused} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,107 @@
+/** The wizard's answers, which are kept on the device at every change, and the report they make. */
+import type { LossType, ReporterRole } from '@insurance/domain/claim';
+import type { Scene } from '@insurance/domain/claim-fields';
+import { describeWhereabouts, nowhere, type Whereabouts } from '@insurance/domain/location';
+import type { PolicyType } from '@insurance/domain/policy';
+import { removePhoto } from '../../platform/photo-files';
+import { randomId } from '../../platform/random';
+import type { ItemOf, ReportBody } from '../../services/outbox';
+import { onSignOut } from '../../services/session';
+import { storedFor } from '../../services/storage';
+import { sceneDetails, tidyScene } from '../accident-help';
+
+export const steps = ['policy', 'when', 'what', 'review'] as const;
+export type Step = (typeof steps)[number];
+
+export interface Draft {
+  /** Becomes the report's idempotency key, so that one draft can never be filed twice. */
+  id: string;
+  step: Step;
+  policyNumber: string;
+  policyType: PolicyType;
+  reporterRole: ReporterRole | null;
+  reporterName: string;
+  reporterPhone: string;
+  lossAt: string;
+  where: Whereabouts;
+  lossType: LossType | null;
+  /** Null until chosen, and empty for a vehicle that is not on the policy. */
+  vehicleId: string | null;
+  vehicleText: string;
+  description: string;
+  injuries: boolean | null;
+  /** Null until it is changed here. Till then it is what was written down in Accident Help. */
+  scene: Scene | null;
+  photoIds: string[];
+}
+
+export const newDraft = (): Draft => ({
+  id: randomId(),
+  step: 'policy',
+  policyNumber: '',
+  policyType: 'auto',
+  reporterRole: null,
+  reporterName: '',
+  reporterPhone: '',
+  lossAt: new Date().toISOString(),
+  where: nowhere,
+  lossType: null,
+  vehicleId: null,
+  vehicleText: '',
+  description: '',
+  injuries: null,
+  scene: null,
+  photoIds: [],
+});
+
+/** `reportId` names a refused report that is being corrected. */
+export const savedDraft = (accountId: string | null, reportId = 'new') =>
+  storedFor<Draft | null>(accountId, `claim-draft/${reportId}`, null);
+
+export const removePhotosOf = (draft: Draft | null) =>
+  Promise.all(draft?.photoIds.map(removePhoto) ?? []);
+
+onSignOut({ wipe: (accountId) => removePhotosOf(savedDraft(accountId).get()) });
+
+export function sceneOf({ policyType, scene }: Pick<Draft, 'policyType' | 'scene'>): Scene {
+  if (policyType === 'auto') return scene ?? sceneDetails.get();
+  return {
+    policeReportNumber: scene?.policeReportNumber,
+    policeDepartment: scene?.policeDepartment,
+  };
+}
+
+export function reportOf(draft: Draft, isGuest: boolean): ReportBody {
+  const { policyNumber, lossAt, where, vehicleText, description, reporterName, reporterPhone } =
+    draft;
+  const isAuto = draft.policyType === 'auto';
+  return {
+    policyNumber,
+    lossAt,
+    locationText: describeWhereabouts(where),
+    lat: where.position?.lat,
+    lng: where.position?.lng,
+    lossType: draft.lossType ?? 'other',
+    vehicleId: draft.vehicleId || undefined,
+    vehicleText,
+    description,
+    injuries: draft.injuries === true,
+    scene: isAuto ? tidyScene(sceneOf(draft)) : sceneOf(draft),
+    ...(isGuest && { reporterName, reporterPhone, reporterRole: draft.reporterRole ?? 'other' }),
+  };
+}
+
+/** A refused report, back in the wizard. Its photos stay in the outbox. */
+export function draftOf({ id, body }: ItemOf<'report'>): Draft {
+  const { lat, lng, locationText, writtenAt: _writtenAt, ...answers } = body;
+  const [, place = '', landmark = ''] = /^(.*?)(?: \((.*)\))?$/s.exec(locationText) ?? [];
+  const position =
+    typeof lat === 'number' && typeof lng === 'number' ? { lat, lng, accuracyM: null } : null;
+  return {
+    ...newDraft(),
+    ...answers,
+    id,
+    policyType: body.scene?.otherParties ? 'auto' : 'home',
+    where: { position, address: position ? '' : place, landmark },
+  };
+}

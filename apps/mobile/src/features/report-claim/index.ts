@@ -1,0 +1,1 @@
+export { ReportClaimScreen } from './ReportClaimScreen';

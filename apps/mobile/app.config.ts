@@ -16,11 +16,20 @@ const config: ExpoConfig = {
   scheme: appId,
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: appId, supportsTablet: true },
+  ios: {
+    bundleIdentifier: appId,
+    supportsTablet: true,
+    infoPlist: {
+      NSCameraUsageDescription: 'The camera takes photos of the damage for your claim.',
+      NSPhotoLibraryUsageDescription: 'The photos that you choose are added to your claim.',
+    },
+  },
   // A restored database could not be opened anyway: its key never leaves the device.
   android: {
     package: appId,
     allowBackup: false,
+    // The photo picker asks for this, but does not declare it.
+    permissions: ['android.permission.CAMERA'],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       backgroundColor: insurer.colors.brand,
@@ -43,6 +52,14 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
         motionUsagePermission: false,
+      },
+    ],
+    [
+      'expo-notifications',
+      {
+        icon: './assets/notification-icon.png',
+        color: insurer.colors.brand,
+        defaultChannel: 'default',
       },
     ],
     '@maplibre/maplibre-react-native',

@@ -1,4 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { fieldFaults, placeFieldErrors } from './errors';
 
@@ -22,4 +23,18 @@ export function useSubmit<Typed extends FieldValues, Parsed>(
     sent: call.isSuccess ? call.variables : undefined,
     reset: call.reset,
   };
+}
+
+/** Keeps what is typed on the device, so that it outlives the screen and the app. */
+export function useDraft<Typed extends FieldValues, Parsed>(
+  form: UseFormReturn<Typed, unknown, Parsed>,
+  draft: { set(values: NoInfer<Typed>): Promise<void> },
+): void {
+  useEffect(() => {
+    // A full disk must not stop the typing. The user hears of it on submitting.
+    const { unsubscribe } = form.watch(
+      () => void draft.set({ ...form.getValues() }).catch(() => {}),
+    );
+    return unsubscribe;
+  }, [form, draft]);
 }

@@ -1,9 +1,14 @@
 /** All that the first screen can do without. A browser loads it as one script of its own. */
 import '../services/zod-settings';
 import type { ComponentType } from 'react';
+import { AccidentHelpScreen, ExchangeDetailsScreen, GuideScreen } from '../features/accident-help';
+import { ClaimScreen, ClaimsScreen, OutboxKeeper } from '../features/claims';
 import { DashboardScreen } from '../features/dashboard';
+import { FeedbackScreen } from '../features/feedback';
 import { IdCardScreen, SavedCardsSync } from '../features/id-card';
+import { PushKeeper } from '../features/notifications';
 import { PolicyScreen } from '../features/policy';
+import { ReportClaimScreen } from '../features/report-claim';
 import {
   ChangePasswordScreen,
   DeleteAccountScreen,
@@ -19,6 +24,7 @@ import {
 } from '../features/sign-in';
 import type { Screens } from './ScreenStack';
 
+export { GuestClaims } from '../features/claims';
 export { SignInPanel } from '../features/sign-in';
 
 export const screens: Screens = {
@@ -32,7 +38,20 @@ export const screens: Screens = {
   Dashboard: DashboardScreen,
   Policy: PolicyScreen,
   IdCard: IdCardScreen,
+  AccidentHelp: AccidentHelpScreen,
+  ExchangeDetails: ExchangeDetailsScreen,
+  Guide: GuideScreen,
+  ReportClaim: ReportClaimScreen,
+  Claims: ClaimsScreen,
+  Claim: ClaimScreen,
+  Feedback: FeedbackScreen,
 };
 
 /** Components that draw nothing and work for as long as the app runs. */
-export const background: ComponentType[] = [SessionKeeper, EmailLanguage, SavedCardsSync];
+export const background: ComponentType[] = [
+  SessionKeeper,
+  EmailLanguage,
+  SavedCardsSync,
+  OutboxKeeper,
+  PushKeeper,
+];

@@ -7,13 +7,21 @@ import { NotFoundScreen, NotLoaded, StillLoading, UpdateNeeded } from './Fallbac
 import type { AnyScreen, Screens } from './ScreenStack';
 import { loadDeferred, useDeferred } from './use-deferred';
 
+function Home(props: ScreenProps<'Home'>) {
+  const parts = useDeferred((loading) => loading.parts);
+  return <HomeScreen {...props} claims={parts && <parts.GuestClaims />} />;
+}
+
 /** The only screens in the entry script. All others are listed in `deferred.ts`. */
 export const firstScreens: Screens = {
-  Home: HomeScreen,
+  Home,
   SavedCards: SavedCardsScreen,
   FullScreenCard: FullScreenCardScreen,
   NotFound: NotFoundScreen,
 };
+
+/** These need nothing from the API, so they work in any version. */
+const BUNDLED: RouteName[] = ['AccidentHelp', 'ExchangeDetails', 'Guide'];
 
 function WaitingForDeferred() {
   const failed = useDeferred((loading) => loading.failed);
@@ -24,8 +32,7 @@ function WaitingForDeferred() {
 export function DeferredScreen(props: ScreenProps<RouteName>) {
   const { name } = props.route;
   const screens = useDeferred((loading) => loading.parts?.screens);
-  // The accident checklist needs nothing from the API, so it works in any version.
-  const outdated = useUpdateNeeded() && name !== 'AccidentHelp';
+  const outdated = useUpdateNeeded() && !BUNDLED.includes(name);
 
   if (outdated) return <UpdateNeeded />;
   if (!screens) return <WaitingForDeferred />;

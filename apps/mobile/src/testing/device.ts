@@ -66,7 +66,26 @@ jest.mock('expo-screen-capture', () => ({
   allowScreenCaptureAsync: jest.fn(),
 }));
 
-jest.mock('react-native-pdf', () => 'Pdf');
-
 // A view that keeps its props, so that a test can read `source` and call `onLoadComplete`.
 jest.mock('react-native-pdf', () => 'Pdf');
+
+jest.mock('react-native-image-crop-picker', () => ({
+  openCamera: jest.fn(),
+  openPicker: jest.fn(),
+}));
+
+jest.mock('expo-notifications', () => {
+  const listen = () => jest.fn(() => ({ remove() {} }));
+  return {
+    AndroidImportance: { HIGH: 6 },
+    getPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: false })),
+    requestPermissionsAsync: jest.fn(),
+    getExpoPushTokenAsync: jest.fn(async () => ({ data: 'ExponentPushToken[test]' })),
+    setNotificationChannelAsync: jest.fn(),
+    setNotificationHandler: jest.fn(),
+    getLastNotificationResponse: jest.fn(() => null),
+    clearLastNotificationResponse: jest.fn(),
+    addNotificationResponseReceivedListener: listen(),
+    addNotificationReceivedListener: listen(),
+  };
+});

@@ -7,9 +7,7 @@ import { useT } from './strings';
 export function Progress({ claim }: { claim: ClaimDetail }) {
   const t = useT();
   const format = useFormat();
-  const { status, createdAt } = claim;
-  // The reply to a report comes without its timeline.
-  const events = claim.events.length > 0 ? claim.events : [{ status, at: createdAt, note: '' }];
+  const { status, events } = claim;
 
   const behind = events.map((event, index): TimelineStop => ({
     title: t(`statuses.${event.status}`),

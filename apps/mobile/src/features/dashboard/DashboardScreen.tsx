@@ -10,6 +10,7 @@ import Umbrella from 'lucide-react-native/icons/umbrella';
 import type { ScreenProps } from '../../services/navigation';
 import { useAccount } from '../../services/session';
 import { Heading, List, Outcome, QueryView, Row, Screen, Section, Tile, TileGrid } from '../../ui';
+import { OpenClaims } from '../claims';
 import { EmergencyTiles, ServiceTiles } from '../home';
 import { SaveCardsOffer } from '../id-card';
 import { usePolicies } from '../policy';
@@ -42,6 +43,8 @@ export function DashboardScreen({ navigation: { navigate } }: ScreenProps<'Dashb
       </Section>
       <SaveCardsOffer policies={policies.data ?? []} />
       <BiometricsOffer />
+
+      <OpenClaims />
 
       <Section title={t('help')}>
         <EmergencyTiles />

@@ -1,9 +1,8 @@
-import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import CreditCard from 'lucide-react-native/icons/credit-card';
 import Languages from 'lucide-react-native/icons/languages';
 import Phone from 'lucide-react-native/icons/phone';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useLayoutEffect } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { useDeployment } from '../../services/deployment';
 import { chooseLanguage, useLanguage } from '../../services/i18n';
 import type { ScreenProps } from '../../services/navigation';
@@ -12,7 +11,12 @@ import { SavedCardButton, useSavedCards } from '../saved-cards';
 import { useT } from './strings';
 import { EmergencyTiles, ServiceTiles } from './Tiles';
 
-export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
+interface Props extends ScreenProps<'Home'> {
+  /** The guest's own claims, which load after the first screen. */
+  claims?: ReactNode;
+}
+
+export function HomeScreen({ navigation, claims }: Props) {
   const t = useT();
   const call = useCall();
   const { insurer, demo } = useDeployment();
@@ -45,6 +49,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           }
         />
       </Stack>
+      {claims}
       <List>
         <Row
           icon={Phone}
@@ -52,7 +57,6 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>) {
           detail={insurer.phones.service}
           onPress={() => call(insurer.phones.service)}
         />
-        <Row icon={ClipboardList} title={t('ownClaims')} onPress={() => navigate('Claims')} />
         <Row
           icon={Languages}
           title={t('otherLanguage')}

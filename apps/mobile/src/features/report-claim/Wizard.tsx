@@ -7,15 +7,7 @@ import { useAppNavigation } from '../../services/navigation';
 import { outbox, type ItemOf } from '../../services/outbox';
 import { Button, ErrorNotice, Inline, Notice, Screen, Stack, Steps, useConfirm } from '../../ui';
 import { clearScene } from '../accident-help';
-import {
-  draftOf,
-  newDraft,
-  removePhotosOf,
-  reportOf,
-  savedDraft,
-  steps,
-  type Draft,
-} from './draft';
+import { firstDraft, removePhotosOf, reportOf, savedDraft, steps, type Draft } from './draft';
 import { PolicyStep } from './PolicyStep';
 import { ReviewStep } from './ReviewStep';
 import { checkStep } from './step-rules';
@@ -50,7 +42,7 @@ export function Wizard({ accountId, refused, onStartOver }: Props) {
   const scroll = useRef<ScrollView>(null);
   const isGuest = accountId === null;
   const saved = savedDraft(accountId, refused?.id);
-  const [first] = useState(() => saved.get() ?? (refused ? draftOf(refused) : newDraft()));
+  const [first] = useState(() => firstDraft(saved.get(), refused));
   const [isResumed, setResumed] = useState(!refused && first.step !== 'policy');
 
   const form = useForm<Draft>({ resolver: checkStep(isGuest), defaultValues: first });

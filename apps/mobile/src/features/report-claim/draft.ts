@@ -5,7 +5,7 @@ import { describeWhereabouts, nowhere, type Whereabouts } from '@insurance/domai
 import type { PolicyType } from '@insurance/domain/policy';
 import { removePhoto } from '../../platform/photo-files';
 import { randomId } from '../../platform/random';
-import type { ItemOf, ReportBody } from '../../services/outbox';
+import { outbox, type ItemOf, type ReportBody } from '../../services/outbox';
 import { onSignOut } from '../../services/session';
 import { storedFor } from '../../services/storage';
 import { sceneDetails, tidyScene } from '../accident-help';
@@ -35,7 +35,7 @@ export interface Draft {
   photoIds: string[];
 }
 
-export const newDraft = (): Draft => ({
+const newDraft = (): Draft => ({
   id: randomId(),
   step: 'policy',
   policyNumber: '',
@@ -92,7 +92,7 @@ export function reportOf(draft: Draft, isGuest: boolean): ReportBody {
 }
 
 /** A refused report, back in the wizard. Its photos stay in the outbox. */
-export function draftOf({ id, body }: ItemOf<'report'>): Draft {
+function draftOf({ id, body }: ItemOf<'report'>): Draft {
   const { lat, lng, locationText, writtenAt: _writtenAt, ...answers } = body;
   const [, place = '', landmark = ''] = /^(.*?)(?: \((.*)\))?$/s.exec(locationText) ?? [];
   const position =
@@ -104,4 +104,10 @@ export function draftOf({ id, body }: ItemOf<'report'>): Draft {
     policyType: body.scene?.otherParties ? 'auto' : 'home',
     where: { position, address: position ? '' : place, landmark },
   };
+}
+
+export function firstDraft(saved: Draft | null, refused?: ItemOf<'report'>): Draft {
+  if (refused) return saved ?? draftOf(refused);
+  // The app may have been killed between queueing a report and clearing its draft.
+  return saved && !outbox.knows(saved.id) ? saved : newDraft();
 }

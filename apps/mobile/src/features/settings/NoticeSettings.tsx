@@ -1,4 +1,5 @@
 import { Card, Divider, ErrorNotice, QueryView, Section, Toggle } from '../../ui';
+import { PushOffer } from '../notifications';
 import { useChangeProfile, useProfile } from './queries';
 import { useT } from './strings';
 
@@ -32,6 +33,7 @@ export function NoticeSettings() {
           </Card>
         )}
       </QueryView>
+      {profile.data?.notificationsEnabled && <PushOffer evenIfDenied />}
       <ErrorNotice error={change.error} />
     </Section>
   );

@@ -23,7 +23,9 @@ export type Routes = {
   BillingHistory: { policyId: string };
 
   AccidentHelp: undefined;
-  ReportClaim: undefined;
+  ExchangeDetails: undefined;
+  Guide: { name: string };
+  ReportClaim: { reportId?: string } | undefined;
   Claims: undefined;
   Claim: { claimId: string };
   Feedback: undefined;
@@ -71,6 +73,8 @@ export const routes: Record<RouteName, { path: string; access: Access }> = {
   BillingHistory: { path: 'policies/:policyId/billing', access: 'account' },
 
   AccidentHelp: { path: 'accident-help', access: 'public' },
+  ExchangeDetails: { path: 'accident-help/details', access: 'public' },
+  Guide: { path: 'accident-help/guides/:name', access: 'public' },
   ReportClaim: { path: 'report-claim', access: 'either' },
   Claims: { path: 'claims', access: 'either' },
   Claim: { path: 'claims/:claimId', access: 'either' },

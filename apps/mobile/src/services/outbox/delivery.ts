@@ -35,8 +35,7 @@ export async function deliver(
       const { token, ...claim } = await unwrap(
         apiAs(caller).POST('/claims', { params: { header }, body: item.body }),
       );
-      const detail = { ...claim, events: [], messages: [], photos: [] };
-      return { kind: 'report', claim: detail, token: token ?? null };
+      return { kind: 'report', claim, token: token ?? null };
     }
     case 'message': {
       const call = apiAs(caller).POST('/claims/{id}/messages', { params, body: item.body });

@@ -25,6 +25,8 @@ export function createOutbox(device: Device) {
   const load = async () => contents.setState(await tables.read(), true);
   const itemsIn = (lane: string) =>
     contents.getState()?.items.filter((item) => item.lane === lane) ?? [];
+  const filedAs = (lane: string) =>
+    contents.getState()?.filed.find(({ reportId }) => reportId === lane);
 
   /** A parked photo steps aside. Any other parked item holds up those behind it. */
   function nextIn(lane: string): Item | undefined {
@@ -39,10 +41,9 @@ export function createOutbox(device: Device) {
 
   /** False if the lane has to wait. */
   async function send(item: Item): Promise<boolean> {
-    const filed = contents.getState()?.filed.find(({ reportId }) => reportId === item.lane);
     let delivered: Delivered;
     try {
-      delivered = await deliver(device, item, filed);
+      delivered = await deliver(device, item, filedAs(item.lane));
     } catch (error) {
       const standing = await standingAfter(device, item, error);
       if (!standing) return false;
@@ -89,6 +90,11 @@ export function createOutbox(device: Device) {
     load,
     flush,
     retry,
+
+    /** Whether a report is waiting here, or has already arrived. */
+    knows(reportId: string): boolean {
+      return itemsIn(reportId).length > 0 || filedAs(reportId) !== undefined;
+    },
 
     /** Resolves once the items are on disk. */
     async add(...items: NewItem[]) {

@@ -12,5 +12,23 @@ export const migrations: string[][] = [
       app_version TEXT NOT NULL,
       PRIMARY KEY (account_id, query_key)
     )`,
+    `CREATE TABLE outbox (
+      position INTEGER PRIMARY KEY AUTOINCREMENT,
+      id TEXT NOT NULL UNIQUE,
+      account_id TEXT,
+      lane TEXT NOT NULL,
+      kind TEXT NOT NULL,
+      body TEXT NOT NULL,
+      queued_at TEXT NOT NULL,
+      failures INTEGER NOT NULL DEFAULT 0,
+      parked INTEGER NOT NULL DEFAULT 0,
+      refusal TEXT NOT NULL DEFAULT 'null'
+    )`,
+    `CREATE TABLE filed_reports (
+      report_id TEXT PRIMARY KEY,
+      account_id TEXT,
+      token TEXT,
+      claim TEXT NOT NULL
+    )`,
   ],
 ];

@@ -23,6 +23,8 @@ export const en = {
     BillingHistory: 'Billing History',
 
     AccidentHelp: 'Accident Help',
+    ExchangeDetails: 'Exchange Details',
+    Guide: 'Guide',
     ReportClaim: 'Report Claim',
     Claims: 'Claims',
     Claim: 'Claim',

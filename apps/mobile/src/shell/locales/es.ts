@@ -25,6 +25,8 @@ export const es: typeof en = {
     BillingHistory: 'Historial de pagos',
 
     AccidentHelp: 'Ayuda en accidentes',
+    ExchangeDetails: 'Intercambio de datos',
+    Guide: 'Guía',
     ReportClaim: 'Reportar reclamo',
     Claims: 'Reclamos',
     Claim: 'Reclamo',

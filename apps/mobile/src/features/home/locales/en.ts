@@ -13,6 +13,5 @@ export const en = {
   signInFor: 'Your cards, bills and policies',
   demo: '{{insurer}} is made up. Nothing here is real insurance or real money.',
   talk: 'Talk to a person',
-  ownClaims: 'Follow a claim sent from this device',
   otherLanguage: 'Español',
 };

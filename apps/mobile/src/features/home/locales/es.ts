@@ -15,6 +15,5 @@ export const es: typeof en = {
   signInFor: 'Sus tarjetas, facturas y pólizas',
   demo: '{{insurer}} es ficticia. Aquí no hay seguros ni dinero reales.',
   talk: 'Hable con una persona',
-  ownClaims: 'Seguir un reclamo enviado desde este dispositivo',
   otherLanguage: 'English',
 };

@@ -15,6 +15,35 @@ CREATE TABLE "audit_entries" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "change_requests" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"policy_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"payload" jsonb NOT NULL,
+	"licence_sealed" text,
+	"effective_date" date NOT NULL,
+	"status" text DEFAULT 'submitted' NOT NULL,
+	"outcome" text,
+	"reason" text,
+	"needs_quote" boolean DEFAULT true NOT NULL,
+	"move_pending" boolean DEFAULT false NOT NULL,
+	"confirmation_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"ended_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "quotes" (
+	"request_id" uuid PRIMARY KEY NOT NULL,
+	"id" uuid NOT NULL,
+	"premium_delta" integer NOT NULL,
+	"due_now" integer NOT NULL,
+	"period_end" date NOT NULL,
+	"good_through" date NOT NULL,
+	"note" text,
+	"basis" text NOT NULL,
+	"quoted_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "claim_events" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"claim_id" uuid NOT NULL,
@@ -105,6 +134,19 @@ CREATE TABLE "documents" (
 	"storage_key" text NOT NULL,
 	"vehicle_id" uuid,
 	"term_effective" date,
+	"delivery" text DEFAULT 'none' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "paperless_consents" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"policy_id" uuid NOT NULL,
+	"agreed" boolean NOT NULL,
+	"version" text,
+	"language" text NOT NULL,
+	"user_id" uuid NOT NULL,
+	"user_name" text NOT NULL,
+	"delivery_email" text,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
@@ -332,6 +374,9 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_email_unique" UNIQUE("email")
 );
 --> statement-breakpoint
+ALTER TABLE "change_requests" ADD CONSTRAINT "change_requests_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "change_requests" ADD CONSTRAINT "change_requests_confirmation_id_documents_id_fk" FOREIGN KEY ("confirmation_id") REFERENCES "public"."documents"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "quotes" ADD CONSTRAINT "quotes_request_id_change_requests_id_fk" FOREIGN KEY ("request_id") REFERENCES "public"."change_requests"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claim_events" ADD CONSTRAINT "claim_events_claim_id_claims_id_fk" FOREIGN KEY ("claim_id") REFERENCES "public"."claims"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claim_messages" ADD CONSTRAINT "claim_messages_claim_id_claims_id_fk" FOREIGN KEY ("claim_id") REFERENCES "public"."claims"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "claim_notes" ADD CONSTRAINT "claim_notes_claim_id_claims_id_fk" FOREIGN KEY ("claim_id") REFERENCES "public"."claims"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -341,6 +386,7 @@ ALTER TABLE "claims" ADD CONSTRAINT "claims_vehicle_id_vehicles_id_fk" FOREIGN K
 ALTER TABLE "claims" ADD CONSTRAINT "claims_handler_id_users_id_fk" FOREIGN KEY ("handler_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_vehicle_id_vehicles_id_fk" FOREIGN KEY ("vehicle_id") REFERENCES "public"."vehicles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "paperless_consents" ADD CONSTRAINT "paperless_consents_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "feedback" ADD CONSTRAINT "feedback_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -353,6 +399,11 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 CREATE INDEX "emailed_codes_expires_at_index" ON "emailed_codes" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "audit_entries_created_at_id_index" ON "audit_entries" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_subject_id_index" ON "audit_entries" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "change_requests_policy_id_created_at_id_index" ON "change_requests" USING btree ("policy_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "change_requests_status_created_at_id_index" ON "change_requests" USING btree ("status","created_at","id");--> statement-breakpoint
+CREATE INDEX "change_requests_confirmation_id_index" ON "change_requests" USING btree ("confirmation_id");--> statement-breakpoint
+CREATE INDEX "change_requests_queue" ON "change_requests" USING btree ("created_at","id") WHERE "change_requests"."needs_quote";--> statement-breakpoint
+CREATE INDEX "change_requests_moves" ON "change_requests" USING btree ("effective_date") WHERE "change_requests"."move_pending";--> statement-breakpoint
 CREATE INDEX "claim_events_claim_id_index" ON "claim_events" USING btree ("claim_id");--> statement-breakpoint
 CREATE INDEX "claim_messages_claim_id_index" ON "claim_messages" USING btree ("claim_id");--> statement-breakpoint
 CREATE INDEX "claim_notes_claim_id_index" ON "claim_notes" USING btree ("claim_id");--> statement-breakpoint
@@ -365,6 +416,9 @@ CREATE INDEX "claims_of_handler" ON "claims" USING btree ("handler_id","rank","c
 CREATE INDEX "claims_new" ON "claims" USING btree ("rank","created_at","id") WHERE status = 'reported';--> statement-breakpoint
 CREATE INDEX "claims_search_words_index" ON "claims" USING gin ("search_words");--> statement-breakpoint
 CREATE INDEX "documents_policy_id_index" ON "documents" USING btree ("policy_id");--> statement-breakpoint
+CREATE INDEX "documents_created_at_id_index" ON "documents" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "documents_to_mail" ON "documents" USING btree ("created_at","id") WHERE "documents"."delivery" = 'to_mail';--> statement-breakpoint
+CREATE INDEX "paperless_consents_policy_id_created_at_id_index" ON "paperless_consents" USING btree ("policy_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "feed_events_unplaced" ON "feed_events" USING btree ("id") WHERE "feed_events"."position" is null;--> statement-breakpoint
 CREATE INDEX "feedback_created_at_id_index" ON "feedback" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "feedback_rating_created_at_id_index" ON "feedback" USING btree ("rating","created_at","id");--> statement-breakpoint

@@ -1,18 +1,22 @@
 import type { Module } from '../module';
 import { accountsModule } from './accounts';
+import { changesModule } from './changes';
 import { claimsModule } from './claims';
 import { deploymentModule } from './deployment';
+import { documentsModule } from './documents';
 import { feedModule } from './feed';
 import { feedbackModule } from './feedback';
-import { idCardsModule } from './id-cards';
 import { geocodingModule } from './geocoding';
+import { idCardsModule } from './id-cards';
 import { importsModule } from './imports';
 import { mapModule } from './map';
 import { noticesModule } from './notices';
+import { paperlessModule } from './paperless';
 import { placesModule } from './places';
 import { policiesModule } from './policies';
 import { serviceRequestsModule } from './service-requests';
 import { sessionsModule } from './sessions';
+import { vinModule } from './vin';
 
 /** In the order in which the demo is seeded: the book of policies before what refers to it. */
 export const modules: Module[] = [
@@ -30,4 +34,8 @@ export const modules: Module[] = [
   mapModule,
   placesModule,
   serviceRequestsModule,
+  vinModule,
+  documentsModule,
+  paperlessModule,
+  changesModule,
 ];

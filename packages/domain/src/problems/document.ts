@@ -26,6 +26,11 @@ export const documentProblems = {
     en: 'An ID card needs the first day of one of this policy’s terms.',
     es: 'Una tarjeta de seguro necesita el primer día de un período de esta póliza.',
   },
+  document_kept: {
+    status: 409,
+    en: 'Only an uploaded document can be removed.',
+    es: 'Solo se puede quitar un documento subido.',
+  },
   letter_needs_cover: {
     status: 409,
     en: 'We can only confirm a policy that is active. Call us at {{phone}}.',

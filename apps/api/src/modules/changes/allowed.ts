@@ -1,0 +1,46 @@
+import type { Change } from '@insurance/domain/change';
+import { refusalOf } from '@insurance/domain/change-rules';
+import type { CalendarDate } from '@insurance/domain/dates';
+import { todayIn } from '@insurance/domain/local-day';
+import type { ProblemCode } from '@insurance/domain/problems';
+import { and, eq, gt, isNull, or } from 'drizzle-orm';
+import type { Context } from '../../context';
+import type { Transaction } from '../../db/connection';
+import { drivers, vehicles } from '../../db/schema/policies';
+import { Problem } from '../../http/problem';
+import type { PolicyRow } from '../policies';
+
+/** A policy with the vehicles and drivers that are on it or are due to join it. */
+export async function withMembers(transaction: Transaction, policy: PolicyRow) {
+  const staying = (table: typeof vehicles | typeof drivers) =>
+    and(
+      eq(table.policyId, policy.id),
+      or(isNull(table.removedOn), gt(table.removedOn, todayIn(policy.state))),
+    );
+  return {
+    ...policy,
+    vehicles: await transaction.select().from(vehicles).where(staying(vehicles)),
+    drivers: await transaction.select().from(drivers).where(staying(drivers)),
+  };
+}
+export type PolicyWithMembers = Awaited<ReturnType<typeof withMembers>>;
+
+const fieldAtFault: Partial<Record<ProblemCode, string>> = {
+  vin_on_policy: 'payload.vin',
+  driver_too_young: 'payload.dob',
+};
+
+export function refusal({ insurer }: Context, code: ProblemCode) {
+  const values = { phone: insurer.phones.service };
+  return new Problem(code, { values, field: fieldAtFault[code] });
+}
+
+export function requireAllowed(
+  context: Context,
+  change: Change,
+  policy: PolicyWithMembers,
+  day: CalendarDate,
+) {
+  const code = refusalOf(change, policy, day);
+  if (code) throw refusal(context, code);
+}

@@ -1,0 +1,19 @@
+import type { Module } from '../../module';
+import { seedDemoDocuments } from './demo';
+import { documentRoutes } from './routes';
+import { staffDocumentRoutes } from './staff-routes';
+import { uploadRoutes } from './upload';
+import { deleteFileJob } from './withdraw';
+
+export { addDocument, withStoredPdf } from './documents';
+
+export const documentsModule: Module = {
+  name: 'documents',
+  async routes(api, context) {
+    documentRoutes(api, context);
+    staffDocumentRoutes(api, context);
+    await api.register(async (scope) => uploadRoutes(scope.withTypeProvider(), context));
+  },
+  jobs: [deleteFileJob],
+  seedDemo: seedDemoDocuments,
+};

@@ -336,6 +336,16 @@ CREATE TABLE "service_requests" (
 	"done_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "staff_profiles" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"phone" text,
+	"authenticator_sealed" text NOT NULL,
+	"last_code_step" integer DEFAULT 0 NOT NULL,
+	"invitation_hash" text,
+	"invitation_expires_at" timestamp (3) with time zone,
+	CONSTRAINT "staff_profiles_invitationHash_unique" UNIQUE("invitation_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "guest_tokens" (
 	"hash" text PRIMARY KEY NOT NULL,
 	"scope" text NOT NULL,
@@ -395,6 +405,7 @@ ALTER TABLE "drivers" ADD CONSTRAINT "drivers_policy_id_policies_id_fk" FOREIGN 
 ALTER TABLE "terms" ADD CONSTRAINT "terms_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "service_requests" ADD CONSTRAINT "service_requests_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "staff_profiles" ADD CONSTRAINT "staff_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "emailed_codes_expires_at_index" ON "emailed_codes" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "audit_entries_created_at_id_index" ON "audit_entries" USING btree ("created_at","id");--> statement-breakpoint

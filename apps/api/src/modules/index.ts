@@ -16,6 +16,7 @@ import { placesModule } from './places';
 import { policiesModule } from './policies';
 import { serviceRequestsModule } from './service-requests';
 import { sessionsModule } from './sessions';
+import { staffModule } from './staff';
 import { vinModule } from './vin';
 
 /** In the order in which the demo is seeded: the book of policies before what refers to it. */
@@ -30,6 +31,7 @@ export const modules: Module[] = [
   accountsModule,
   feedbackModule,
   geocodingModule,
+  staffModule,
   claimsModule,
   mapModule,
   placesModule,

@@ -1,6 +1,7 @@
 import type { Module } from '../../module';
 import { mailJob } from './mail';
 import { pushJob } from './push';
+import { sentRoutes } from './sent-routes';
 import { pushTokenRoutes } from './token-routes';
 
 export { languageOfCustomer, sendMail, type Letter } from './mail';
@@ -8,6 +9,9 @@ export { sendPush } from './push';
 
 export const noticesModule: Module = {
   name: 'notices',
-  routes: pushTokenRoutes,
+  routes(api, context) {
+    pushTokenRoutes(api, context);
+    sentRoutes(api, context);
+  },
   jobs: [mailJob, pushJob],
 };

@@ -1,0 +1,16 @@
+import { Component, type ReactNode } from 'react';
+import { ProblemAlert } from '../ui';
+
+/** Mostly this catches a desk whose script is gone, because a new release has replaced it. */
+export class CrashGuard extends Component<{ children: ReactNode }, { error?: unknown }> {
+  override state: { error?: unknown } = {};
+
+  static getDerivedStateFromError(error: unknown) {
+    return { error };
+  }
+
+  override render() {
+    if (!this.state.error) return this.props.children;
+    return <ProblemAlert error={this.state.error} onRetry={() => location.reload()} />;
+  }
+}

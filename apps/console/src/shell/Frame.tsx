@@ -1,0 +1,112 @@
+import { Anchor, Box, Button, Flex, NavLink, Stack, Text } from '@mantine/core';
+import { useQuery } from '@tanstack/react-query';
+import { LogOut } from 'lucide-react';
+import { Suspense } from 'react';
+import {
+  NavLink as RouterLink,
+  Navigate,
+  Route,
+  Routes,
+  useLocation,
+  useNavigate,
+} from 'react-router';
+import { api, unwrap, useAction, type Schemas } from '../services';
+import { setSession } from '../services/session';
+import { Empty, Loading, Page, showName, Sign, useShortcuts } from '../ui';
+import { CrashGuard } from './CrashGuard';
+import { desksFor } from './desks';
+import { Shortcuts } from './Shortcuts';
+
+async function signOut() {
+  // The token is forgotten here whatever the server says, and dies there when it has been idle.
+  await api.POST('/auth/sign-out', { body: {} }).finally(() => setSession(null));
+}
+
+export function Frame({ user }: { user: Schemas['User'] }) {
+  const desks = desksFor(user);
+  const navigate = useNavigate();
+  const { pathname } = useLocation();
+  const leaving = useAction(signOut);
+  useShortcuts(
+    desks.slice(0, 9).map(({ path }, place) => [`${place + 1}`, () => void navigate(`/${path}`)]),
+  );
+  // On any page, this keeps the session alive during long typing, and notices when it has ended.
+  useQuery({
+    queryKey: ['me'],
+    queryFn: () => unwrap(api.GET('/staff/me')),
+    refetchInterval: 30_000,
+  });
+
+  return (
+    <Flex direction={{ base: 'column', sm: 'row' }} mih="100vh">
+      <Stack component="header" className="sidebar" w={{ sm: 212 }} p="sm" gap="sm">
+        <Anchor className="skip-link" href="#content">
+          Skip to content
+        </Anchor>
+        <Sign />
+        <Flex
+          component="nav"
+          aria-label="Desks"
+          direction={{ base: 'row', sm: 'column' }}
+          wrap="wrap"
+          gap={2}
+          flex={1}
+        >
+          {desks.map(({ path, title, icon: Icon }) => (
+            <NavLink
+              key={path}
+              component={RouterLink}
+              to={`/${path}`}
+              label={title}
+              leftSection={<Icon size={17} />}
+              w="auto"
+              py={6}
+              bdrs={6}
+              fw={500}
+            />
+          ))}
+        </Flex>
+        <Box px="xs">
+          <Text fw={600}>{user.name}</Text>
+          <Text size="xs" c="dimmed">
+            {showName(user.role)}
+          </Text>
+        </Box>
+        <Flex gap="xs">
+          <Button
+            flex={1}
+            variant="default"
+            size="xs"
+            leftSection={<LogOut size={14} />}
+            onClick={() => leaving.mutate()}
+          >
+            Sign out
+          </Button>
+          <Shortcuts />
+        </Flex>
+      </Stack>
+
+      <Box component="main" id="content" flex={1} miw={0} p={{ base: 'sm', sm: 'lg' }}>
+        <CrashGuard key={pathname.split('/')[1]}>
+          <Suspense fallback={<Loading />}>
+            <Routes>
+              <Route index element={<Navigate to={`/${desks[0]?.path}`} replace />} />
+              {desks.map((desk) => (
+                <Route key={desk.path} path={`${desk.path}/*`} element={<desk.Page />} />
+              ))}
+              <Route path="*" element={<NoSuchPage />} />
+            </Routes>
+          </Suspense>
+        </CrashGuard>
+      </Box>
+    </Flex>
+  );
+}
+
+function NoSuchPage() {
+  return (
+    <Page title="No such page">
+      <Empty>This page does not exist, or is for admins only. Pick a desk from the menu.</Empty>
+    </Page>
+  );
+}

@@ -1,0 +1,34 @@
+import { ActionIcon, Modal, Stack, Switch } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
+import { Keyboard } from 'lucide-react';
+import { Facts, useShortcutsOn } from '../ui';
+
+const shortcuts = {
+  '1 to 9': 'Go to a desk, in the order of the menu',
+  '/': 'Search',
+  'J, K': 'Next and previous row. Enter opens it.',
+  'R, N': 'On a claim: reply, or write an internal note',
+  'Ctrl + Enter': 'Send the reply or note',
+};
+
+export function Shortcuts() {
+  const [isOpen, { open, close }] = useDisclosure();
+  const [areOn, setOn] = useShortcutsOn();
+  return (
+    <>
+      <ActionIcon variant="default" size={30} aria-label="Keyboard shortcuts" onClick={open}>
+        <Keyboard size={16} />
+      </ActionIcon>
+      <Modal opened={isOpen} onClose={close} title={<b>Keyboard shortcuts</b>}>
+        <Stack>
+          <Facts facts={shortcuts} />
+          <Switch
+            label="Use single keys"
+            checked={areOn}
+            onChange={({ target }) => setOn(target.checked)}
+          />
+        </Stack>
+      </Modal>
+    </>
+  );
+}

@@ -1,0 +1,118 @@
+body {
+  background: var(--ground);
+  font-size: var(--mantine-font-size-sm);
+  overflow-wrap: break-word;
+}
+
+/* The brand's own color is too dark to show the focus at night. */
+:root :is(a, button, [tabindex='0'], .mantine-focus-auto):focus-visible {
+  outline: 2px solid var(--accent);
+  outline-offset: 1px;
+}
+
+h1:focus {
+  outline: none;
+}
+
+:root .mantine-Input-wrapper[data-variant='default']:not([data-error]) {
+  --input-bd: var(--lineStrong);
+  --input-bd-focus: var(--accent);
+}
+
+.sign {
+  padding: 14px 16px;
+  border-radius: 10px;
+  background: var(--sign);
+  color: var(--on-sign);
+  outline: 1.5px solid var(--on-sign);
+  outline-offset: -5px;
+}
+
+.skip-link:not(:focus) {
+  position: absolute;
+  clip-path: inset(50%);
+}
+
+.plate {
+  min-width: 0;
+  border: 1px solid var(--line);
+  border-radius: 10px;
+  background: var(--mantine-color-body);
+}
+
+.toned {
+  color: var(--tone);
+  background: color-mix(in srgb, var(--tone) 11%, var(--mantine-color-body));
+}
+
+.status {
+  display: inline-flex;
+  align-items: center;
+  gap: 4px;
+  padding: 1px 7px;
+  border-radius: 4px;
+  font-size: var(--mantine-font-size-xs);
+  font-weight: 600;
+  white-space: nowrap;
+}
+
+.facts {
+  display: grid;
+  grid-template-columns: fit-content(40%) minmax(0, 1fr);
+  gap: 6px 16px;
+  margin: 0;
+
+  dt {
+    color: var(--muted);
+  }
+  dd {
+    margin: 0;
+    white-space: pre-wrap;
+  }
+}
+
+.rows {
+  font-variant-numeric: tabular-nums;
+
+  th {
+    color: var(--muted);
+    font-size: var(--mantine-font-size-xs);
+    white-space: nowrap;
+  }
+  tr:has(.row-link) {
+    cursor: pointer;
+  }
+  tr:has(.row-link):is(:hover, :focus-within) {
+    background: var(--mantine-color-brand-light);
+  }
+}
+
+.row-link {
+  color: var(--accent);
+  font-weight: 600;
+  text-decoration: none;
+  white-space: nowrap;
+}
+
+/* The chosen one carries its own color, so that it is right before any indicator has moved. */
+.mantine-SegmentedControl-label {
+  color: var(--muted);
+
+  &[data-active] {
+    background: var(--sign);
+    color: var(--on-sign);
+  }
+}
+
+.sidebar {
+  flex: none;
+  border-right: 1px solid var(--line);
+  background: var(--mantine-color-body);
+
+  @media (min-width: 48em) {
+    position: sticky;
+    top: 0;
+    height: 100vh;
+    overflow-y: auto;
+  }
+}

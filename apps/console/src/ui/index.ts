@@ -1,0 +1,11 @@
+export { Entrance, Sign } from './Entrance';
+export { Facts } from './Facts';
+export { Choice, SearchBox } from './filters';
+export { showAge, showCount, showDate, showInstant, showMoney, showName } from './format';
+export { FormDialog } from './FormDialog';
+export { Page, Panel } from './Page';
+export { PrivateImage } from './PrivateImage';
+export { useShortcuts, useShortcutsOn } from './shortcuts';
+export { Empty, Loaded, Loading, ProblemAlert } from './states';
+export { Status, toned, type Tone } from './Status';
+export { DataTable, PagedTable, type Column } from './tables';

@@ -4,7 +4,7 @@ import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import type { Ref } from 'react';
 import type { TextInput } from 'react-native';
 import { Button, List, Row, Stack, TextField, useAnnouncement } from '../../ui';
-import { LocateNotice } from './LocateNotice';
+import { LocateButton } from './LocateButton';
 import { useLocalityNear } from './queries';
 import { useT } from './strings';
 import { useLocate } from './use-locate';
@@ -41,14 +41,7 @@ export function LocationField(props: LocationFieldProps) {
         />
       ) : (
         <>
-          <Button
-            kind="secondary"
-            icon={LocateFixed}
-            label={status === 'locating' ? t('locating') : t('useCurrent')}
-            busy={status === 'locating'}
-            onPress={locate}
-          />
-          <LocateNotice status={status} />
+          <LocateButton status={status} locate={locate} />
           <TextField
             ref={focusOnError}
             label={t('address')}

@@ -1,4 +1,4 @@
-export { LocateNotice } from './LocateNotice';
+export { LocateButton } from './LocateButton';
 export { LocationField } from './LocationField';
-export { geocode, useLocalityNear, useStateOf } from './queries';
+export { geocode, useStateOf } from './queries';
 export { useLocate } from './use-locate';

@@ -1,0 +1,159 @@
+import { MOST_PLACES, type PlaceKind } from '@insurance/domain/place';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useRef, useState } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDeployment } from '../../services/deployment';
+import { useOnline } from '../../services/online';
+import {
+  Button,
+  Choice,
+  DemoHint,
+  Icon,
+  Inline,
+  makeStyles,
+  Notice,
+  OfflineNotice,
+  Outcome,
+  QueryView,
+  Screen,
+  space,
+  Text,
+  useAnnouncement,
+  useReducedMotion,
+} from '../../ui';
+import type { Origin } from './origin';
+import { PlaceCard } from './PlaceCard';
+import { PlacesMap } from './PlacesMap';
+import { usePlaces } from './queries';
+import { useT } from './strings';
+
+const RADII = [5, 10, 25, 50];
+/** In a lower window, measured in lines of text, a fixed map would leave no room for the list. */
+const LOWEST_WITH_FIXED_MAP = 520;
+
+interface ResultsProps {
+  kind: PlaceKind;
+  origin: Origin;
+  /** What was typed could not be looked up, so `origin` is the last one known. */
+  isFallback: boolean;
+  radiusMi: number;
+  onRadius: (miles: number) => void;
+  onOrigin: (origin: Origin) => void;
+  onChangeOrigin: () => void;
+}
+
+export function Results(props: ResultsProps) {
+  const { kind, origin, isFallback, radiusMi, onRadius } = props;
+  const t = useT();
+  const styles = useStyles();
+  const online = useOnline();
+  const { demo } = useDeployment();
+  const { bottom } = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const animated = !useReducedMotion();
+  const query = usePlaces(kind, origin, radiusMi);
+  const [chosenId, setChosenId] = useState<string>();
+  const list = useRef<ScrollView>(null);
+
+  const places = query.data;
+  const count = places?.length ?? 0;
+  const summary = t(count === MOST_PLACES ? 'nearest' : 'found', { count, miles: radiusMi });
+  const isSettled = !query.isPlaceholderData;
+  useAnnouncement(count > 0 && isSettled ? summary : undefined);
+
+  const isMapFixed = height / fontScale >= LOWEST_WITH_FIXED_MAP;
+  const map = places && !isFallback && (
+    <PlacesMap
+      origin={origin}
+      places={places}
+      radiusMi={radiusMi}
+      chosenId={chosenId}
+      height={Math.max(160, Math.round(height * 0.32))}
+      onPick={setChosenId}
+      onSearchAt={(center) => props.onOrigin({ ...center, source: 'map' })}
+    />
+  );
+  const { source } = origin;
+  const near = typeof source === 'string' ? t(`near.${source}`) : t('near.typed', source);
+
+  return (
+    <Screen fill>
+      <Inline gap="sm" style={styles.bar}>
+        <Icon as={MapPin} size={20} color="accent" />
+        <Text variant="strong" style={styles.grow}>
+          {near}
+        </Text>
+        <Button
+          compact
+          kind="plain"
+          label={t('change')}
+          aria-label={t('changeLocation')}
+          onPress={props.onChangeOrigin}
+        />
+      </Inline>
+      {isMapFixed && map}
+      <ScrollView
+        ref={list}
+        tabIndex={0}
+        contentContainerStyle={[styles.list, { paddingBottom: space.xl + bottom }]}
+      >
+        {!isMapFixed && map}
+        {!online && places && !query.error ? <OfflineNotice /> : null}
+        {isFallback && online && <Notice tone="warning" message={t('lookupFailed')} />}
+        <Choice
+          segmented
+          hideLabel
+          label={t('radius')}
+          options={RADII.map((miles) => ({ value: miles, label: t('miles', { miles }) }))}
+          value={radiusMi}
+          onChange={onRadius}
+        />
+        <QueryView
+          query={query}
+          empty={
+            isSettled ? (
+              <Outcome
+                icon={SearchX}
+                title={t('none', { miles: radiusMi })}
+                message={t('noneHelp')}
+              />
+            ) : (
+              <View />
+            )
+          }
+        >
+          {(found) => (
+            <>
+              <Text variant="caption" color="inkMuted">
+                {kind === 'repair' ? `${summary} ${t('yourChoice')}` : summary}
+              </Text>
+              {found.map((place) => (
+                <PlaceCard
+                  key={place.id}
+                  place={place}
+                  isChosen={place.id === chosenId}
+                  onToggle={() => setChosenId(place.id === chosenId ? undefined : place.id)}
+                  onOpened={(top) => list.current?.scrollTo({ y: top - space.sm, animated })}
+                />
+              ))}
+              {demo && <DemoHint message={t('demo')} />}
+            </>
+          )}
+        </QueryView>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  bar: {
+    paddingHorizontal: space.lg,
+    borderBottomWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.surface,
+  },
+  grow: { flex: 1 },
+  list: { padding: space.lg, paddingTop: space.md, gap: space.sm },
+}));

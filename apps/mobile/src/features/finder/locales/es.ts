@@ -1,0 +1,46 @@
+import type { en } from './en';
+
+export const es: typeof en = {
+  titles: { repair: 'Buscar taller', rental: 'Buscar auto de alquiler', agent: 'Buscar agente' },
+  noSuchFinder: 'No hay ningún buscador en esta dirección',
+  ask: {
+    repair: '¿Dónde necesita un taller?',
+    rental: '¿Dónde necesita un auto de alquiler?',
+    agent: '¿Dónde necesita un agente?',
+  },
+  where: 'Código postal o dirección',
+  whereHint: 'Como 06103 o Hartford, CT.',
+  whereMissing: 'Escriba un código postal, o una ciudad y un estado.',
+  whichOne: '¿A cuál se refiere?',
+  search: 'Buscar',
+  backToResults: 'Volver a los resultados',
+  near: {
+    device: 'Cerca de su ubicación',
+    map: 'Cerca de este punto del mapa',
+    typed: 'Cerca de {{label}}',
+  },
+  change: 'Cambiar',
+  changeLocation: 'Cambiar la ubicación',
+  lookupFailed:
+    'No pudimos buscar ese lugar en este momento. Estos están cerca de su última ubicación.',
+  radius: 'Radio de búsqueda',
+  miles: '{{miles}} mi',
+  found_one: '{{count}} lugar a menos de {{miles}} millas.',
+  found_other: '{{count}} lugares a menos de {{miles}} millas, el más cercano primero.',
+  nearest: 'Los {{count}} lugares más cercanos a menos de {{miles}} millas.',
+  none: 'No hay lugares a menos de {{miles}} millas',
+  noneHelp: 'Pruebe con un radio mayor o con otra ubicación.',
+  yourChoice: 'Usted elige el taller, aparezca o no en esta lista.',
+  call: 'Llamar',
+  callPlace: 'Llamar a {{name}}',
+  directions: 'Cómo llegar',
+  directionsTo: 'Cómo llegar a {{name}}',
+  demo: 'Estos lugares y sus teléfonos son ficticios.',
+  map: {
+    name: 'Mapa de los lugares de la lista',
+    zoomIn: 'Acercar',
+    zoomOut: 'Alejar',
+    credits: 'Créditos del mapa',
+    searchHere: 'Buscar en esta zona',
+  },
+};

@@ -1,0 +1,15 @@
+import type { en } from './en';
+
+export const es: typeof en = {
+  services: {
+    tow: 'Grúa',
+    'jump-start': 'Paso de corriente',
+    'flat-tyre': 'Llanta ponchada',
+    lockout: 'Apertura del auto',
+    fuel: 'Combustible',
+    chip: 'Vidrio astillado',
+    crack: 'Vidrio agrietado',
+  },
+  statuses: { sent: 'Enviada', dispatched: 'Asignada', done: 'Completada' },
+  arrival: '{{provider}}, llegada prevista: {{time}}',
+};

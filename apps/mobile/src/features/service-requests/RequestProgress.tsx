@@ -1,0 +1,72 @@
+import { useFormat } from '../../services/i18n';
+import {
+  CallButton,
+  Card,
+  Heading,
+  Sign,
+  Stack,
+  Text,
+  Timeline,
+  useAnnouncement,
+  type TimelineStop,
+} from '../../ui';
+import { useRequestWords, type ServiceRequest } from '../open-requests';
+import { useT } from './strings';
+
+/** Where a request stands, what happens next, and the way that it has come. */
+export function RequestProgress({ request }: { request: ServiceRequest }) {
+  const t = useT();
+  const format = useFormat();
+  const words = useRequestWords();
+  const { kind, status, outcome, provider, providerPhone, arrivalAt } = request;
+
+  const stage = outcome ?? (status === 'sent' ? 'sent' : 'dispatched');
+  const headline = t(`${kind}.stages.${stage}`);
+  const values = {
+    phone: request.reporterPhone,
+    provider,
+    time: arrivalAt && format.instant(arrivalAt),
+  };
+  const next = request.cancelReason ?? t(`${kind}.next.${stage}`, values);
+  useAnnouncement(headline);
+
+  const stop = (title: string, at: string | null, isLatest: boolean): TimelineStop => {
+    if (!at) return { title, state: 'ahead' };
+    return { title, detail: format.instant(at), state: isLatest ? 'current' : 'done' };
+  };
+  const stops = [
+    stop(words.status('sent'), request.createdAt, status === 'sent'),
+    {
+      ...stop(words.status('dispatched'), request.dispatchedAt, status === 'dispatched'),
+      note: provider ?? undefined,
+    },
+    stop(
+      outcome === 'cancelled' ? t('request.cancelled') : words.status('done'),
+      request.doneAt,
+      false,
+    ),
+  ];
+
+  return (
+    <>
+      <Stack role="status" gap="xs">
+        <Heading variant="title">{headline}</Heading>
+        <Text>{next}</Text>
+      </Stack>
+      <Sign style={{ gap: 0 }}>
+        <Text variant="label" color="onSign">
+          {t(`${kind}.reference`)}
+        </Text>
+        <Text variant="display" color="onSign" selectable>
+          {request.reference}
+        </Text>
+      </Sign>
+      <Card>
+        <Timeline stops={stops.filter(({ state }) => !outcome || state !== 'ahead')} />
+        {status === 'dispatched' && providerPhone ? (
+          <CallButton phone={providerPhone} label={t('request.callProvider', { provider })} />
+        ) : null}
+      </Card>
+    </>
+  );
+}

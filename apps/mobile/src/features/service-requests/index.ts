@@ -1,0 +1,3 @@
+export { GlassScreen } from './GlassScreen';
+export { RequestScreen } from './RequestScreen';
+export { RoadsideScreen } from './RoadsideScreen';

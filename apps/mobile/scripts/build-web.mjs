@@ -14,6 +14,7 @@ const dist = path.join(app, 'dist');
 const COPIED = {
   '@sqlite.org/sqlite-wasm/sqlite3.wasm': '_expo/static/js/web/sqlite3.wasm',
   'pdfjs-dist/legacy/build/pdf.worker.min.mjs': 'vendor/pdf.worker.min.mjs',
+  'maplibre-gl/dist/maplibre-gl.css': 'vendor/maplibre-gl.css',
   'maplibre-gl/dist/maplibre-gl-worker.mjs': 'vendor/maplibre-gl-worker.mjs',
 };
 

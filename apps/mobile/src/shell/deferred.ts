@@ -5,10 +5,12 @@ import { AccidentHelpScreen, ExchangeDetailsScreen, GuideScreen } from '../featu
 import { ClaimScreen, ClaimsScreen, OutboxKeeper } from '../features/claims';
 import { DashboardScreen } from '../features/dashboard';
 import { FeedbackScreen } from '../features/feedback';
+import { FinderScreen } from '../features/finder';
 import { IdCardScreen, SavedCardsSync } from '../features/id-card';
 import { PushKeeper } from '../features/notifications';
 import { PolicyScreen } from '../features/policy';
 import { ReportClaimScreen } from '../features/report-claim';
+import { GlassScreen, RequestScreen, RoadsideScreen } from '../features/service-requests';
 import {
   ChangePasswordScreen,
   DeleteAccountScreen,
@@ -45,6 +47,10 @@ export const screens: Screens = {
   Claims: ClaimsScreen,
   Claim: ClaimScreen,
   Feedback: FeedbackScreen,
+  Roadside: RoadsideScreen,
+  Glass: GlassScreen,
+  ServiceRequest: RequestScreen,
+  Finder: FinderScreen,
 };
 
 /** Components that draw nothing and work for as long as the app runs. */

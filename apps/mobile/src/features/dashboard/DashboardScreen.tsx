@@ -13,6 +13,7 @@ import { Heading, List, Outcome, QueryView, Row, Screen, Section, Tile, TileGrid
 import { OpenClaims } from '../claims';
 import { EmergencyTiles, ServiceTiles } from '../home';
 import { SaveCardsOffer } from '../id-card';
+import { OpenRequests } from '../open-requests';
 import { usePolicies } from '../policy';
 import { BiometricsOffer } from '../sign-in';
 import { PolicyCard } from './PolicyCard';
@@ -28,6 +29,7 @@ export function DashboardScreen({ navigation: { navigate } }: ScreenProps<'Dashb
   return (
     <Screen onRefresh={() => client.invalidateQueries()}>
       <Heading variant="title">{t('greeting', { name: account?.name ?? '' })}</Heading>
+      <OpenRequests signedIn />
       <TileGrid>
         <Tile kind="sign" icon={IdCard} label={t('idCard')} onPress={() => navigate('IdCard')} />
         <Tile kind="sign" icon={CreditCard} label={t('pay')} onPress={() => navigate('PayBill')} />

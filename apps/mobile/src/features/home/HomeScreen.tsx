@@ -7,6 +7,7 @@ import { useDeployment } from '../../services/deployment';
 import { chooseLanguage, useLanguage } from '../../services/i18n';
 import type { ScreenProps } from '../../services/navigation';
 import { DemoHint, List, Row, Screen, Stack, Tile, useCall } from '../../ui';
+import { OpenRequests } from '../open-requests';
 import { SavedCardButton, useSavedCards } from '../saved-cards';
 import { useT } from './strings';
 import { EmergencyTiles, ServiceTiles } from './Tiles';
@@ -29,6 +30,7 @@ export function HomeScreen({ navigation, claims }: Props) {
   return (
     <Screen footer={hasSavedCard && <SavedCardButton kind="primary" />}>
       {demo ? <DemoHint message={t('demo', { insurer: insurer.name })} /> : null}
+      <OpenRequests />
       <Stack gap="sm">
         <Tile
           wide

@@ -26,7 +26,11 @@ export function RequestFields({ kind, form, onFile }: RequestFieldsProps) {
     <>
       <Section title={t('fields.where')}>
         {/* Glass is often booked from a sofa, for a car that stands elsewhere. */}
-        <LocationField {...where} locateAtOnce={kind === 'roadside'} />
+        <LocationField
+          {...where}
+          value={where.value as Answers['whereabouts']}
+          locateAtOnce={kind === 'roadside'}
+        />
       </Section>
       <Section title={t('fields.which')}>
         <VehicleFields kind={kind} form={form} onFile={onFile} />

@@ -18,14 +18,15 @@ export function RequestProgress({ request }: { request: ServiceRequest }) {
   const t = useT();
   const format = useFormat();
   const words = useRequestWords();
-  const { kind, status, outcome, provider, providerPhone, arrivalAt } = request;
+  const { kind, status, outcome, providerPhone, arrivalAt } = request;
+  const provider = request.provider ?? '';
 
   const stage = outcome ?? (status === 'sent' ? 'sent' : 'dispatched');
   const headline = t(`${kind}.stages.${stage}`);
   const values = {
     phone: request.reporterPhone,
     provider,
-    time: arrivalAt && format.instant(arrivalAt),
+    time: arrivalAt ? format.instant(arrivalAt) : '',
   };
   const next = request.cancelReason ?? t(`${kind}.next.${stage}`, values);
   useAnnouncement(headline);
@@ -38,7 +39,7 @@ export function RequestProgress({ request }: { request: ServiceRequest }) {
     stop(words.status('sent'), request.createdAt, status === 'sent'),
     {
       ...stop(words.status('dispatched'), request.dispatchedAt, status === 'dispatched'),
-      note: provider ?? undefined,
+      note: provider,
     },
     stop(
       outcome === 'cancelled' ? t('request.cancelled') : words.status('done'),

@@ -35,6 +35,7 @@ export type Routes = {
 
   Roadside: undefined;
   Glass: undefined;
+  ServiceRequest: { requestId: string };
   Finder: { kind: 'repair' | 'rental' | 'agent' };
 
   NotFound: undefined;
@@ -85,6 +86,7 @@ export const routes: Record<RouteName, { path: string; access: Access }> = {
 
   Roadside: { path: 'roadside', access: 'either' },
   Glass: { path: 'glass', access: 'either' },
+  ServiceRequest: { path: 'requests/:requestId', access: 'either' },
   Finder: { path: 'find/:kind', access: 'public' },
 
   NotFound: { path: '*', access: 'public' },

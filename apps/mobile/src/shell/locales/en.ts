@@ -35,6 +35,7 @@ export const en = {
 
     Roadside: 'Roadside',
     Glass: 'Glass Repair',
+    ServiceRequest: 'Your Request',
     Finder: 'Finder',
 
     NotFound: 'Page Not Found',

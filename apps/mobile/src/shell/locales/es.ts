@@ -37,6 +37,7 @@ export const es: typeof en = {
 
     Roadside: 'Asistencia vial',
     Glass: 'Reparación de cristales',
+    ServiceRequest: 'Su solicitud',
     Finder: 'Buscador',
 
     NotFound: 'Página no encontrada',

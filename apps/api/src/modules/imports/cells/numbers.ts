@@ -1,4 +1,5 @@
 import { cents, fromDecimal, parseMoney, type Cents } from '@insurance/domain/money';
+import { latestModelYear } from '@insurance/domain/vin';
 import { ambiguous, invalid } from '../faults';
 
 /** Nearly every cell, so it skips the search through other spellings. */
@@ -30,7 +31,7 @@ export function unsignedMoney(cell: string): Cents {
 export function modelYear(cell: string): number {
   if (/^'?\d\d$/.test(cell)) throw ambiguous('the year has two digits. Write all four.');
   const year = Number(/^(\d),?(\d{3})(?:\.0+)?$/.exec(cell)?.slice(1).join(''));
-  if (!(year >= 1886 && year <= new Date().getUTCFullYear() + 2)) {
+  if (!(year >= 1886 && year <= latestModelYear())) {
     throw invalid('Write a model year, like 2021.');
   }
   return year;

@@ -1,4 +1,5 @@
 import { numberKey } from '@insurance/domain/policy';
+import { parseVin } from '@insurance/domain/vin';
 import { required } from '../cells/cell';
 import { modelYear } from '../cells/numbers';
 import { policyNumber, text, vin } from '../cells/text';
@@ -31,8 +32,7 @@ export const vehicles: Kind = {
   isQuotable: true,
 
   check(row) {
-    const isStandard = /^[A-HJ-NPR-Z\d]{17}$/.test(String(row.vin));
-    if (isStandard || Number(row.year) < FIRST_YEAR_OF_STANDARD_VINS) {
+    if (parseVin(String(row.vin)) || Number(row.year) < FIRST_YEAR_OF_STANDARD_VINS) {
       return membership.checkStay(row);
     }
     return ['vin', 'From 1981 on, a VIN has 17 characters and no I, O or Q.'];

@@ -29,8 +29,10 @@ interface Page<Row> {
 export function usePages<Row>(
   queryKey: unknown[],
   fetchPage: (cursor: string | undefined) => Promise<Page<Row>>,
+  options: { refetchInterval?: number } = {},
 ) {
   return useInfiniteQuery({
+    ...options,
     queryKey,
     queryFn: ({ pageParam }) => fetchPage(pageParam),
     initialPageParam: undefined as string | undefined,

@@ -1,0 +1,85 @@
+import { maskPolicyNumber } from '@insurance/domain/bill';
+import type { Language } from '@insurance/domain/language';
+import { toDecimal } from '@insurance/domain/money';
+import { outcomeAt, statusAt, wasAuthorised } from '@insurance/domain/payment';
+import { refusals } from '@insurance/domain/refusals';
+import { and, eq } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import type { Database } from '../../db/connection';
+import { payments } from '../../db/schema/payments';
+import { policies } from '../../db/schema/policies';
+import { API_PREFIX } from '../../http/api';
+import { deviceIfAny, guestHolds } from '../../http/caller';
+import { found } from '../../http/problem';
+import type { PolicyRow } from '../policies';
+
+export type PaymentRow = typeof payments.$inferSelect;
+
+export interface PaymentOnPolicy {
+  payment: PaymentRow;
+  policy: PolicyRow;
+}
+
+export function selectPayments(db: Database) {
+  return db
+    .select({ payment: payments, policy: policies })
+    .from(payments)
+    .innerJoin(policies, eq(policies.id, payments.policyId));
+}
+
+export async function loadPayment(db: Database, id: string): Promise<PaymentOnPolicy> {
+  const [row] = await selectPayments(db).where(eq(payments.id, id));
+  return found(row);
+}
+
+export async function pendingPaymentOn(db: Database, policyId: string) {
+  const [pending] = await db
+    .select()
+    .from(payments)
+    .where(and(eq(payments.policyId, policyId), eq(payments.stage, 'pending')));
+  return pending;
+}
+
+/** Whether the caller is the one who made the payment. */
+export function isPayer(request: FastifyRequest, payment: PaymentRow): boolean {
+  const { caller } = request;
+  if (caller.kind === 'customer') return payment.customerId === caller.customerId;
+  const isOnItsDevice = payment.device === deviceIfAny(request);
+  return (
+    guestHolds(caller, 'bills', payment.id) ||
+    (guestHolds(caller, 'bills', payment.policyId) && isOnItsDevice)
+  );
+}
+
+/** A payment that the caller made or whose policy they hold, or a 404. */
+export async function visiblePayment(db: Database, request: FastifyRequest, id: string) {
+  const row = await loadPayment(db, id);
+  const { caller } = request;
+  const isHolder = caller.kind === 'customer' && caller.customerId === row.policy.customerId;
+  return found(isHolder || isPayer(request, row.payment) ? row : undefined);
+}
+
+export function presentPayment(
+  { payment, policy }: PaymentOnPolicy,
+  { language = 'en', isMasked = false }: { language?: Language; isMasked?: boolean } = {},
+) {
+  const { id, policyId, reference, method, brand, last4, source, stage, refusal } = payment;
+  return {
+    id,
+    policyId,
+    policyNumber: isMasked ? maskPolicyNumber(policy.number) : policy.number,
+    amount: toDecimal(payment.amount),
+    method,
+    brand,
+    last4,
+    source,
+    reference,
+    status: statusAt[stage],
+    outcome: outcomeAt(stage),
+    refusalCode: refusal,
+    refusalReason: refusal && refusals[refusal][language],
+    pdfUrl: wasAuthorised(stage) ? `${API_PREFIX}/payments/${id}/receipt` : null,
+    createdAt: payment.createdAt,
+    reversedAt: payment.reversedAt,
+  };
+}

@@ -1,0 +1,60 @@
+/** The life of a payment. */
+
+export const paymentMethods = ['card', 'bank'] as const;
+export type PaymentMethod = (typeof paymentMethods)[number];
+
+export const paymentSources = ['account', 'express', 'autopay'] as const;
+
+export const paymentStatuses = ['pending', 'authorised', 'refused', 'failed'] as const;
+export type PaymentStatus = (typeof paymentStatuses)[number];
+
+export const paymentOutcomes = ['cancelled', 'expired', 'returned', 'refunded'] as const;
+export type PaymentOutcome = (typeof paymentOutcomes)[number];
+
+/** A status and its finer outcome as one value, so that no impossible pair can be stored. */
+export const paymentStages = ['pending', 'authorised', 'refused', ...paymentOutcomes] as const;
+export type PaymentStage = (typeof paymentStages)[number];
+
+export const statusAt: Record<PaymentStage, PaymentStatus> = {
+  pending: 'pending',
+  authorised: 'authorised',
+  refused: 'refused',
+  cancelled: 'failed',
+  expired: 'failed',
+  returned: 'failed',
+  refunded: 'authorised',
+};
+
+export function outcomeAt(stage: PaymentStage): PaymentOutcome | null {
+  return paymentOutcomes.find((outcome) => outcome === stage) ?? null;
+}
+
+/** Whether money was taken at some time, so that there is a receipt. */
+export function wasAuthorised(stage: PaymentStage): boolean {
+  return stage === 'authorised' || stage === 'returned' || stage === 'refunded';
+}
+
+export const DUPLICATE_WINDOW_MS = 60_000;
+/** How long the app follows a pending payment. */
+export const POLLING_MS = 2 * 60_000;
+export const WAIT_FOR_PAYER_MS = 15 * 60_000;
+
+/**
+ * The stages that a payment passes through when the processor is found to be at `found`. News may
+ * come twice, late or with a step missing, so what is old gives no step and a gap is filled.
+ */
+export function stepsTo(current: PaymentStage, found: PaymentStage): PaymentStage[] {
+  if (found === current || found === 'pending') return [];
+  if (current === 'pending') {
+    return found === 'returned' || found === 'refunded' ? ['authorised', found] : [found];
+  }
+  if (current !== 'authorised') return [];
+  return [found === 'refunded' ? 'refunded' : 'returned'];
+}
+
+/** What reaching a stage writes in the ledger, and which way it moves the amount due. */
+export function ledgerEffectOf(stage: PaymentStage) {
+  if (stage === 'authorised') return { kind: 'payment', sign: -1 } as const;
+  if (stage === 'returned') return { kind: 'return', sign: 1 } as const;
+  return stage === 'refunded' ? ({ kind: 'refund', sign: 1 } as const) : null;
+}

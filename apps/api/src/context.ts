@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import { createCipher, type Cipher } from './adapters/cipher';
 import { openFileStore, type FileStore } from './adapters/files';
 import { openMailer, type Mailer } from './adapters/mail';
+import { openProcessor, type Processor } from './adapters/payments';
 import { openPusher, type Pusher } from './adapters/push';
 import { connect, type Connection, type Database } from './db/connection';
 import { claimInstallation } from './db/installation';
@@ -24,6 +25,7 @@ export interface Context {
   files: FileStore;
   mailer: Mailer;
   pusher: Pusher;
+  processor: Processor;
 }
 
 export async function openContext(settings: Settings, log: Logger): Promise<Context> {
@@ -44,6 +46,7 @@ export async function openContext(settings: Settings, log: Logger): Promise<Cont
       files: await openFileStore(settings),
       mailer: await openMailer(settings, db),
       pusher: await openPusher(settings, db),
+      processor: await openProcessor(settings, db),
     };
   } catch (error) {
     await connection.close();

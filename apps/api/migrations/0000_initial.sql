@@ -209,6 +209,99 @@ CREATE TABLE "push_tokens" (
 	CONSTRAINT "push_tokens_token_unique" UNIQUE("token")
 );
 --> statement-breakpoint
+CREATE TABLE "authorisations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"kind" text NOT NULL,
+	"version" text NOT NULL,
+	"text" text NOT NULL,
+	"user_id" uuid,
+	"address" text NOT NULL,
+	"user_agent" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "autopay_runs" (
+	"policy_id" uuid NOT NULL,
+	"due_date" date NOT NULL,
+	"amount" integer NOT NULL,
+	"charge_on" date NOT NULL,
+	"is_done" boolean DEFAULT false NOT NULL,
+	"payment_id" uuid,
+	CONSTRAINT "autopay_runs_policy_id_due_date_pk" PRIMARY KEY("policy_id","due_date")
+);
+--> statement-breakpoint
+CREATE TABLE "autopays" (
+	"policy_id" uuid PRIMARY KEY NOT NULL,
+	"plan" text NOT NULL,
+	"saved_method_id" uuid NOT NULL,
+	"authorisation_id" uuid NOT NULL,
+	"starts_on" date NOT NULL,
+	"usual_amount" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "due_reminders" (
+	"policy_id" uuid NOT NULL,
+	"due_date" date NOT NULL,
+	CONSTRAINT "due_reminders_policy_id_due_date_pk" PRIMARY KEY("policy_id","due_date")
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"reference" text NOT NULL,
+	"policy_id" uuid NOT NULL,
+	"amount" integer NOT NULL,
+	"method" text NOT NULL,
+	"token" text NOT NULL,
+	"brand" text,
+	"last4" text,
+	"expiry" text,
+	"source" text NOT NULL,
+	"stage" text DEFAULT 'pending' NOT NULL,
+	"refusal" text,
+	"saved_method_id" uuid,
+	"will_save" boolean DEFAULT false NOT NULL,
+	"authorisation_id" uuid,
+	"customer_id" text,
+	"device" text,
+	"address" text,
+	"receipt_email" text,
+	"language" text DEFAULT 'en' NOT NULL,
+	"charge_id" text,
+	"challenge" text,
+	"check_at" timestamp (3) with time zone,
+	"refund_requested_at" timestamp (3) with time zone,
+	"needs_review" boolean DEFAULT false NOT NULL,
+	"receipt_sent" boolean DEFAULT false NOT NULL,
+	"reversed_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "payments_reference_unique" UNIQUE("reference"),
+	CONSTRAINT "payments_chargeId_unique" UNIQUE("charge_id"),
+	CONSTRAINT "payments_amount_positive" CHECK (amount > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "processor_customers" (
+	"customer_id" text PRIMARY KEY NOT NULL,
+	"reference" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "saved_methods" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"customer_id" text NOT NULL,
+	"method" text NOT NULL,
+	"token" text NOT NULL,
+	"brand" text,
+	"last4" text,
+	"expiry" text,
+	"name" text,
+	"status" text NOT NULL,
+	"refusal" text,
+	"setup_id" text,
+	"authorisation_id" uuid,
+	"chosen_at" timestamp (3) with time zone,
+	"warned_of_expiry" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "places" (
 	"id" text PRIMARY KEY NOT NULL,
 	"kind" text NOT NULL,
@@ -346,6 +439,16 @@ CREATE TABLE "staff_profiles" (
 	CONSTRAINT "staff_profiles_invitationHash_unique" UNIQUE("invitation_hash")
 );
 --> statement-breakpoint
+CREATE TABLE "test_gateway_records" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"method" text NOT NULL,
+	"token" text NOT NULL,
+	"amount" integer,
+	"state" text NOT NULL,
+	"refusal" text,
+	"changed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "guest_tokens" (
 	"hash" text PRIMARY KEY NOT NULL,
 	"scope" text NOT NULL,
@@ -400,6 +503,16 @@ ALTER TABLE "paperless_consents" ADD CONSTRAINT "paperless_consents_policy_id_po
 ALTER TABLE "feedback" ADD CONSTRAINT "feedback_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "push_tokens" ADD CONSTRAINT "push_tokens_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "autopay_runs" ADD CONSTRAINT "autopay_runs_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "autopay_runs" ADD CONSTRAINT "autopay_runs_payment_id_payments_id_fk" FOREIGN KEY ("payment_id") REFERENCES "public"."payments"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "autopays" ADD CONSTRAINT "autopays_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "autopays" ADD CONSTRAINT "autopays_saved_method_id_saved_methods_id_fk" FOREIGN KEY ("saved_method_id") REFERENCES "public"."saved_methods"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "autopays" ADD CONSTRAINT "autopays_authorisation_id_authorisations_id_fk" FOREIGN KEY ("authorisation_id") REFERENCES "public"."authorisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "due_reminders" ADD CONSTRAINT "due_reminders_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_saved_method_id_saved_methods_id_fk" FOREIGN KEY ("saved_method_id") REFERENCES "public"."saved_methods"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_authorisation_id_authorisations_id_fk" FOREIGN KEY ("authorisation_id") REFERENCES "public"."authorisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_methods" ADD CONSTRAINT "saved_methods_authorisation_id_authorisations_id_fk" FOREIGN KEY ("authorisation_id") REFERENCES "public"."authorisations"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "coverages" ADD CONSTRAINT "coverages_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "drivers" ADD CONSTRAINT "drivers_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "terms" ADD CONSTRAINT "terms_policy_id_policies_id_fk" FOREIGN KEY ("policy_id") REFERENCES "public"."policies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -438,6 +551,14 @@ CREATE INDEX "feedback_user_id_index" ON "feedback" USING btree ("user_id");--> 
 CREATE INDEX "ledger_entries_policy_id_at_index" ON "ledger_entries" USING btree ("policy_id","at");--> statement-breakpoint
 CREATE INDEX "demo_notices_created_at_id_index" ON "demo_notices" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "push_tokens_user_id_index" ON "push_tokens" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "autopays_saved_method_id_index" ON "autopays" USING btree ("saved_method_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "payments_one_pending_per_policy" ON "payments" USING btree ("policy_id") WHERE stage = 'pending';--> statement-breakpoint
+CREATE INDEX "payments_policy_id_created_at_index" ON "payments" USING btree ("policy_id","created_at");--> statement-breakpoint
+CREATE INDEX "payments_created_at_id_index" ON "payments" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "payments_check_at_index" ON "payments" USING btree ("check_at") WHERE "payments"."check_at" is not null;--> statement-breakpoint
+CREATE INDEX "payments_unfinished" ON "payments" USING btree ("created_at","id") WHERE stage = 'pending' or refund_requested_at is not null or needs_review;--> statement-breakpoint
+CREATE INDEX "saved_methods_customer_id_index" ON "saved_methods" USING btree ("customer_id");--> statement-breakpoint
+CREATE INDEX "saved_methods_to_warn_of" ON "saved_methods" USING btree ("expiry") WHERE status = 'ready' and not warned_of_expiry;--> statement-breakpoint
 CREATE INDEX "places_repair_spot" ON "places" USING gist (point(lng, lat)) WHERE kind = 'repair';--> statement-breakpoint
 CREATE INDEX "places_rental_spot" ON "places" USING gist (point(lng, lat)) WHERE kind = 'rental';--> statement-breakpoint
 CREATE INDEX "places_agent_spot" ON "places" USING gist (point(lng, lat)) WHERE kind = 'agent';--> statement-breakpoint

@@ -1,9 +1,12 @@
 import type { Module } from '../module';
 import { accountsModule } from './accounts';
+import { autopayModule } from './autopay';
+import { billingDeskModule } from './billing-desk';
 import { changesModule } from './changes';
 import { claimsModule } from './claims';
 import { deploymentModule } from './deployment';
 import { documentsModule } from './documents';
+import { expressPayModule } from './express-pay';
 import { feedModule } from './feed';
 import { feedbackModule } from './feedback';
 import { geocodingModule } from './geocoding';
@@ -12,8 +15,10 @@ import { importsModule } from './imports';
 import { mapModule } from './map';
 import { noticesModule } from './notices';
 import { paperlessModule } from './paperless';
+import { paymentsModule } from './payments';
 import { placesModule } from './places';
 import { policiesModule } from './policies';
+import { savedMethodsModule } from './saved-methods';
 import { serviceRequestsModule } from './service-requests';
 import { sessionsModule } from './sessions';
 import { staffModule } from './staff';
@@ -40,4 +45,9 @@ export const modules: Module[] = [
   documentsModule,
   paperlessModule,
   changesModule,
+  savedMethodsModule,
+  paymentsModule,
+  expressPayModule,
+  autopayModule,
+  billingDeskModule,
 ];

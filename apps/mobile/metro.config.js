@@ -10,8 +10,6 @@ const UNUSED = [
   [/sqlite-wasm/, /sqlite3-(worker1|opfs-async-proxy)/],
   // Messages in fifty languages. Ours are problem codes.
   [/[\\/]zod[\\/]/, /locales\/index/],
-  // The navigator needs `Animated`, which would put both list components in the first script.
-  [/react-native-web/, /Animated(Flat|Section)List$/],
   // An XML parser. Drawings are written as components.
   [/ReactNativeSVG\.web/, /^\.\/xml$/],
 ];

@@ -1,5 +1,5 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType } from 'react';
+import { createStack } from '../platform/stack';
 import { routeNames, type RouteName, type Routes, type ScreenProps } from '../services/navigation';
 import { ScreenFrame } from './ScreenFrame';
 
@@ -15,7 +15,7 @@ interface Props {
   SignIn: ComponentType;
 }
 
-const Stack = createNativeStackNavigator<Routes>();
+const Stack = createStack<Routes>();
 
 export function ScreenStack({ screens, Otherwise, SignIn }: Props) {
   return (

@@ -4,6 +4,7 @@ import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod
 import type { Context } from './context';
 import { guardRoutes } from './http/access';
 import { API_PREFIX, type Api } from './http/api';
+import { serveAppLinks } from './http/app-links';
 import { replyWithProblem } from './http/errors';
 import { documentRoutes, serveReference } from './http/openapi';
 import { securePages, servePages } from './http/pages';
@@ -53,6 +54,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
   await app.register((api: Api) => serveApi(api, context), { prefix: API_PREFIX });
   await app.register(async (pages) => {
     await securePages(pages, context.settings);
+    serveAppLinks(pages, context.settings);
     await serveReference(pages);
     await servePages(pages, describeDeployment(context));
   });

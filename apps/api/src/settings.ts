@@ -37,6 +37,9 @@ const environmentSchema = z.object({
   STRIPE_API_URL: webAddress.optional(),
   MAP_STYLE_URL: webAddress.optional(),
   MAP_ORIGINS: z.string().optional(),
+  APP_ID: z.string().optional(),
+  APPLE_TEAM_ID: z.string().optional(),
+  ANDROID_CERT_SHA256: z.string().optional(),
   MINIMUM_APP_VERSION: z
     .string()
     .regex(/^\d+\.\d+\.\d+$/)

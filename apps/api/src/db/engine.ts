@@ -41,6 +41,14 @@ export function violates(error: unknown, constraint: string): boolean {
   return cause !== undefined && 'constraint' in cause && cause.constraint === constraint;
 }
 
+/** Whether a query gave up on a lock, or was ended to break a deadlock. It may well work later. */
+export function lostToContention(error: unknown): boolean {
+  const cause = error instanceof DrizzleQueryError ? error.cause : undefined;
+  return (
+    cause !== undefined && 'code' in cause && (cause.code === '55P03' || cause.code === '40P01')
+  );
+}
+
 /** The row of a query that always returns one, such as an insert. */
 export function only<Row>(rows: Row[]): Row {
   const [row] = rows;

@@ -2,6 +2,7 @@ import { STATUS_CODES } from 'node:http';
 import { describeProblem, isProblemCode, type ProblemCode } from '@insurance/domain/problems';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
+import { lostToContention } from '../db/engine';
 import { Problem, type Fault, type problemSchema } from './problem';
 
 const MOST_FAULTS = 50;
@@ -44,6 +45,7 @@ function translate(error: FastifyError): Problem {
       errors: error.validation.slice(0, MOST_FAULTS).map(toFault),
     });
   }
+  if (lostToContention(error)) return new Problem('unavailable', { retryAfterSeconds: 5 });
   // Only Fastify's own statuses describe the request. An SDK's describe a call that we made.
   const status = String(error.code).startsWith('FST_') ? (error.statusCode ?? 500) : 500;
   if (status < 500) return new Problem(codeByStatus[status] ?? 'bad_request');

@@ -59,6 +59,16 @@ test('pages allow no inline script, no outside host and no framing', async () =>
   }
 });
 
+test('the server vouches for the phone apps that it is told of, and no others', async () => {
+  const apps = { APP_ID: 'com.example.app', APPLE_TEAM_ID: 'TEAM', ANDROID_CERT_SHA256: 'AA:BB' };
+  const app = await buildApp({ ...api.context, settings: { ...api.context.settings, ...apps } });
+  expect((await app.inject('/.well-known/apple-app-site-association')).body).toContain(
+    '"TEAM.com.example.app"',
+  );
+  expect((await app.inject('/.well-known/assetlinks.json')).body).toContain('["AA:BB"]');
+  expect((await api.app.inject('/.well-known/assetlinks.json')).statusCode).toBe(404);
+});
+
 test('the log holds no token, password, query or parameter', async () => {
   const customer = await api.customer();
   await customer.post('/auth/sign-in', { email: customer.user.email, password: testPassword });

@@ -25,8 +25,13 @@ export async function ownPolicy(
   return found(policy);
 }
 
-/** Whatever changes a policy or its balance takes this lock first, and reads afterwards. */
+/**
+ * Whatever changes a policy or its balance takes this lock first, and reads afterwards. A large
+ * import can hold it for a minute, and a few waiters would use up the connections that reads need,
+ * so a long wait ends in a 503.
+ */
 export async function lockPolicy(transaction: Transaction, id: string): Promise<PolicyRow> {
+  await transaction.execute(sql`set local lock_timeout = '3s'`);
   const [policy] = await transaction
     .select()
     .from(policies)

@@ -3,6 +3,7 @@ import { launchOptions } from './scripts/browser';
 
 export default defineConfig({
   testDir: 'e2e',
+  testMatch: '*.spec.ts',
   workers: Number(process.env.E2E_WORKERS ?? 2),
   forbidOnly: true,
   reporter: 'list',

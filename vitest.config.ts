@@ -2,7 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
-    include: ['{apps/api,apps/console,packages/*}/src/**/*.test.ts'],
+    include: ['{apps/api,apps/console,packages/*}/src/**/*.test.ts', 'e2e/*.test.ts'],
     globalSetup: 'apps/api/src/testing/global-setup.ts',
     setupFiles: 'apps/api/src/testing/seed.ts',
     // Files share a worker's loaded modules and compiled PGlite, though never a database.

@@ -94,7 +94,8 @@ test('8. Offline claim queued', async ({ page, server }) => {
 
 test('9. Eleventh photo rejected', async ({ page, server }) => {
   const { email } = await server.addCustomer({ type: 'home', state: 'NY' });
-  await signIn(page, email, '/claims');
+  await signIn(page, email);
+  await button(page, 'Claims').click();
   await expect(shown(page, 'No open claims')).toBeVisible();
   await look(page, 'claims-empty');
 

@@ -86,5 +86,5 @@ export function PhotoGrid({ photos, onRemove }: Props) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
   cell: { width: '33.33%', aspectRatio: 1, padding: space.xs },
-  mark: { position: 'absolute', left: space.xs, right: space.xs, bottom: space.xs },
+  mark: { position: 'absolute', left: space.sm, right: 0, bottom: space.sm },
 });

@@ -57,7 +57,7 @@ export function FollowedClaim({ followed, lane }: { followed: Followed; lane: La
         )
       }
     >
-      <View ref={top} collapsable={false} style={{ position: 'absolute' }} />
+      <View ref={top} collapsable={false} style={{ position: 'absolute', top: 0 }} />
       <QueryView query={query}>
         {(claim) => (
           <>

@@ -110,7 +110,12 @@ describe('photos', () => {
   });
 
   test('canceling the picker says nothing, and a refusal offers to skip', async () => {
-    const draft = { ...firstDraft(null), step: 'review', description: 'Hail on the hood' };
+    const draft = {
+      ...firstDraft(null),
+      step: 'review',
+      lossAt: new Date().toISOString(),
+      description: 'Hail on the hood',
+    };
     await savedDraft(null).set(draft);
     await renderScreen('ReportClaim', ReportClaimScreen);
 

@@ -57,15 +57,16 @@ export function ReviewStep({ form, isGuest, withPhotos }: Props) {
           )}
         </Section>
       )}
-      <Section title={t('review')}>
-        <ReportFacts report={reportOf(draft, isGuest)} />
-      </Section>
+      {/* Above the summary, so that it is on screen before anyone can submit. */}
       <Notice
         quiet
         tone="neutral"
         title={t('fraudWarning')}
         message={wordingFor(fraudWarning, policy?.state ?? stateOfLoss, language)}
       />
+      <Section title={t('review')}>
+        <ReportFacts report={reportOf(draft, isGuest)} />
+      </Section>
     </>
   );
 }

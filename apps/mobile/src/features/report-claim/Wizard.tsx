@@ -1,11 +1,21 @@
 import { useRef, useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useForm, useFormState, useWatch } from 'react-hook-form';
 import type { ScrollView } from 'react-native';
 import { focusScreenTitle } from '../../platform/screen-focus';
 import { useDraft, useSubmit } from '../../services/forms';
 import { useAppNavigation } from '../../services/navigation';
 import { outbox, type ItemOf } from '../../services/outbox';
-import { Button, ErrorNotice, Inline, Notice, Screen, Stack, Steps, useConfirm } from '../../ui';
+import {
+  Button,
+  ErrorNotice,
+  Inline,
+  Notice,
+  Screen,
+  Stack,
+  Steps,
+  Text,
+  useConfirm,
+} from '../../ui';
 import { clearScene } from '../accident-help';
 import { firstDraft, removePhotosOf, reportOf, savedDraft, steps, type Draft } from './draft';
 import { PolicyStep } from './PolicyStep';
@@ -43,15 +53,17 @@ export function Wizard({ accountId, refused, onStartOver }: Props) {
   const isGuest = accountId === null;
   const saved = savedDraft(accountId, refused?.id);
   const [first] = useState(() => firstDraft(saved.get(), refused));
-  const [isResumed, setResumed] = useState(!refused && first.step !== 'policy');
+  const [isResumed, setResumed] = useState(!refused && first.lossAt !== '');
 
   const form = useForm<Draft>({ resolver: checkStep(isGuest), defaultValues: first });
   useDraft(form, saved);
   const step = useWatch({ control: form.control, name: 'step' });
+  const { errors } = useFormState({ control: form.control });
   const position = steps.indexOf(step);
 
   function move(by: number) {
     form.clearErrors();
+    if (!form.getValues('lossAt')) form.setValue('lossAt', new Date().toISOString());
     form.setValue('step', steps[position + by] ?? step);
     setResumed(false);
     scroll.current?.scrollTo({ y: 0, animated: false });
@@ -79,6 +91,12 @@ export function Wizard({ accountId, refused, onStartOver }: Props) {
 
   const footer = (
     <>
+      {/* The answer at fault may be scrolled out of sight. */}
+      {Object.keys(errors).length > 0 && (
+        <Text variant="label" color="danger" center>
+          {t('checkAnswers')}
+        </Text>
+      )}
       <ErrorNotice error={error} />
       <Inline gap="sm">
         {position > 0 && (

@@ -22,6 +22,7 @@ export interface Draft {
   reporterRole: ReporterRole | null;
   reporterName: string;
   reporterPhone: string;
+  /** Empty until its step is first reached, when it starts as that moment. */
   lossAt: string;
   where: Whereabouts;
   lossType: LossType | null;
@@ -43,7 +44,7 @@ const newDraft = (): Draft => ({
   reporterRole: null,
   reporterName: '',
   reporterPhone: '',
-  lossAt: new Date().toISOString(),
+  lossAt: '',
   where: nowhere,
   lossType: null,
   vehicleId: null,

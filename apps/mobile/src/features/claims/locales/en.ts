@@ -48,7 +48,7 @@ export const en = {
       'We do not have your report yet. It is saved on this device, and is sent when the app is open with a connection. Your reference number will show here.',
     refused: 'Your report was not sent',
     editReport: 'Edit report',
-    call: 'Report by phone: {{phone}}',
+    call: 'Call claims: {{phone}}',
   },
   received: 'We have your report',
   reference: 'Reference number',

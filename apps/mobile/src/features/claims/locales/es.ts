@@ -51,7 +51,7 @@ export const es: typeof en = {
       'Aún no tenemos su reporte. Está guardado en este dispositivo y se enviará cuando la aplicación esté abierta y con conexión. Su número de referencia aparecerá aquí.',
     refused: 'Su reporte no se envió',
     editReport: 'Editar el reporte',
-    call: 'Reportar por teléfono: {{phone}}',
+    call: 'Llamar a reclamos: {{phone}}',
   },
   received: 'Recibimos su reporte',
   reference: 'Número de referencia',

@@ -8,6 +8,7 @@ export const en = {
   back: 'Back',
   backAStep: 'Back one step',
   next: 'Next',
+  checkAnswers: 'Check the answers marked above.',
   submit: 'Submit report',
   resumed: 'We kept the report that you started.',
   startOver: 'Start over',

@@ -10,6 +10,7 @@ export const es: typeof en = {
   back: 'Atrás',
   backAStep: 'Atrás un paso',
   next: 'Siguiente',
+  checkAnswers: 'Revise las respuestas marcadas arriba.',
   submit: 'Enviar reporte',
   resumed: 'Guardamos el reporte que había empezado.',
   startOver: 'Empezar de nuevo',

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import type { ScreenProps } from '../../services/navigation';
 import { useStored } from '../../services/storage';
 import { Button, ErrorNotice, Screen, Text } from '../../ui';
+import { SavedCardButton } from '../saved-cards';
 import { checklist, hasDetails, sceneDetails } from './scene';
 import { SceneFields } from './SceneFields';
 import { useT } from './strings';
@@ -19,6 +20,7 @@ export function ExchangeDetailsScreen({ navigation }: ScreenProps<'ExchangeDetai
   return (
     <Screen footer={<Button label={t('details.done')} onPress={finish} />}>
       <Text color="inkMuted">{t('details.intro')}</Text>
+      <SavedCardButton />
       <ErrorNotice error={error} />
       <SceneFields value={details} onChange={(typed) => sceneDetails.set(typed).catch(setError)} />
     </Screen>

@@ -4,6 +4,7 @@ import { useAccount } from '../../services/session';
 import { QueryView, Screen } from '../../ui';
 import { SignInPanel } from '../sign-in';
 import { FollowedClaim } from './FollowedClaim';
+import { itemsOf } from './lane';
 import { MovedClaim } from './MovedClaim';
 import { following } from './queries';
 import { WaitingReport } from './WaitingReport';
@@ -12,7 +13,7 @@ function useOnDevice(accountId: string | null, id: string) {
   const { items, filed: reports, reading } = useOutbox(accountId);
   const filed = reports.find(({ reportId, claim }) => reportId === id || claim.id === id);
   const lane = filed?.reportId ?? id;
-  const unsent = items.filter((item) => item.lane === lane);
+  const unsent = itemsOf(items, id, filed);
   const report = filed ? undefined : unsent.find((item) => item.kind === 'report');
   return { lane: { accountId, lane, unsent }, filed, report, reading };
 }
@@ -27,7 +28,7 @@ export function ClaimScreen({ route }: ScreenProps<'Claim'>) {
   const { lane, filed, report, reading } = isGuests ? guest : own;
 
   // A second browser tab cannot read the outbox, and an account's claim does without it.
-  if (!reading.data && !(accountId && reading.error)) {
+  if (!reading.data && !(accountId && reading.hasFailed)) {
     return (
       <Screen>
         <QueryView query={reading}>{() => null}</QueryView>

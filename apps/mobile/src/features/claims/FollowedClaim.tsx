@@ -16,6 +16,7 @@ import { Messages } from './Messages';
 import { Photos } from './Photos';
 import { Progress } from './Progress';
 import { claimQuery, type Followed } from './queries';
+import { RemoveFromDevice } from './RemoveFromDevice';
 import { ReportFacts } from './ReportFacts';
 import { useT } from './strings';
 import { useNewMessages } from './use-new-messages';
@@ -99,6 +100,9 @@ export function FollowedClaim({ followed, lane }: { followed: Followed; lane: La
             <Section title={t('facts.title')}>
               <ReportFacts report={claim} />
             </Section>
+            {followed.filed?.token && lane.unsent.length === 0 ? (
+              <RemoveFromDevice filed={followed.filed} />
+            ) : null}
           </>
         )}
       </QueryView>

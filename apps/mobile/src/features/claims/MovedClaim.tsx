@@ -1,21 +1,17 @@
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useAppNavigation } from '../../services/navigation';
-import { outbox, type FiledReport } from '../../services/outbox';
+import type { FiledReport } from '../../services/outbox';
 import { Button, Outcome, Screen } from '../../ui';
 import type { Lane } from './lane';
 import { UnsentMessage } from './MessageBubbles';
 import { ParkedPhoto } from './Photos';
+import { RemoveFromDevice } from './RemoveFromDevice';
 import { useT } from './strings';
 
 /** A guest's claim that staff have moved into the policyholder's account. */
 export function MovedClaim({ filed, lane }: { filed: FiledReport; lane: Lane }) {
   const t = useT();
   const navigation = useAppNavigation();
-
-  function remove() {
-    navigation.replace('Claims');
-    void outbox.unfile(filed.reportId);
-  }
 
   return (
     <Screen footer={<Button label={t('signIn')} onPress={() => navigation.navigate('SignIn')} />}>
@@ -27,9 +23,7 @@ export function MovedClaim({ filed, lane }: { filed: FiledReport; lane: Lane }) 
           <ParkedPhoto key={item.id} item={item} />
         ),
       )}
-      {lane.unsent.length === 0 && (
-        <Button kind="plain" label={t('moved.remove')} onPress={remove} />
-      )}
+      {lane.unsent.length === 0 && <RemoveFromDevice filed={filed} />}
     </Screen>
   );
 }

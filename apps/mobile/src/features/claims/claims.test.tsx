@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
+import { Text } from 'react-native';
 import { openCamera, openPicker } from 'react-native-image-crop-picker';
 import { pickPhotos } from '../../platform/photo-picker';
 import { randomId } from '../../platform/random';
@@ -31,6 +32,9 @@ beforeEach(async () => {
 });
 afterEach(() => restoreFetch());
 
+/** Waiting for something then moves the app's timers on, and costs no real time. */
+const hurryTimers = () =>
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
 const noSignal = () => Promise.reject(new TypeError('Network request failed'));
 const asUsual = (_sent, answer) => answer();
 const queued = () => outbox.contents.getState().items;
@@ -163,10 +167,7 @@ describe('photos', () => {
 
 describe('the network', () => {
   test('the timer sends while the system still says offline', async () => {
-    jest.useFakeTimers({
-      advanceTimers: true,
-      doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
-    });
+    hurryTimers();
     insurer.interfere = noSignal;
     await report();
     const stop = keepSending();
@@ -275,6 +276,7 @@ describe('the outbox', () => {
 });
 
 test('an open claim polls with its tag, and marks a handler’s message as read', async () => {
+  hurryTimers();
   const id = await report();
   await flush();
   await openClaim(id);
@@ -303,11 +305,10 @@ test('the push token is registered, and the tap that launched the app opens its 
   Notifications.getLastNotificationResponse.mockReturnValueOnce({
     notification: { request: { content } },
   });
-  const Opened = jest.fn(() => null);
+  const Opened = ({ route }) => <Text>Opened {route.params.claimId}</Text>;
   await renderScreen('Dashboard', PushKeeper, { signedIn: true, others: { Claim: Opened } });
 
-  await waitFor(() => expect(Opened).toHaveBeenCalled());
-  expect(Opened.mock.calls[0][0].route.params).toEqual({ claimId: 'claim-7' });
+  await screen.findByText('Opened claim-7');
   await waitFor(() =>
     expect(insurer.calls).toMatchObject([
       { path: '/push-token', headers: { authorization: 'Bearer access-account-1' } },

@@ -1,6 +1,7 @@
 import { useQueries } from '@tanstack/react-query';
 import { useOutbox, type Item, type ItemOf } from '../../services/outbox';
 import { useAccount } from '../../services/session';
+import { itemsOf } from './lane';
 import { claimQuery, following, useAccountClaims, type Claim } from './queries';
 
 /** A line of the list: a claim, or a report that has not arrived yet. */
@@ -16,8 +17,8 @@ export type Listed = {
 export const isOpen = ({ claim }: Listed) => claim?.status !== 'closed';
 
 function listOf({ items, filed }: ReturnType<typeof useOutbox>, claims: Claim[]): Listed[] {
-  const inLane = (lane: string) =>
-    items.filter((item) => item.lane === lane && item.kind !== 'report');
+  const waitingFor = (id: string) =>
+    itemsOf(items, id, reportOf(id)).filter((item) => item.kind !== 'report');
   const reportOf = (claimId: string) => filed.find(({ claim }) => claim.id === claimId);
   // The API lists a report whose reply was lost, while the outbox still holds it.
   const hasArrived = (id: string) => claims.some((claim) => claim.idempotencyKey === id);
@@ -26,11 +27,13 @@ function listOf({ items, filed }: ReturnType<typeof useOutbox>, claims: Claim[])
     .filter((item) => item.kind === 'report')
     .filter(({ id }) => !hasArrived(id));
   return [
-    ...reports.reverse().map((report) => ({ id: report.id, report, unsent: inLane(report.id) })),
+    ...reports
+      .reverse()
+      .map((report) => ({ id: report.id, report, unsent: waitingFor(report.id) })),
     ...claims.map((claim) => {
       const report = reportOf(claim.id);
       const moved = report?.accountId === null && report.token === null;
-      return { id: claim.id, claim, moved, unsent: inLane(report?.reportId ?? claim.id) };
+      return { id: claim.id, claim, moved, unsent: waitingFor(claim.id) };
     }),
   ];
 }

@@ -3,10 +3,18 @@ import { AppState } from 'react-native';
 import { listenToPush } from '../../platform/push';
 import { currentQueryClient } from '../../services/cache';
 import { useLanguage } from '../../services/i18n';
-import { useAppNavigation } from '../../services/navigation';
+import { useAppNavigation, type AppNavigation } from '../../services/navigation';
 import { onReconnect } from '../../services/online';
 import { useSession } from '../../services/session';
 import { registerForPush } from './registration';
+
+function open({ navigate }: AppNavigation, data: Record<string, unknown>) {
+  const { claimId, changeRequestId, policyId, requestId } = data;
+  if (typeof claimId === 'string') navigate('Claim', { claimId });
+  else if (typeof requestId === 'string') navigate('ServiceRequest', { requestId });
+  else if (changeRequestId) navigate('PolicyChanges');
+  else if (typeof policyId === 'string') navigate('Policy', { policyId });
+}
 
 /** Keeps the API's copy of the push token current, and opens what a tapped notification is about. */
 export function PushKeeper() {
@@ -32,9 +40,9 @@ export function PushKeeper() {
     const refresh = () => void currentQueryClient().invalidateQueries();
     return listenToPush({
       onArrive: refresh,
-      onTap({ claimId }) {
+      onTap(data) {
         refresh();
-        if (typeof claimId === 'string') navigation.navigate('Claim', { claimId });
+        open(navigation, data);
       },
     });
   }, [navigation]);

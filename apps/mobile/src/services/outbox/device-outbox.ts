@@ -16,7 +16,7 @@ export const outbox = createOutbox({ query, apiAs, readPhoto, removePhoto });
 /** What one account, or with null the guest, has in the outbox. Another's never shows. */
 export function useOutbox(accountId: string | null) {
   const contents = useStore(outbox.contents);
-  const { error, refetch } = useQuery({
+  const { error, errorUpdateCount, refetch } = useQuery({
     queryKey: ['outbox'],
     queryFn: () => outbox.load().then(() => true),
     enabled: contents === null,
@@ -25,7 +25,12 @@ export function useOutbox(accountId: string | null) {
     items: contents?.items.filter((item) => item.accountId === accountId) ?? [],
     filed: contents?.filed.filter((report) => report.accountId === accountId) ?? [],
     /** For a screen that can show nothing until the outbox has been read. */
-    reading: { data: contents ? true : undefined, error: contents ? null : error, refetch },
+    reading: {
+      data: contents ? true : undefined,
+      error: contents ? null : error,
+      refetch,
+      hasFailed: errorUpdateCount > 0,
+    },
   };
 }
 

@@ -120,6 +120,12 @@ export const en = {
     title: 'This claim is now in the policyholder’s account',
     message: 'Sign in to follow it there.',
     badge: 'Moved to an account',
-    remove: 'Remove from this device',
+  },
+  remove: {
+    action: 'Remove from this device',
+    title: 'Remove this claim from the device?',
+    message:
+      'This does not withdraw the claim, but you cannot follow it here again. Write down its number first: {{number}}.',
+    confirm: 'Remove',
   },
 };

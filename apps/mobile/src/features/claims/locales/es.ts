@@ -124,6 +124,12 @@ export const es: typeof en = {
     title: 'Este reclamo pasó a la cuenta del titular',
     message: 'Inicie sesión para seguirlo allí.',
     badge: 'Pasó a una cuenta',
-    remove: 'Quitar de este dispositivo',
+  },
+  remove: {
+    action: 'Quitar de este dispositivo',
+    title: '¿Quitar este reclamo del dispositivo?',
+    message:
+      'El reclamo no se retira, pero ya no podrá seguirlo aquí. Anote antes su número: {{number}}.',
+    confirm: 'Quitar',
   },
 };

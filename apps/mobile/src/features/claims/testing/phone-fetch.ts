@@ -1,5 +1,4 @@
 import { normalizeBodyInitAsync } from 'expo/src/winter/fetch/RequestUtils';
-import { installFormDataPatch } from 'expo/src/winter/FormData';
 import PhoneFormData from 'react-native/Libraries/Network/FormData';
 import { Headers as PhoneHeaders, Request as PhoneRequest } from 'whatwg-fetch';
 
@@ -16,7 +15,8 @@ export interface Sent {
  */
 export function installPhoneFetch(transfer: (sent: Sent) => Promise<Response> | Response) {
   const node = { fetch, Headers, Request, FormData };
-  installFormDataPatch(PhoneFormData);
+  // jest-expo replaces this patch with a mock.
+  jest.requireActual('expo/src/winter/FormData').installFormDataPatch(PhoneFormData);
 
   async function phoneFetch({ method, url, headers, _bodyInit }) {
     const { body, overriddenHeaders = [] } = await normalizeBodyInitAsync(_bodyInit);

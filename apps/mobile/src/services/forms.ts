@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { randomId } from '../platform/random';
 import { fieldFaults, placeFieldErrors } from './errors';
 
 /**
@@ -37,4 +38,14 @@ export function useDraft<Typed extends FieldValues, Parsed>(
     );
     return unsubscribe;
   }, [form, draft]);
+}
+
+/** Gives the same key for as long as the same body is tried again, since its reply may have been lost. */
+export function useIdempotencyHeader() {
+  const last = useRef<{ json: string; key: string }>(undefined);
+  return (body: object) => {
+    const json = JSON.stringify(body);
+    if (last.current?.json !== json) last.current = { json, key: randomId() };
+    return { 'Idempotency-Key': last.current.key };
+  };
 }

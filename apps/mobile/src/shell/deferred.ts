@@ -2,8 +2,10 @@
 import '../services/zod-settings';
 import type { ComponentType } from 'react';
 import { AccidentHelpScreen, ExchangeDetailsScreen, GuideScreen } from '../features/accident-help';
+import { ChangeRequestScreen, NewChangeScreen, PolicyChangesScreen } from '../features/changes';
 import { ClaimScreen, ClaimsScreen, OutboxKeeper } from '../features/claims';
 import { DashboardScreen } from '../features/dashboard';
+import { DocumentScreen, DocumentsScreen, LetterScreen } from '../features/documents';
 import { FeedbackScreen } from '../features/feedback';
 import { FinderScreen } from '../features/finder';
 import { IdCardScreen, SavedCardsSync } from '../features/id-card';
@@ -47,6 +49,12 @@ export const screens: Screens = {
   Claims: ClaimsScreen,
   Claim: ClaimScreen,
   Feedback: FeedbackScreen,
+  PolicyChanges: PolicyChangesScreen,
+  NewChange: NewChangeScreen,
+  ChangeRequest: ChangeRequestScreen,
+  Documents: DocumentsScreen,
+  Document: DocumentScreen,
+  Letter: LetterScreen,
   Roadside: RoadsideScreen,
   Glass: GlassScreen,
   ServiceRequest: RequestScreen,

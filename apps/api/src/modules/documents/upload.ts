@@ -1,8 +1,11 @@
 import { dateIn } from '@insurance/domain/dates';
-import { LARGEST_PDF_BYTES, LARGEST_PDF_MEGABYTES } from '@insurance/domain/documents';
-import { calendarDate, policyNumber, text } from '@insurance/domain/fields';
+import {
+  LARGEST_PDF_BYTES,
+  LARGEST_PDF_MEGABYTES,
+  uploadFields,
+} from '@insurance/domain/documents';
 import { numberKey } from '@insurance/domain/policy';
-import { z } from 'zod';
+import type { z } from 'zod';
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
 import { attemptOf, createOnce, madeEarlier } from '../../http/idempotency';
@@ -13,17 +16,7 @@ import { describePolicyInFull, findPolicyByNumber, lockPolicy, type PolicyRow } 
 import { addDocument, describeDocument, findDocument, withStoredPdf } from './documents';
 import { staffDocumentSchema } from './schemas';
 
-const uploadQuery = z.object({
-  policyNumber,
-  title: text(120),
-  kind: z.enum(['policy', 'id_card']).default('policy'),
-  issuedAt: calendarDate.optional().describe('By default, today'),
-  vin: text(40).optional().describe("For a state's own form of ID card: its vehicle"),
-  termEffective: calendarDate
-    .optional()
-    .describe('For an ID card: the first day of its term. By default, that of the current one'),
-});
-type Upload = z.output<typeof uploadQuery>;
+type Upload = z.output<typeof uploadFields>;
 
 /** Readers look for both marks within a kilobyte of each end. A cut-off file lacks the second. */
 function isPdf(body: unknown): body is Buffer {
@@ -62,7 +55,7 @@ export function uploadRoutes(api: Api, context: Context) {
       },
       schema: {
         summary: `Add a document to a policy. The body is the PDF, of up to ${LARGEST_PDF_MEGABYTES} MB`,
-        querystring: uploadQuery,
+        querystring: uploadFields,
         consumes: ['application/pdf'],
         body: fileOut('application/pdf').content['application/pdf']?.schema,
         response: { 201: staffDocumentSchema },

@@ -1,3 +1,4 @@
+import { isUpload } from '@insurance/domain/documents';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { documents } from '../../db/schema/documents';
@@ -17,7 +18,7 @@ export function withdrawDocument({ db, jobs }: Context, caller: Caller, id: stri
   return db.transaction(async (transaction) => {
     const { document, policy } = await findDocument(transaction, id);
     const { kind, title, storageKey } = document;
-    if (kind === 'confirmation' || kind === 'letter') throw new Problem('document_kept');
+    if (!isUpload(kind)) throw new Problem('document_kept');
 
     await transaction.delete(documents).where(eq(documents.id, id));
     await jobs.enqueue(transaction, deleteFileJob, { storageKey });

@@ -10,6 +10,7 @@ import Umbrella from 'lucide-react-native/icons/umbrella';
 import type { ScreenProps } from '../../services/navigation';
 import { useAccount } from '../../services/session';
 import { Heading, List, Outcome, QueryView, Row, Screen, Section, Tile, TileGrid } from '../../ui';
+import { QuotesReady } from '../changes';
 import { OpenClaims } from '../claims';
 import { EmergencyTiles, ServiceTiles } from '../home';
 import { SaveCardsOffer } from '../id-card';
@@ -46,6 +47,7 @@ export function DashboardScreen({ navigation: { navigate } }: ScreenProps<'Dashb
       <SaveCardsOffer policies={policies.data ?? []} />
       <BiometricsOffer />
 
+      <QuotesReady />
       <OpenClaims />
 
       <Section title={t('help')}>

@@ -31,7 +31,11 @@ export type Routes = {
   Feedback: undefined;
 
   PolicyChanges: { policyId?: string } | undefined;
+  NewChange: { policyId: string; kind: string };
+  ChangeRequest: { requestId: string };
   Documents: undefined;
+  Document: { documentId: string };
+  Letter: { policyId: string };
 
   Roadside: undefined;
   Glass: undefined;
@@ -82,7 +86,11 @@ export const routes: Record<RouteName, { path: string; access: Access }> = {
   Feedback: { path: 'feedback', access: 'account' },
 
   PolicyChanges: { path: 'changes', access: 'account' },
+  NewChange: { path: 'policies/:policyId/changes/:kind', access: 'account' },
+  ChangeRequest: { path: 'changes/:requestId', access: 'account' },
   Documents: { path: 'documents', access: 'account' },
+  Document: { path: 'documents/:documentId', access: 'account' },
+  Letter: { path: 'policies/:policyId/letter', access: 'account' },
 
   Roadside: { path: 'roadside', access: 'either' },
   Glass: { path: 'glass', access: 'either' },

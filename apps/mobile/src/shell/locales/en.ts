@@ -31,6 +31,10 @@ export const en = {
     Feedback: 'Feedback',
 
     PolicyChanges: 'Policy Changes',
+    NewChange: 'Change Your Policy',
+    ChangeRequest: 'Change Request',
+    Document: 'Document',
+    Letter: 'Proof of Insurance',
     Documents: 'Documents & Preferences',
 
     Roadside: 'Roadside',

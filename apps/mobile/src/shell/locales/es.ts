@@ -33,6 +33,10 @@ export const es: typeof en = {
     Feedback: 'Su opinión',
 
     PolicyChanges: 'Cambios a la póliza',
+    NewChange: 'Cambiar su póliza',
+    ChangeRequest: 'Solicitud de cambio',
+    Document: 'Documento',
+    Letter: 'Comprobante de seguro',
     Documents: 'Documentos y preferencias',
 
     Roadside: 'Asistencia vial',

@@ -1,5 +1,6 @@
 import { expect } from 'vitest';
 import type { TestApi } from '../../../testing';
+import { oldBookOf } from './old-book';
 
 export const car = { vin: '5YJ3E1EA0PF000001', year: 2023, make: 'Tesla', model: 'Model 3' };
 export const teen = {
@@ -49,16 +50,8 @@ export async function policyholder(api: TestApi, policyChanges = {}) {
   };
 }
 
-/** The book as it was before any change, as the policy system would send it again. */
 export async function importOldBook(api: TestApi, policy, asOf = policy.asOf) {
-  const { number, term, vehicle, driver } = policy;
-  const files = {
-    policies: `policy_number,customer_id,holder_name,holder_email,type,status,street,city,state,zip,effective_date,expiry_date,id_card_eligible,amount_due,minimum_due,due_date,as_of
-${number},${policy.customerId},Test Holder,${policy.holderEmail},auto,active,5 Test Lane,Hartford,CT,06103,${term.effective},${term.expires},true,120.00,40.00,${policy.dueDate},${asOf.toISOString()}`,
-    vehicles: `policy_number,vin,year,make,model\n${number},${vehicle.vin},2019,Honda,Accord`,
-    drivers: `policy_number,name,dob,licence_number,licence_state\n${number},${driver.name},${driver.dob},T98765432,CT`,
-  };
-  for (const [kind, csv] of Object.entries(files)) {
+  for (const [kind, csv] of oldBookOf(policy, asOf)) {
     const headers = { 'content-type': 'text/csv' };
     expect((await api.integration.post(`/imports/${kind}`, csv, { headers })).body).toHaveProperty(
       'unchanged',

@@ -1,0 +1,79 @@
+import { titleOf } from '@insurance/domain/change';
+import { formatDelta, priceDetailsOf } from '@insurance/domain/change-details';
+import { isOpen } from '@insurance/domain/change-flow';
+import { Button, SimpleGrid, Stack, Text } from '@mantine/core';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useParams } from 'react-router';
+import { api, unwrap, type Schemas } from '../../services';
+import { Facts, Loaded, Page, Panel, showDate, showInstant } from '../../ui';
+import { QuoteDialog, RejectDialog } from './dialogs';
+import { PolicyPanel } from './PolicyPanel';
+import { RequestPanel } from './RequestPanel';
+import { Stage, type ChangeRequest } from './Stage';
+
+export function RequestPage() {
+  const { id = '' } = useParams();
+  const query = useQuery({
+    queryKey: ['underwriting', id],
+    queryFn: () => unwrap(api.GET('/staff/change-requests/{id}', { params: { path: { id } } })),
+  });
+  return <Loaded query={query}>{(both) => <Details {...both} />}</Loaded>;
+}
+
+function Details({ request, policy }: { request: ChangeRequest; policy: Schemas['PolicyDetail'] }) {
+  const [dialog, setDialog] = useState<'quote' | 'reject'>();
+  const close = () => setDialog(undefined);
+  const { quote, isStale } = request;
+
+  const actions = isOpen(request) && (
+    <>
+      <Button variant="default" onClick={() => setDialog('reject')}>
+        Reject
+      </Button>
+      <Button variant={quote && !isStale ? 'default' : 'filled'} onClick={() => setDialog('quote')}>
+        {quote ? 'Quote again' : 'Quote'}
+      </Button>
+    </>
+  );
+
+  return (
+    <Page
+      title={titleOf(request, 'en')}
+      badges={<Stage request={request} />}
+      back={{ to: '/underwriting', label: 'Underwriting' }}
+      actions={actions}
+    >
+      <SimpleGrid cols={{ base: 1, md: 2 }} style={{ alignItems: 'start' }}>
+        <Stack>
+          <RequestPanel request={request} policy={policy} />
+          {quote && <QuotePanel quote={quote} isStale={isStale} />}
+        </Stack>
+        <PolicyPanel policy={policy} />
+      </SimpleGrid>
+      {dialog === 'quote' && <QuoteDialog request={request} terms={policy.terms} onClose={close} />}
+      {dialog === 'reject' && <RejectDialog request={request} onClose={close} />}
+    </Page>
+  );
+}
+
+function QuotePanel({ quote, isStale }: { quote: Schemas['Quote']; isStale: boolean }) {
+  return (
+    <Panel title="Quote">
+      {isStale && (
+        <Text c="var(--warning)">
+          The policy has changed since, so the customer cannot accept this.
+        </Text>
+      )}
+      <Facts
+        facts={{
+          'Change in premium': <b>{formatDelta(quote.premiumDelta)}</b>,
+          ...Object.fromEntries(priceDetailsOf(quote, 'en')),
+          Quoted: showInstant(quote.quotedAt),
+          'Good through': showDate(quote.goodThrough),
+          Note: quote.note,
+        }}
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,119 @@
+import { QUOTE_DAYS, quoteFields, rejectionFields } from '@insurance/domain/change-fields';
+import { parseMoney, toDecimal } from '@insurance/domain/money';
+import { NativeSelect, SimpleGrid, Textarea, TextInput } from '@mantine/core';
+import { useForm } from '@mantine/form';
+import { api, unwrap, useAction, validateWith, type Schemas } from '../../services';
+import { FormDialog, showDate } from '../../ui';
+import type { ChangeRequest } from './Stage';
+
+interface DialogProps {
+  request: ChangeRequest;
+  onClose(): void;
+}
+
+/** What cannot be read as money is passed on as it is, for the schema to refuse. */
+function asDecimal(typed: string) {
+  const amount = parseMoney(typed.replace(/^\s*\+/, ''));
+  return amount === null ? typed : toDecimal(amount);
+}
+
+const validity = [3, QUOTE_DAYS, 14, 30].map((days) => ({
+  value: `${days}`,
+  label: `${days} days`,
+}));
+
+export function QuoteDialog({
+  request,
+  terms,
+  onClose,
+}: DialogProps & { terms: Schemas['Term'][] }) {
+  const { id, quote, effectiveDate } = request;
+  const term = terms.findLast(
+    ({ effective, expires }) => effective <= effectiveDate && effectiveDate < expires,
+  );
+  const initialValues = {
+    premiumDelta: quote?.premiumDelta ?? '',
+    dueNow: quote && quote.dueNow !== quote.premiumDelta ? quote.dueNow : '',
+    periodEnd: quote?.periodEnd ?? term?.expires ?? '',
+    validDays: `${QUOTE_DAYS}`,
+    note: quote?.note ?? '',
+  };
+  const toQuote = (values: typeof initialValues) => ({
+    ...values,
+    premiumDelta: asDecimal(values.premiumDelta),
+    dueNow: values.dueNow.trim() ? asDecimal(values.dueNow) : undefined,
+    validDays: Number(values.validDays),
+  });
+
+  const form = useForm({
+    initialValues,
+    validate: (values) => validateWith(quoteFields)(toQuote(values)),
+  });
+  const action = useAction(
+    (body: ReturnType<typeof toQuote>, header) =>
+      unwrap(
+        api.POST('/staff/change-requests/{id}/quote', { params: { path: { id }, header }, body }),
+      ),
+    { done: 'Quote sent', form, onSuccess: onClose },
+  );
+
+  return (
+    <FormDialog
+      title="Quote this change"
+      submitLabel="Send quote"
+      action={action}
+      onSubmit={form.onSubmit((values) => action.mutate(toQuote(values)))}
+      onClose={onClose}
+    >
+      <TextInput
+        data-autofocus
+        label="Change in premium"
+        description={`From ${showDate(effectiveDate)} to the end of the period. Negative lowers it`}
+        leftSection="$"
+        {...form.getInputProps('premiumDelta')}
+      />
+      <TextInput
+        label="Due now (optional)"
+        description="Goes on the current bill at acceptance. Left empty, all of it does"
+        leftSection="$"
+        {...form.getInputProps('dueNow')}
+      />
+      <SimpleGrid cols={2}>
+        <TextInput type="date" label="Period ends" {...form.getInputProps('periodEnd')} />
+        <NativeSelect label="Good for" data={validity} {...form.getInputProps('validDays')} />
+      </SimpleGrid>
+      <Textarea
+        label="Note (optional)"
+        description="The customer reads it"
+        {...form.getInputProps('note')}
+      />
+    </FormDialog>
+  );
+}
+
+export function RejectDialog({ request: { id }, onClose }: DialogProps) {
+  const form = useForm({ initialValues: { reason: '' }, validate: validateWith(rejectionFields) });
+  const action = useAction(
+    (body: { reason: string }) =>
+      unwrap(api.POST('/staff/change-requests/{id}/reject', { params: { path: { id } }, body })),
+    { done: 'Request rejected', form, onSuccess: onClose },
+  );
+
+  return (
+    <FormDialog
+      isGrave
+      title="Reject this change"
+      submitLabel="Reject request"
+      action={action}
+      onSubmit={form.onSubmit((values) => action.mutate(values))}
+      onClose={onClose}
+    >
+      <Textarea
+        data-autofocus
+        label="Reason"
+        description="The customer reads it"
+        {...form.getInputProps('reason')}
+      />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,121 @@
+import { changeKindNames } from '@insurance/domain/change';
+import {
+  detailsOf,
+  formatDelta,
+  priceDetailsOf,
+  type Detail,
+} from '@insurance/domain/change-details';
+import { stageOf } from '@insurance/domain/change-flow';
+import type { Schemas } from '@insurance/api-client';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import { Linking } from 'react-native';
+import { apiOrigin } from '../../platform/installation';
+import { useDeployment } from '../../services/deployment';
+import { useFormat, useLanguage } from '../../services/i18n';
+import {
+  Button,
+  Card,
+  DemoHint,
+  Divider,
+  Heading,
+  Inline,
+  KeyValue,
+  Sign,
+  Stack,
+  Text,
+  Timeline,
+} from '../../ui';
+import type { ChangeRequest } from './queries';
+import { StageBadge } from './RequestRows';
+import { useT } from './strings';
+
+const lines = (details: Detail[]) =>
+  details.map(([label, value], index) => <KeyValue key={index} label={label} value={value} />);
+
+/** What was asked for and, once it is agreed, its price. */
+export function Summary({ request }: { request: ChangeRequest }) {
+  const t = useT();
+  const format = useFormat();
+  const language = useLanguage();
+  const { quote } = request;
+
+  return (
+    <Card>
+      <Inline spread wrap>
+        <Heading>{changeKindNames[request.kind][language]}</Heading>
+        <StageBadge stage={stageOf(request)} />
+      </Inline>
+      {lines(detailsOf(request, language))}
+      <KeyValue label={t('request.effective')} value={format.date(request.effectiveDate)} />
+      <KeyValue label={t('request.policy')} value={request.policyNumber} />
+      {quote && request.status === 'accepted' && (
+        <>
+          <Divider dashed />
+          <KeyValue strong label={t('request.delta')} value={formatDelta(quote.premiumDelta)} />
+          {lines(priceDetailsOf(quote, language))}
+        </>
+      )}
+    </Card>
+  );
+}
+
+export function Price({ quote }: { quote: Schemas['Quote'] }) {
+  const t = useT();
+  const format = useFormat();
+  const language = useLanguage();
+
+  return (
+    <>
+      <Sign role="status">
+        <Stack gap="none">
+          <Text variant="label" color="onSign">
+            {t('request.delta')}
+          </Text>
+          <Text variant="display" color="onSign">
+            {formatDelta(quote.premiumDelta)}
+          </Text>
+        </Stack>
+        <Text color="onSign">
+          {t('request.goodThrough', { date: format.date(quote.goodThrough) })}
+        </Text>
+      </Sign>
+      <Card>
+        {lines(priceDetailsOf(quote, language))}
+        {quote.note ? <Text color="inkMuted">{quote.note}</Text> : null}
+      </Card>
+    </>
+  );
+}
+
+export function Waiting({ request }: { request: ChangeRequest }) {
+  const t = useT();
+  const format = useFormat();
+  const { demo } = useDeployment();
+  const help = request.isStale ? t('request.staleHelp') : t('request.pricingHelp');
+
+  return (
+    <>
+      <Card>
+        <Timeline
+          stops={[
+            { state: 'done', title: t('request.sent'), detail: format.instant(request.createdAt) },
+            { state: 'current', title: t('request.pricing'), detail: help },
+            { state: 'ahead', title: t('request.yourTurn'), detail: t('nothingYet') },
+          ]}
+        />
+      </Card>
+      {demo && (
+        <DemoHint message={t('request.demo')}>
+          <Button
+            compact
+            kind="secondary"
+            role="link"
+            icon={ExternalLink}
+            label={t('request.openDesk')}
+            onPress={() => void Linking.openURL(`${apiOrigin}/console/underwriting/${request.id}`)}
+          />
+        </DemoHint>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,4 @@
+export { ChangeRequestScreen } from './ChangeRequestScreen';
+export { NewChangeScreen } from './NewChangeScreen';
+export { PolicyChangesScreen } from './PolicyChangesScreen';
+export { QuotesReady } from './RequestRows';

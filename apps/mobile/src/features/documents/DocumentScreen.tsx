@@ -1,0 +1,36 @@
+import type { Schemas } from '@insurance/api-client';
+import { useLayoutEffect } from 'react';
+import type { ScreenProps } from '../../services/navigation';
+import { usePdf } from '../../services/pdf';
+import { PdfButton, PdfView, QueryView, Screen } from '../../ui';
+import { useDocument } from './queries';
+
+export function DocumentScreen({ route, navigation }: ScreenProps<'Document'>) {
+  const document = useDocument(route.params.documentId);
+  const title = document.data?.title;
+
+  useLayoutEffect(() => {
+    if (title) navigation.setOptions({ title });
+  }, [navigation, title]);
+
+  if (document.data) return <Viewer {...document.data} />;
+  return (
+    <Screen>
+      <QueryView query={document}>{() => null}</QueryView>
+    </Screen>
+  );
+}
+
+function Viewer({ title, pdfUrl }: Schemas['Document']) {
+  const pdf = usePdf(pdfUrl);
+  const bytes = pdf.data;
+  const footer = bytes && (
+    <PdfButton kind="primary" filename={`${title}.pdf`} load={async () => bytes} />
+  );
+
+  return (
+    <Screen fill={Boolean(bytes)} footer={footer}>
+      <QueryView query={pdf}>{(loaded) => <PdfView bytes={loaded} title={title} />}</QueryView>
+    </Screen>
+  );
+}

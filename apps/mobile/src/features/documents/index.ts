@@ -1,0 +1,3 @@
+export { DocumentScreen } from './DocumentScreen';
+export { DocumentsScreen } from './DocumentsScreen';
+export { LetterScreen } from './LetterScreen';

@@ -1,0 +1,33 @@
+import type { en } from './en';
+
+export const es: typeof en = {
+  none: 'Aún no hay documentos',
+  noneHelp: 'Aquí aparecerán los nuevos documentos de esta póliza.',
+  more: 'Mostrar más',
+  letter: {
+    link: 'Comprobante de seguro',
+    intro:
+      'Una carta que confirma su póliza y sus coberturas a un prestamista o concesionario. No incluye conductores ni datos de facturación.',
+    recipient: 'Prestamista o concesionario',
+    reference: 'Número de préstamo o de compra (opcional)',
+    vehicle: 'Vehículo',
+    allVehicles: 'Todos los vehículos',
+    make: 'Crear carta',
+  },
+  paperless: {
+    label: 'Sin papel',
+    on: 'Le avisamos por correo electrónico cuando hay un documento nuevo.',
+    off: 'Le enviamos los documentos nuevos por correo postal.',
+    email: 'Correo de entrega',
+    noEmail: 'Aún no hay',
+    emailFirst: 'Primero, su correo',
+    emailHelp:
+      'La entrega sin papel necesita un correo electrónico. Ahí enviamos avisos, nunca los documentos.',
+    next: 'Continuar',
+    save: 'Guardar',
+    terms: 'Consentimiento para la entrega electrónica',
+    goesTo: 'Los avisos irán a {{email}}.',
+    otherEmail: 'Usar otro correo',
+    agree: 'Acepto',
+  },
+};

@@ -68,7 +68,7 @@ e2e_far,repair,Far Shop,555-0102,38.2,-69,2 Buoy Way`;
   await expect(button(page, 'Call Far Shop')).toBeInViewport();
   await map(page).press('ArrowLeft');
   await button(page, 'Search this area').click();
-  await expect(page.getByText('Near this spot on the map')).toBeVisible();
+  await expect(page.getByText('In this area')).toBeVisible();
   await expect(entries(page).first()).toContainText('Far Shop');
 
   await page.getByRole('radio', { name: '5 mi', exact: true }).click();

@@ -52,7 +52,8 @@ test('a customer gets a tow in four taps, and the desk takes it through to done'
   await staff.keyboard.press('Enter');
 
   await expect(heading(page, 'Help is on the way')).toBeVisible();
-  await expect(page.getByText(/^Test Towing should reach you around/)).toBeVisible();
+  await expect(page.getByText(/^Expected around\d+:\d\d\s[AP]M$/)).toBeVisible();
+  await expect(button(page, 'Call Test Towing')).toBeVisible();
   await look(page, 'request-dispatched');
   await look(staff, 'dispatch-request');
   await button(staff, 'Complete').click();

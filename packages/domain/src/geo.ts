@@ -8,7 +8,7 @@ export interface Fix extends Position {
   accuracyM: number | null;
 }
 
-/** `west` is greater than `east` when the box crosses the 180th meridian. */
+/** `east` is more than 180 when the box crosses that meridian. */
 export interface Box {
   west: number;
   south: number;
@@ -43,6 +43,5 @@ export function boxAround(center: Position, miles: number): Box {
   }
   const reach = toDegrees(Math.asin(Math.sin(angle) / Math.cos(toRadians(center.lat))));
   const west = wrapLongitude(center.lng - reach);
-  const east = wrapLongitude(center.lng + reach);
-  return { west, south, east, north };
+  return { west, south, east: west + 2 * reach, north };
 }

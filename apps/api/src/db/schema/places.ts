@@ -1,6 +1,9 @@
-import { placeKinds } from '@insurance/domain/place';
+import { placeKinds, type PlaceKind } from '@insurance/domain/place';
 import { sql } from 'drizzle-orm';
 import { date, doublePrecision, index, pgTable, text } from 'drizzle-orm/pg-core';
+
+/** Spelled out, since PostgreSQL cannot match a parameter to the index of its kind. */
+export const isOfKind = (kind: PlaceKind) => sql.raw(`kind = '${kind}'`);
 
 export const places = pgTable(
   'places',
@@ -21,6 +24,6 @@ export const places = pgTable(
     placeKinds.map((kind) =>
       index(`places_${kind}_spot`)
         .using('gist', sql`point(lng, lat)`)
-        .where(sql.raw(`kind = '${kind}'`)),
+        .where(isOfKind(kind)),
     ),
 );

@@ -4,7 +4,7 @@ import { MOST_PLACES, placeKinds, searchRadius } from '@insurance/domain/place';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
-import { nearestPlaces } from './search';
+import { placeSearch } from './search';
 
 const placeSchema = z
   .object({
@@ -22,6 +22,12 @@ const placeSchema = z
 const { least, most, usual } = searchRadius;
 
 export function placeRoutes(api: Api, { db, insurer }: Context) {
+  const searches = {
+    repair: placeSearch(db, 'repair'),
+    rental: placeSearch(db, 'rental'),
+    agent: placeSearch(db, 'agent'),
+  };
+
   api.get(
     '/places',
     {
@@ -35,6 +41,6 @@ export function placeRoutes(api: Api, { db, insurer }: Context) {
         response: { 200: z.array(placeSchema) },
       },
     },
-    (request) => nearestPlaces(db, request.query, dateIn(insurer.timeZone)),
+    ({ query }) => searches[query.kind](query, query.radiusMi, dateIn(insurer.timeZone)),
   );
 }

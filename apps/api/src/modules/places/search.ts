@@ -1,28 +1,24 @@
 import type { CalendarDate } from '@insurance/domain/dates';
-import { boxAround, EARTH_RADIUS_MI, type Box, type Position } from '@insurance/domain/geo';
+import { boxAround, EARTH_RADIUS_MI, type Position } from '@insurance/domain/geo';
 import { MOST_PLACES, type PlaceKind } from '@insurance/domain/place';
-import { and, count, eq, getTableColumns, gt, isNull, lte, max, or, sql } from 'drizzle-orm';
+import { and, count, getTableColumns, gt, isNull, lte, max, or, sql } from 'drizzle-orm';
 import { only, type Database } from '../../db/engine';
-import { places } from '../../db/schema/places';
+import { isOfKind, places } from '../../db/schema/places';
 
 /** Lets in a place that lies exactly on the radius, whichever way its distance is rounded. */
 const HAIR_MI = 1e-6;
 
+const given = (name: string) => sql`${sql.placeholder(name)}::float8`;
+
 const spot = sql`point(${places.lng}, ${places.lat})`;
+const northward = sql`sin(radians(${places.lat} - ${given('lat')}) / 2) ^ 2`;
+const eastward = sql`sin(radians(${places.lng} - ${given('lng')}) / 2) ^ 2`;
+const narrowing = sql`cos(radians(${given('lat')})) * cos(radians(${places.lat}))`;
+const chord = sql`least(1, sqrt(${northward} + ${narrowing} * ${eastward}))`;
+const miles = sql<number>`${2 * EARTH_RADIUS_MI}::float8 * asin(${chord})`;
 
-function milesFrom({ lat, lng }: Position) {
-  const northward = sql`sin(radians(${places.lat} - ${lat}) / 2) ^ 2`;
-  const eastward = sql`sin(radians(${places.lng} - ${lng}) / 2) ^ 2`;
-  const narrowing = sql`cos(radians(${lat})) * cos(radians(${places.lat}))`;
-  const chord = sql`least(1, sqrt(${northward} + ${narrowing} * ${eastward}))`;
-  return sql<number>`${2 * EARTH_RADIUS_MI}::float8 * asin(${chord})`;
-}
-
-function isInside({ west, south, east, north }: Box) {
-  const between = (from: number, to: number) =>
-    sql`${spot} <@ box(point(${from}, ${south}), point(${to}, ${north}))`;
-  return west <= east ? between(west, east) : or(between(west, 180), between(-180, east));
-}
+const isBetween = (west: string, east: string) =>
+  sql`${spot} <@ box(point(${given(west)}, ${given('south')}), point(${given(east)}, ${given('north')}))`;
 
 /** To a tenth of a millimeter. PostgreSQL fails on the square of a number that is nearly zero. */
 const rounded = (degrees: number) => Number(degrees.toFixed(9));
@@ -31,34 +27,40 @@ const rounded = (degrees: number) => Number(degrees.toFixed(9));
  * The index ranks places by degrees, which is nearly but not quite by miles. The farthest of its
  * first hundred bounds the true hundred, so even in a dense city only a small box is read.
  */
-export async function nearestPlaces(
-  db: Database,
-  { kind, lat, lng, radiusMi }: Position & { kind: PlaceKind; radiusMi: number },
-  today: CalendarDate,
-) {
-  const center = { lat: rounded(lat), lng: rounded(lng) };
-  const miles = milesFrom(center);
+export function placeSearch(db: Database, kind: PlaceKind) {
   const isOffered = and(
-    eq(places.kind, kind),
-    or(isNull(places.removedOn), gt(places.removedOn, today)),
+    isOfKind(kind),
+    or(isNull(places.removedOn), gt(places.removedOn, sql.placeholder('today'))),
   );
-
   const first = db
     .select({ miles: miles.as('miles') })
     .from(places)
     .where(isOffered)
-    .orderBy(sql`${spot} <-> point(${center.lng}, ${center.lat})`)
+    .orderBy(sql`${spot} <-> point(${given('lng')}, ${given('lat')})`)
     .limit(MOST_PLACES)
     .as('first');
-  const { found, farthest } = only(
-    await db.select({ found: count(), farthest: max(first.miles).mapWith(Number) }).from(first),
-  );
-  const reach = (found < MOST_PLACES ? radiusMi : Math.min(radiusMi, farthest)) + HAIR_MI;
+  const bound = db
+    .select({ found: count(), farthest: max(first.miles).mapWith(Number) })
+    .from(first)
+    .prepare(`${kind}_bound`);
 
-  return db
+  const isInBox = or(isBetween('west', 'east'), isBetween('farWest', 'farEast'));
+  const nearest = db
     .select({ ...getTableColumns(places), distanceMi: miles })
     .from(places)
-    .where(and(isOffered, isInside(boxAround(center, reach)), lte(miles, reach)))
+    .where(and(isOffered, isInBox, lte(miles, given('reach'))))
     .orderBy(miles, places.id)
-    .limit(MOST_PLACES);
+    .limit(MOST_PLACES)
+    .prepare(`${kind}_nearest`);
+
+  return async (from: Position, radiusMi: number, today: CalendarDate) => {
+    const center = { lat: rounded(from.lat), lng: rounded(from.lng) };
+    const { found, farthest } = only(await bound.execute({ ...center, today }));
+    const reach = (found < MOST_PLACES ? radiusMi : Math.min(radiusMi, farthest)) + HAIR_MI;
+
+    const box = boxAround(center, reach);
+    // What reaches past the 180th meridian lies at the other end of the map.
+    const overflow = { farWest: box.west - 360, farEast: box.east - 360 };
+    return nearest.execute({ ...center, ...box, ...overflow, reach, today });
+  };
 }

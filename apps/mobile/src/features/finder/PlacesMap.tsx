@@ -22,7 +22,7 @@ interface PlacesMapProps {
 
 function viewAround(origin: Position, miles: number): PinMapProps['view'] {
   const { west, south, east, north } = boxAround(origin, Math.max(miles, NARROWEST_MI));
-  return { bounds: [west, south, east < west ? east + 360 : east, north] };
+  return { bounds: [west, south, east, north] };
 }
 
 /** Draws nothing if the map cannot be had, so that the list stands alone. */

@@ -54,13 +54,11 @@ export function RequestProgress({ request }: { request: ServiceRequest }) {
         <Heading variant="title">{headline}</Heading>
         <Text>{next}</Text>
       </Stack>
-      <Sign style={{ gap: 0 }}>
-        <Text variant="label" color="onSign">
-          {t(`${kind}.reference`)}
-        </Text>
-        <Text variant="display" color="onSign" selectable>
-          {request.reference}
-        </Text>
+      <Sign>
+        {kind === 'roadside' && status === 'dispatched' && arrivalAt ? (
+          <Figure label={t('roadside.expected')} value={format.time(arrivalAt)} />
+        ) : null}
+        <Figure label={t(`${kind}.reference`)} value={request.reference} />
       </Sign>
       <Card>
         <Timeline stops={stops.filter(({ state }) => !outcome || state !== 'ahead')} />
@@ -69,5 +67,18 @@ export function RequestProgress({ request }: { request: ServiceRequest }) {
         ) : null}
       </Card>
     </>
+  );
+}
+
+function Figure({ label, value }: { label: string; value: string }) {
+  return (
+    <Stack accessible gap="none">
+      <Text variant="label" color="onSign">
+        {label}
+      </Text>
+      <Text variant="display" color="onSign" selectable>
+        {value}
+      </Text>
+    </Stack>
   );
 }

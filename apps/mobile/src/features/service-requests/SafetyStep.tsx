@@ -1,6 +1,9 @@
+import CarFront from 'lucide-react-native/icons/car-front';
+import Footprints from 'lucide-react-native/icons/footprints';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { useAccount } from '../../services/session';
-import { Button, CallButton, Notice, Screen, Stack, Steps, Text } from '../../ui';
+import { Button, CallButton, List, Notice, Row, Screen, Stack, Steps } from '../../ui';
 import { OpenRequests } from '../open-requests';
 import { CallRoadside, RoadsideOffline } from './CallRoadside';
 import { useT } from './strings';
@@ -15,25 +18,25 @@ export function SafetyStep({ onAnswer }: { onAnswer: (everyoneSafe: boolean) => 
       <OpenRequests kind="roadside" signedIn={signedIn} />
       <Steps current={1} total={3} title={t('safety.question')} />
       {isInDanger ? (
-        <Notice tone="danger" title={t('safety.emergency')} message={t('safety.emergencyHelp')} />
+        <Stack gap="sm">
+          <Notice tone="danger" title={t('safety.emergency')} message={t('safety.emergencyHelp')}>
+            <CallButton kind="caution" phone="911" />
+          </Notice>
+          <Button kind="secondary" label={t('safety.goOn')} onPress={() => onAnswer(false)} />
+          <Button kind="plain" label={t('safety.yes')} onPress={() => onAnswer(true)} />
+        </Stack>
       ) : (
-        <Text>{t('safety.advice')}</Text>
+        <Stack gap="sm">
+          <Button label={t('safety.yes')} onPress={() => onAnswer(true)} />
+          <Button kind="danger" label={t('safety.no')} onPress={() => setIsInDanger(true)} />
+        </Stack>
       )}
       <RoadsideOffline />
-      <Stack gap="sm" style={{ marginTop: 'auto' }}>
-        {isInDanger ? (
-          <>
-            <CallButton kind="caution" phone="911" />
-            <Button kind="secondary" label={t('safety.goOn')} onPress={() => onAnswer(false)} />
-            <Button kind="plain" label={t('safety.yes')} onPress={() => onAnswer(true)} />
-          </>
-        ) : (
-          <>
-            <Button label={t('safety.yes')} onPress={() => onAnswer(true)} />
-            <Button kind="danger" label={t('safety.no')} onPress={() => setIsInDanger(true)} />
-          </>
-        )}
-      </Stack>
+      <List>
+        <Row icon={TriangleAlert} title={t('safety.advice.lights')} />
+        <Row icon={Footprints} title={t('safety.advice.traffic')} />
+        <Row icon={CarFront} title={t('safety.advice.wait')} />
+      </List>
     </Screen>
   );
 }

@@ -12,7 +12,7 @@ export const en = {
   whichOne: 'Which one do you mean?',
   search: 'Search',
   backToResults: 'Back to the results',
-  near: { device: 'Near your position', map: 'Near this spot on the map', typed: 'Near {{label}}' },
+  near: { device: 'Near your position', map: 'In this area', typed: 'Near {{label}}' },
   change: 'Change',
   changeLocation: 'Change the location',
   lookupFailed: 'We could not look up that place just now. These are near your last location.',

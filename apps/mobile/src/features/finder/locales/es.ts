@@ -16,7 +16,7 @@ export const es: typeof en = {
   backToResults: 'Volver a los resultados',
   near: {
     device: 'Cerca de su ubicación',
-    map: 'Cerca de este punto del mapa',
+    map: 'En esta zona',
     typed: 'Cerca de {{label}}',
   },
   change: 'Cambiar',

@@ -1,7 +1,11 @@
 export const en = {
   safety: {
     question: 'Is everyone safe?',
-    advice: 'Turn on your hazard lights. If you can, get everyone away from traffic.',
+    advice: {
+      lights: 'Turn on your hazard lights',
+      traffic: 'If you can, get everyone away from traffic',
+      wait: 'Never stand behind the vehicle',
+    },
     yes: 'Yes, everyone is safe',
     no: 'No, someone is hurt or in danger',
     emergency: 'Call 911 first',
@@ -35,6 +39,7 @@ export const en = {
     callShort: 'Call',
     offline: 'Nothing is sent while you are offline. Call {{phone}} for help.',
     reference: 'Dispatch reference',
+    expected: 'Expected around',
     stages: {
       sent: 'We have your request',
       dispatched: 'Help is on the way',
@@ -43,7 +48,7 @@ export const en = {
     },
     next: {
       sent: 'A dispatcher is finding someone near you, and may call {{phone}}. Wait somewhere safe.',
-      dispatched: '{{provider}} should reach you around {{time}}.',
+      dispatched: '{{provider}} is coming to you. Keep your phone at hand.',
       completed: 'Drive safely. If you still need help, call us.',
       cancelled: 'Nobody is coming. If you still need help, call us.',
     },

@@ -3,7 +3,11 @@ import type { en } from './en';
 export const es: typeof en = {
   safety: {
     question: '¿Están todos a salvo?',
-    advice: 'Encienda las luces de emergencia. Si puede, aleje a todos del tráfico.',
+    advice: {
+      lights: 'Encienda las luces de emergencia',
+      traffic: 'Si puede, aleje a todos del tráfico',
+      wait: 'Nunca se pare detrás del vehículo',
+    },
     yes: 'Sí, todos están a salvo',
     no: 'No, hay heridos o peligro',
     emergency: 'Llame primero al 911',
@@ -37,6 +41,7 @@ export const es: typeof en = {
     callShort: 'Llamar',
     offline: 'Sin conexión no se envía nada. Llame al {{phone}} para pedir ayuda.',
     reference: 'Referencia del servicio',
+    expected: 'Llegada prevista',
     stages: {
       sent: 'Recibimos su solicitud',
       dispatched: 'La ayuda va en camino',
@@ -45,7 +50,7 @@ export const es: typeof en = {
     },
     next: {
       sent: 'Estamos buscando a alguien cerca de usted y quizá llamemos al {{phone}}. Espere en un lugar seguro.',
-      dispatched: '{{provider}} tiene previsto llegar el {{time}}',
+      dispatched: '{{provider}} va hacia usted. Tenga su teléfono a mano.',
       completed: 'Conduzca con cuidado. Si aún necesita ayuda, llámenos.',
       cancelled: 'No irá nadie. Si aún necesita ayuda, llámenos.',
     },

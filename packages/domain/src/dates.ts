@@ -58,3 +58,10 @@ export function formatInstant(instant: string | Date, language: Language, timeZo
   const options = { ...DAY_PARTS, hour: 'numeric', minute: '2-digit', timeZone } as const;
   return formatter(localeOf[language], options).format(new Date(instant));
 }
+
+/** `4:05 PM`, in the device's own zone. */
+export function formatTime(instant: string | Date, language: Language) {
+  return formatter(localeOf[language], { hour: 'numeric', minute: '2-digit' }).format(
+    new Date(instant),
+  );
+}

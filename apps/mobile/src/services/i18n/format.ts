@@ -1,4 +1,4 @@
-import { formatDate, formatInstant, type CalendarDate } from '@insurance/domain/dates';
+import { formatDate, formatInstant, formatTime, type CalendarDate } from '@insurance/domain/dates';
 import { formatMoney, fromDecimal } from '@insurance/domain/money';
 import { useLanguage } from './language';
 
@@ -9,5 +9,6 @@ export function useFormat() {
     money: (decimal: string) => formatMoney(fromDecimal(decimal)),
     date: (date: CalendarDate) => formatDate(date, language),
     instant: (instant: string | Date) => formatInstant(instant, language),
+    time: (instant: string | Date) => formatTime(instant, language),
   };
 }

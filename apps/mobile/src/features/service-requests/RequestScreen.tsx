@@ -18,6 +18,7 @@ import {
   Screen,
   useConfirm,
 } from '../../ui';
+import { PushOffer } from '../notifications';
 import {
   accountRequestsQuery,
   apiFor,
@@ -72,6 +73,7 @@ export function RequestScreen({ route }: ScreenProps<'ServiceRequest'>) {
                 />
               </DemoHint>
             )}
+            {request.status !== 'done' && <PushOffer />}
             <Particulars request={request} />
             {request.status !== 'done' && <CancelButton id={request.id} />}
           </>

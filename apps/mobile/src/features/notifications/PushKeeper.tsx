@@ -12,7 +12,8 @@ function open({ navigate }: AppNavigation, data: Record<string, unknown>) {
   const { claimId, changeRequestId, policyId, requestId } = data;
   if (typeof claimId === 'string') navigate('Claim', { claimId });
   else if (typeof requestId === 'string') navigate('ServiceRequest', { requestId });
-  else if (changeRequestId) navigate('PolicyChanges');
+  else if (typeof changeRequestId === 'string')
+    navigate('ChangeRequest', { requestId: changeRequestId });
   else if (typeof policyId === 'string') navigate('Policy', { policyId });
 }
 

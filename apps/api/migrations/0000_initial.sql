@@ -299,7 +299,8 @@ CREATE TABLE "saved_methods" (
 	"authorisation_id" uuid,
 	"chosen_at" timestamp (3) with time zone,
 	"warned_of_expiry" boolean DEFAULT false NOT NULL,
-	"created_at" timestamp (3) with time zone NOT NULL
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "saved_methods_setupId_unique" UNIQUE("setup_id")
 );
 --> statement-breakpoint
 CREATE TABLE "places" (

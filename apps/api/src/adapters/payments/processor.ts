@@ -28,7 +28,10 @@ export interface Confirmation {
 }
 
 /** No money moves after `declined` or `cancelled`, whatever anyone does with the charge. */
-export type Charge =
+export type Charge = {
+  /** Money went back in a way that the ledger has no entry for, such as in part or twice. */
+  needsReview?: boolean;
+} & (
   | { state: 'unconfirmed' | 'processing' | 'cancelled' | 'refunded' }
   | { state: 'challenge'; clientSecret: string }
   | { state: 'declined' | 'returned'; refusal: Refusal }
@@ -38,13 +41,10 @@ export type Charge =
       hasCleared: boolean;
       /** When to look again, in case news of a return gets lost. */
       recheckAt?: Date;
-      /** Part of it was given back at the processor, which the ledger has no entry for. */
-      isPartlyReversed?: boolean;
-    };
+    }
+);
 
 export interface SetupOrder {
-  /** Ours, and the same on every try. */
-  id: string;
   customer: string;
   method: PaymentMethod;
   token: string;
@@ -81,8 +81,11 @@ export interface Processor {
 
   /** The client secret with which a payer signs in to their bank, to verify an account at once. */
   startBankLogin?(): Promise<string>;
-  /** The charge that a webhook is about, if any. Undefined when its signature is wrong. */
-  readWebhook?(body: Buffer, signature: string): { chargeId?: string } | undefined;
+  /** The charge or setup that a webhook is about, if any. Undefined when its signature is wrong. */
+  readWebhook?(
+    body: Buffer,
+    signature: string,
+  ): { chargeId?: string; setupId?: string } | undefined;
   /** Stands in for the payer's bank. Says which charge or setup the challenge was for. */
   answerTestChallenge?(clientSecret: string, passed: boolean): Promise<string | undefined>;
 }

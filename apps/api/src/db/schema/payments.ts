@@ -56,7 +56,7 @@ export const savedMethods = pgTable(
     name: text(),
     status: text({ enum: ['pending', 'verifying', 'ready', 'refused', 'removed'] }).notNull(),
     refusal: text({ enum: refusalCodes }),
-    setupId: text(),
+    setupId: text().unique(),
     authorisationId: authorisationId(),
     /** Of the ready methods, the one chosen last is the default, or else the oldest. */
     chosenAt: instant(),

@@ -4,7 +4,7 @@ import type { Api } from '../../http/api';
 import { addressOf, spend, type Limit } from '../../http/limits';
 import { found, Problem } from '../../http/problem';
 import { noContent } from '../../http/wire';
-import { orUnavailable } from '../saved-methods';
+import { orUnavailable, setupNewsJob } from '../saved-methods';
 import { chargeNewsJob } from './resolver';
 
 const LARGEST_WEBHOOK_BYTES = 1_000_000;
@@ -77,11 +77,11 @@ export async function processorRoutes(api: Api, context: Context) {
         const signature = String(headers['stripe-signature']);
         const news = Buffer.isBuffer(body) ? processor.readWebhook?.(body, signature) : undefined;
         if (!news) throw new Problem('bad_request');
-        const { chargeId } = news;
-        if (chargeId)
-          await db.transaction((transaction) =>
-            jobs.enqueue(transaction, chargeNewsJob, { chargeId }),
-          );
+        const { chargeId, setupId } = news;
+        await db.transaction(async (transaction) => {
+          if (chargeId) await jobs.enqueue(transaction, chargeNewsJob, { chargeId });
+          if (setupId) await jobs.enqueue(transaction, setupNewsJob, { setupId });
+        });
         return reply.status(204).send();
       },
     );

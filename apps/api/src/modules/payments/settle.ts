@@ -38,7 +38,7 @@ const stageFor: Record<Charge['state'], PaymentStage> = {
 
 async function enterStage(context: Context, transaction: Transaction, row: PaymentOnPolicy) {
   const { payment } = row;
-  const { id, policyId, stage, customerId, savedMethodId, refusal } = payment;
+  const { id, policyId, stage, customerId } = payment;
 
   if (stage === 'authorised') {
     await forgiveTry(transaction, payment);
@@ -46,9 +46,6 @@ async function enterStage(context: Context, transaction: Transaction, row: Payme
     await context.jobs.enqueue(transaction, receiptJob, { id });
   } else {
     await tellOfEnding(context, transaction, row);
-  }
-  if (savedMethodId && refusal && endsMethod(refusal)) {
-    await retireMethod(transaction, savedMethodId, refusal);
   }
 
   const effect = ledgerEffectOf(stage);
@@ -65,27 +62,27 @@ async function enterStage(context: Context, transaction: Transaction, row: Payme
   await publish(transaction, `payment.${stage}`, presentPayment(row));
 }
 
+/** When the processor has to be asked again, if ever. */
+function checkAfter(payment: PaymentRow, charge: Charge): Date | null {
+  if (payment.stage === 'pending' || payment.refundRequestedAt) return nextCheck(payment);
+  if (payment.stage !== 'authorised') return null;
+  // Anything else here is an old answer that was overtaken on its way.
+  return charge.state === 'accepted' ? (charge.recheckAt ?? null) : nextCheck(payment);
+}
+
 /** What is left to do about a payment. `seen` is how it stood before the processor was asked. */
 function followUp({ cipher }: Context, payment: PaymentRow, seen: PaymentRow, charge: Charge) {
-  const { stage } = payment;
-  // A refund that was just tried is over, one way or the other.
-  const isRefundOwed =
-    stage === 'authorised' && payment.refundRequestedAt && !seen.refundRequestedAt;
-  const isUnsure = stage === 'authorised' && charge.state !== 'accepted';
-  const watchUntil =
-    stage === 'authorised' && charge.state === 'accepted' ? charge.recheckAt : undefined;
-  const isRefundUndone = seen.stage === 'refunded' || seen.refundRequestedAt !== null;
-  const differs =
-    charge.state === 'accepted'
-      ? isRefundUndone || charge.isPartlyReversed === true
-      : charge.state === 'returned' && stage === 'refunded';
+  // A refund that was asked for before this call has now been tried, and is over either way.
+  const isRefundOwed = payment.stage === 'authorised' && !seen.refundRequestedAt;
+  const refundRequestedAt = isRefundOwed ? payment.refundRequestedAt : null;
+  const shouldBeGone = seen.reversedAt !== null || seen.refundRequestedAt !== null;
+  const differs = charge.needsReview === true || (shouldBeGone && charge.state === 'accepted');
+  const isChallenged = payment.stage === 'pending' && charge.state === 'challenge';
 
   return {
-    challenge:
-      stage === 'pending' && charge.state === 'challenge' ? cipher.seal(charge.clientSecret) : null,
-    checkAt:
-      stage === 'pending' || isRefundOwed || isUnsure ? nextCheck(payment) : (watchUntil ?? null),
-    refundRequestedAt: isRefundOwed ? payment.refundRequestedAt : null,
+    challenge: isChallenged ? cipher.seal(charge.clientSecret) : null,
+    checkAt: checkAfter({ ...payment, refundRequestedAt }, charge),
+    refundRequestedAt,
     needsReview: payment.needsReview || differs,
   };
 }
@@ -106,7 +103,11 @@ export function settle(
     // Another process has opened a charge meanwhile, and that one decides.
     if (payment.chargeId !== seen.chargeId) return;
 
-    for (const stage of stepsTo(payment.stage, found)) {
+    const steps = stepsTo(payment.stage, found);
+    if (steps.length > 0 && payment.savedMethodId && refusal && endsMethod(refusal)) {
+      await retireMethod(transaction, payment.savedMethodId, refusal);
+    }
+    for (const stage of steps) {
       const reversedAt = ledgerEffectOf(stage)?.sign === 1 ? new Date() : null;
       payment = { ...payment, stage, reversedAt, refusal: stage === 'authorised' ? null : refusal };
       await enterStage(context, transaction, { payment, policy });

@@ -1,30 +1,10 @@
 import { addDays, dateIn } from '@insurance/domain/dates';
-import {
-  describeInstrument,
-  EXPIRY_WARNING_DAYS,
-  formatExpiry,
-} from '@insurance/domain/instrument';
+import { EXPIRY_WARNING_DAYS } from '@insurance/domain/instrument';
 import { and, eq, lte, not } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { savedMethods } from '../../db/schema/payments';
-import { users } from '../../db/schema/users';
 import type { Job } from '../../module';
-import { sendMail } from '../notices';
-import type { SavedMethod } from './methods';
-
-function letterAbout(card: SavedMethod, link: string) {
-  const expiry = formatExpiry(card.expiry ?? '');
-  return {
-    en: {
-      subject: 'Your saved card is about to expire',
-      text: `Your ${describeInstrument(card, 'en')} expires at the end of ${expiry}. Save your new card so that no payment is missed, and choose it for autopay if you use that:\n${link}`,
-    },
-    es: {
-      subject: 'Su tarjeta guardada está por vencer',
-      text: `Su ${describeInstrument(card, 'es')} vence al final de ${expiry}. Guarde su tarjeta nueva para que no falle ningún pago, y elíjala para el pago automático si lo usa:\n${link}`,
-    },
-  };
-}
+import { expiryLetter, mailOwner } from './letters';
 
 /** Says whether there was a card to warn of. */
 function warnOfNextCard(context: Context, lastMonth: string) {
@@ -39,14 +19,7 @@ function warnOfNextCard(context: Context, lastMonth: string) {
     if (!card) return false;
 
     await transaction.update(savedMethods).set({ warnedOfExpiry: true }).where(eq(id, card.id));
-    const letter = letterAbout(card, `${context.publicUrl}/payment-methods`);
-    const accounts = await transaction
-      .select()
-      .from(users)
-      .where(eq(users.customerId, card.customerId));
-    for (const { email, language } of accounts) {
-      await sendMail(context, transaction, { to: email, language, letter });
-    }
+    await mailOwner(context, transaction, card, expiryLetter(context, card));
     return true;
   });
 }

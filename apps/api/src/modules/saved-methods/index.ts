@@ -2,6 +2,7 @@ import type { Module } from '../../module';
 import { expiryWarningJob } from './expiry-warning';
 import { forgetMethodJob } from './methods';
 import { savedMethodRoutes } from './routes';
+import { setupNewsJob } from './setup';
 
 export { consentOf, findAuthorisation, recordAuthorisation, type Consent } from './authorisations';
 export {
@@ -13,10 +14,10 @@ export {
   type SavedMethod,
 } from './methods';
 export { instrumentFields } from './schemas';
-export { advanceSetup, orUnavailable } from './setup';
+export { advanceSetup, orUnavailable, setupNewsJob } from './setup';
 
 export const savedMethodsModule: Module = {
   name: 'saved methods',
   routes: savedMethodRoutes,
-  jobs: [forgetMethodJob, expiryWarningJob],
+  jobs: [setupNewsJob, forgetMethodJob, expiryWarningJob],
 };

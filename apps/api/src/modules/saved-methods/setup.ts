@@ -1,12 +1,15 @@
 /** Getting the processor to accept a method for later payments. */
 import type { DepositProof } from '@insurance/domain/bank';
-import { and, eq, inArray } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Setup } from '../../adapters/payments';
 import type { Context } from '../../context';
+import { only } from '../../db/engine';
 import { savedMethods } from '../../db/schema/payments';
 import { Problem } from '../../http/problem';
+import type { Job } from '../../module';
 import { findAuthorisation } from './authorisations';
-import { ownMethod, processorCustomer, type SavedMethod } from './methods';
+import { mailOwner, mandateLetter } from './letters';
+import { processorCustomer, type SavedMethod } from './methods';
 
 const UNFINISHED: SavedMethod['status'][] = ['pending', 'verifying'];
 
@@ -26,28 +29,44 @@ export function orUnavailable<Result>({ log }: Context, call: Promise<Result>): 
   });
 }
 
-async function record({ db }: Context, method: SavedMethod, setup: Setup) {
-  await db
-    .update(savedMethods)
-    .set({
+async function record(context: Context, { id }: SavedMethod, setup: Setup) {
+  const isIt = eq(savedMethods.id, id);
+  const method = await context.db.transaction(async (transaction) => {
+    const before = only(
+      await transaction.select().from(savedMethods).where(isIt).for('no key update'),
+    );
+    if (!UNFINISHED.includes(before.status)) return before;
+
+    const refusal = setup.state === 'declined' ? setup.refusal : null;
+    const change = {
       ...setup.instrument,
       setupId: setup.id,
       status: statusFor[setup.state],
-      refusal: setup.state === 'declined' ? setup.refusal : null,
-    })
-    .where(and(eq(savedMethods.id, method.id), inArray(savedMethods.status, UNFINISHED)));
-  return {
-    ...(await ownMethod(db, method.customerId, method.id)),
-    clientSecret: setup.state === 'challenge' ? setup.clientSecret : undefined,
-  };
+      refusal,
+    };
+    const after = only(await transaction.update(savedMethods).set(change).where(isIt).returning());
+    const isAccepted = before.status === 'pending' && ['ready', 'verifying'].includes(after.status);
+    const authorisation =
+      isAccepted && (await findAuthorisation(transaction, after.authorisationId));
+    if (authorisation) {
+      await mailOwner(
+        context,
+        transaction,
+        after,
+        mandateLetter(context, after, authorisation.text),
+      );
+    }
+    return after;
+  });
+  return { ...method, clientSecret: setup.state === 'challenge' ? setup.clientSecret : undefined };
 }
 
 async function askProcessor(context: Context, saved: SavedMethod) {
-  const { id, method, token, setupId } = saved;
+  const { method, token, setupId } = saved;
   if (setupId) return context.processor.readSetup(setupId);
   const customer = await processorCustomer(context, saved.customerId);
   const mandate = await findAuthorisation(context.db, saved.authorisationId);
-  return context.processor.saveMethod({ id, method, token, customer, mandate });
+  return context.processor.saveMethod({ method, token, customer, mandate });
 }
 
 /** Starts a method's setup, or finds out how it stands. */
@@ -62,3 +81,15 @@ export async function verifyMethod(context: Context, method: SavedMethod, proof:
   if (setup.state === 'verifying') throw new Problem('deposit_code_wrong', { field: 'proof' });
   return record(context, method, setup);
 }
+
+/** Queued by a webhook, as when an account was verified on the processor's own page. */
+export const setupNewsJob: Job<{ setupId: string }> = {
+  name: 'read-setup-news',
+  async run(context, { setupId }) {
+    const [method] = await context.db
+      .select()
+      .from(savedMethods)
+      .where(eq(savedMethods.setupId, setupId));
+    if (method) await advanceSetup(context, method);
+  },
+};

@@ -1,8 +1,10 @@
 import type { Refusal } from '@insurance/domain/refusals';
 import type Stripe from 'stripe';
 import type { Charge, Processor } from '../processor';
+import { judgeSucceeded } from './reversals';
 import {
   expanded,
+  isBankDebit,
   isRejection,
   orRejection,
   refusalFor,
@@ -14,8 +16,6 @@ import {
 type Charges = Pick<Processor, `${'open' | 'confirm' | 'read' | 'cancel' | 'refund'}Charge`>;
 
 const DAY_MS = 86_400_000;
-/** A bank may return a debit for 60 days after it clears, which takes up to a week. */
-const RETURN_PERIOD_MS = 70 * DAY_MS;
 const WITH_CHARGE = { expand: ['latest_charge'] };
 
 export function stripeCharges(stripe: Stripe): Charges {
@@ -37,30 +37,6 @@ export function stripeCharges(stripe: Stripe): Charges {
     return { state: 'processing' };
   }
 
-  async function judgeSucceeded(
-    intent: Stripe.PaymentIntent,
-    charge: Stripe.Charge,
-  ): Promise<Charge> {
-    const disputes = charge.disputed
-      ? (await stripe.disputes.list({ payment_intent: intent.id })).data
-      : [];
-    // A card dispute may yet be won. A bank's return comes as a dispute that is already lost.
-    const lost = disputes.find(({ status }) => status === 'lost');
-    if (lost && lost.amount >= intent.amount) {
-      return { state: 'returned', refusal: refusalFor(lost.reason) ?? 'disputed' };
-    }
-    if (charge.refunded) return { state: 'refunded' };
-
-    const lastReturn = new Date(intent.created * 1000 + RETURN_PERIOD_MS);
-    const mayReturn = isBankDebit(intent) && lastReturn > new Date();
-    return {
-      state: 'accepted',
-      hasCleared: true,
-      recheckAt: mayReturn ? lastReturn : undefined,
-      isPartlyReversed: lost !== undefined || charge.amount_refunded > 0,
-    };
-  }
-
   async function judge(intent: Stripe.PaymentIntent): Promise<Charge> {
     const { id, status, client_secret: clientSecret, last_payment_error: error } = intent;
     const charge = expanded(intent.latest_charge);
@@ -70,7 +46,7 @@ export function stripeCharges(stripe: Stripe): Charges {
 
     if (status === 'requires_confirmation') return { state: 'unconfirmed' };
     if (status === 'requires_payment_method') return decline(id, refusal);
-    if (status === 'succeeded' && charge) return judgeSucceeded(intent, charge);
+    if (status === 'succeeded' && charge) return judgeSucceeded(stripe, intent, charge);
     if (status === 'canceled') {
       return charge?.status === 'failed' ? { state: 'declined', refusal } : { state: 'cancelled' };
     }
@@ -137,8 +113,4 @@ export function stripeCharges(stripe: Stripe): Charges {
       return judge(await retrieve(id));
     },
   };
-}
-
-function isBankDebit(intent: Stripe.PaymentIntent) {
-  return intent.payment_method_types.includes(stripeTypes.bank);
 }

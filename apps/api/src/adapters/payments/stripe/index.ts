@@ -23,10 +23,11 @@ function addressOptions(url: string) {
   } as const;
 }
 
-function chargeIdIn({ data: { object } }: Stripe.Event): string | undefined {
-  if ('object' in object && object.object === 'payment_intent') return object.id;
+function subjectOf({ data: { object } }: Stripe.Event) {
+  if ('object' in object && object.object === 'setup_intent') return { setupId: object.id };
+  if ('object' in object && object.object === 'payment_intent') return { chargeId: object.id };
   const intent = 'payment_intent' in object ? object.payment_intent : null;
-  return typeof intent === 'string' ? intent : undefined;
+  return typeof intent === 'string' ? { chargeId: intent } : {};
 }
 
 export function stripeProcessor({ secretKey, webhookSecret = '', url }: StripeOptions): Processor {
@@ -45,9 +46,7 @@ export function stripeProcessor({ secretKey, webhookSecret = '', url }: StripeOp
     readWebhook(body, signature) {
       if (!webhookSecret) return;
       try {
-        return {
-          chargeId: chargeIdIn(stripe.webhooks.constructEvent(body, signature, webhookSecret)),
-        };
+        return subjectOf(stripe.webhooks.constructEvent(body, signature, webhookSecret));
       } catch (error) {
         if (error instanceof Stripe.errors.StripeSignatureVerificationError) return;
         throw error;

@@ -42,7 +42,7 @@ export function stripeSetups(stripe: Stripe): Setups {
       return (await stripe.customers.create({ metadata: { customerId } })).id;
     },
 
-    async saveMethod({ id, customer, method, token, mandate }) {
+    async saveMethod({ customer, method, token, mandate }) {
       const order: Stripe.SetupIntentCreateParams = {
         ...WITH_METHOD,
         allowed_payment_method_types: [stripeTypes[method]],
@@ -53,7 +53,7 @@ export function stripeSetups(stripe: Stripe): Setups {
         use_stripe_sdk: true,
         mandate_data: mandate && toMandateData(mandate),
       };
-      const result = await orRejection(intents.create(order, { idempotencyKey: `setup-${id}` }));
+      const result = await orRejection(intents.create(order));
       if (!isRejection(result)) return toSetup(result);
       const otherwise = result.type === 'StripeCardError' ? 'declined' : 'unusable';
       return {

@@ -10,6 +10,10 @@ export const stripeTypes = { card: 'card', bank: 'us_bank_account' } as const sa
   string
 >;
 
+export function isBankDebit(intent: Stripe.PaymentIntent) {
+  return intent.payment_method_types.includes(stripeTypes.bank);
+}
+
 const brands: Record<string, string> = {
   amex: 'American Express',
   diners: 'Diners Club',

@@ -535,6 +535,7 @@ CREATE INDEX "claim_notes_claim_id_index" ON "claim_notes" USING btree ("claim_i
 CREATE INDEX "claim_photos_claim_id_index" ON "claim_photos" USING btree ("claim_id");--> statement-breakpoint
 CREATE INDEX "claims_customer_id_created_at_id_index" ON "claims" USING btree ("customer_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "claims_device_index" ON "claims" USING btree ("device");--> statement-breakpoint
+CREATE INDEX "claims_policy_id_index" ON "claims" USING btree ("policy_id");--> statement-breakpoint
 CREATE INDEX "claims_created_at_id_index" ON "claims" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "claims_queue" ON "claims" USING btree ("rank","created_at","id") WHERE (status <> 'closed' or awaiting_reply);--> statement-breakpoint
 CREATE INDEX "claims_of_handler" ON "claims" USING btree ("handler_id","rank","created_at","id") WHERE (status <> 'closed' or awaiting_reply);--> statement-breakpoint

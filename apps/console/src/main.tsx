@@ -15,7 +15,7 @@ createRoot(document.getElementById('root') as HTMLElement).render(
   <StrictMode>
     <MantineProvider theme={theme} cssVariablesResolver={colorVariables} defaultColorScheme="auto">
       <QueryClientProvider client={queryClient}>
-        <BrowserRouter basename="/console">
+        <BrowserRouter basename="/console" useTransitions={false}>
           <Notifications position="bottom-left" limit={2} containerWidth={320} />
           <Console />
         </BrowserRouter>

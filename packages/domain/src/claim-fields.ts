@@ -75,3 +75,9 @@ export const claimEventFields = z.object({
   handlerPhone: phone.optional(),
 });
 export type ClaimUpdate = z.infer<typeof claimEventFields>;
+
+export const linkFields = z.object({ policyNumber });
+
+export const verificationFields = z.object({
+  verifiedBy: text(300).describe('How the reporter was shown to be the policyholder'),
+});

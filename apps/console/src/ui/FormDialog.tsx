@@ -1,5 +1,5 @@
 import { Button, Group, Modal, Stack } from '@mantine/core';
-import type { FormEvent, ReactNode } from 'react';
+import { useEffect, useState, type FormEvent, type ReactNode } from 'react';
 import { ProblemAlert } from './states';
 
 interface Props {
@@ -17,6 +17,10 @@ interface Props {
 /** Open for as long as it is drawn. Put `data-autofocus` on the first field. */
 export function FormDialog(props: Props) {
   const { title, submitLabel, action, onSubmit, onClose, isGrave, children } = props;
+  // The dialog goes away without ever being closed, so Mantine does not hand the focus back.
+  const [opener] = useState(document.activeElement as HTMLElement | null);
+  useEffect(() => () => opener?.focus(), [opener]);
+
   return (
     <Modal opened onClose={onClose} title={<b>{title}</b>} closeOnClickOutside={false}>
       <form

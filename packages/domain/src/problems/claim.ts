@@ -37,11 +37,21 @@ export const claimProblems = {
     en: 'This claim cannot take more messages. Please call us.',
     es: 'Este reclamo no admite más mensajes. Por favor, llámenos.',
   },
+  too_many_notes: {
+    status: 422,
+    en: 'This claim cannot take more notes.',
+    es: 'Este reclamo no admite más notas.',
+  },
   claim_closed: { status: 409, en: 'This claim is closed.', es: 'Este reclamo está cerrado.' },
   claim_status_order: {
     status: 409,
     en: 'A claim moves forward one step at a time. This one is now {{status}}.',
     es: 'Un reclamo avanza paso a paso. Su estado actual es {{status}}.',
+  },
+  expected_date_past: {
+    status: 422,
+    en: 'Pick today or a later date.',
+    es: 'Elija hoy o una fecha posterior.',
   },
   claim_in_account: {
     status: 409,

@@ -78,6 +78,7 @@ export const claims = pgTable(
   (table) => [
     index().on(table.customerId, table.createdAt, table.id),
     index().on(table.device),
+    index().on(table.policyId),
     index().on(table.createdAt, table.id),
     index('claims_queue').on(table.rank, table.createdAt, table.id).where(needsWork),
     index('claims_of_handler')

@@ -1,11 +1,9 @@
 /** How the insurer's systems and the customer learn of a change to a claim. */
-import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/connection';
-import { policies } from '../../db/schema/policies';
 import { publish } from '../feed';
 import { sendPush } from '../notices';
-import { describeClaim, type ClaimRow } from './claims';
+import { describeClaim, matchedPolicy, type ClaimRow } from './claims';
 import { claimSchema } from './schemas';
 
 type Happening = 'reported' | 'updated' | 'linked' | 'joined' | 'message_added' | 'photo_added';
@@ -16,9 +14,7 @@ export async function publishClaim(
   claim: ClaimRow,
   particulars: Record<string, unknown> = {},
 ) {
-  const [policy] = claim.policyId
-    ? await transaction.select().from(policies).where(eq(policies.id, claim.policyId))
-    : [];
+  const policy = await matchedPolicy(transaction, claim);
   await publish(transaction, `claim.${happening}`, {
     ...claimSchema.parse(describeClaim(claim)),
     policyNumber: policy?.number ?? claim.policyNumber,

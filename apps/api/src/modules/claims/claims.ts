@@ -3,6 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { only, type Database, type Transaction } from '../../db/engine';
 import { claimEvents, claimMessages, claimPhotos, claims } from '../../db/schema/claims';
+import { policies } from '../../db/schema/policies';
 import { API_PREFIX } from '../../http/api';
 import { guestHolds, type Caller } from '../../http/caller';
 import { found } from '../../http/problem';
@@ -53,6 +54,11 @@ export async function reviseClaim(
 ): Promise<ClaimRow> {
   const revised = { updatedAt: new Date(), ...changes, revision: sql`${claims.revision} + 1` };
   return only(await transaction.update(claims).set(revised).where(eq(claims.id, id)).returning());
+}
+
+export async function matchedPolicy(db: Database, { policyId }: ClaimRow) {
+  if (!policyId) return;
+  return only(await db.select().from(policies).where(eq(policies.id, policyId)));
 }
 
 export function describeClaim(claim: ClaimRow) {

@@ -1,7 +1,7 @@
-import { and, eq, lte } from 'drizzle-orm';
+import { and, eq, gt, lte } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { only, type Database, type Transaction } from '../../db/engine';
-import { claimMessages } from '../../db/schema/claims';
+import { claimMessages, claims } from '../../db/schema/claims';
 import { found, Problem } from '../../http/problem';
 import { notifyReporter, publishClaim } from './announce';
 import { describeMessage, lockClaim, reviseClaim } from './claims';
@@ -65,4 +65,13 @@ export async function markRead(transaction: Transaction, claimId: string, lastSe
     .returning({ id: claimMessages.id });
   if (read.length === 0) return;
   await reviseClaim(transaction, claimId, { unreadCount: unreadCount - read.length, updatedAt });
+}
+
+/** For what was answered by phone. A message that came after the last one seen still waits. */
+export async function markAnswered(transaction: Transaction, claimId: string, lastSeenId: string) {
+  await lockClaim(transaction, claimId);
+  const { position } = await getMessage(transaction, claimId, lastSeenId);
+  const isNewer = and(eq(claimMessages.claimId, claimId), gt(claimMessages.position, position));
+  if ((await transaction.$count(claimMessages, isNewer)) > 0) return;
+  await transaction.update(claims).set({ awaitingReply: false }).where(eq(claims.id, claimId));
 }

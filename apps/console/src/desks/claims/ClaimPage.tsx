@@ -1,0 +1,58 @@
+import { Grid, Stack } from '@mantine/core';
+import { useQuery } from '@tanstack/react-query';
+import { useParams } from 'react-router';
+import { api, unwrap, type Schemas } from '../../services';
+import { Loaded, Page, showInstant, showName } from '../../ui';
+import { ClaimActions } from './ClaimActions';
+import { Conversation } from './Conversation';
+import { HandlerPanel } from './HandlerPanel';
+import { ClaimStatusMark, Flags } from './marks';
+import { Photos } from './Photos';
+import { PolicyPanel } from './PolicyPanel';
+import { ReportPanel, ReporterPanel } from './ReportPanel';
+
+const POLL_MS = 3000;
+
+function ClaimFile({ claim }: { claim: Schemas['StaffClaim'] }) {
+  return (
+    <Page
+      title={`Claim ${claim.number}`}
+      back={{ to: '/claims', label: 'Queue' }}
+      about={`${showName(claim.lossType)}, reported ${showInstant(claim.createdAt)}`}
+      badges={
+        <>
+          <ClaimStatusMark {...claim} />
+          <Flags claim={claim} />
+        </>
+      }
+      actions={<ClaimActions claim={claim} />}
+    >
+      <Grid>
+        <Grid.Col span={{ base: 12, md: 7.5 }}>
+          <Stack>
+            <ReportPanel claim={claim} />
+            <Photos photos={claim.photos} claimNumber={claim.number} />
+            <Conversation claim={claim} />
+          </Stack>
+        </Grid.Col>
+        <Grid.Col span={{ base: 12, md: 4.5 }}>
+          <Stack>
+            <HandlerPanel claim={claim} />
+            <ReporterPanel claim={claim} />
+            <PolicyPanel claim={claim} />
+          </Stack>
+        </Grid.Col>
+      </Grid>
+    </Page>
+  );
+}
+
+export function ClaimPage() {
+  const { id = '' } = useParams();
+  const query = useQuery({
+    queryKey: ['claim', id],
+    queryFn: () => unwrap(api.GET('/staff/claims/{id}', { params: { path: { id } } })),
+    refetchInterval: ({ state }) => (state.data ? POLL_MS : false),
+  });
+  return <Loaded query={query}>{(claim) => <ClaimFile key={claim.id} claim={claim} />}</Loaded>;
+}

@@ -1,0 +1,12 @@
+import { Route, Routes } from 'react-router';
+import { ClaimPage } from './ClaimPage';
+import { QueuePage } from './QueuePage';
+
+export default function ClaimsDesk() {
+  return (
+    <Routes>
+      <Route index element={<QueuePage />} />
+      <Route path=":id" element={<ClaimPage />} />
+    </Routes>
+  );
+}

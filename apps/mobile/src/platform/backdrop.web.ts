@@ -9,6 +9,8 @@ export function paintBackdrop({ dark, ground, ink }: Backdrop) {
     :root { color-scheme: ${dark ? 'dark' : 'light'}; }
     html, body { background: ${ground}; }
     :focus-visible { outline: 2px solid ${ink}; outline-offset: 2px; box-shadow: 0 0 0 2px ${ground}; }
+    input, textarea, select { scroll-margin: 56px; }
+    :is(input, textarea, select):focus-visible { outline-offset: 0; box-shadow: none; }
     div[tabindex]:not([role]):focus-visible { outline-offset: -2px; }
     [role='heading']:focus-visible { outline: none; box-shadow: none; }
   `);

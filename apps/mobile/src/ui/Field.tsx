@@ -53,6 +53,7 @@ export function useInputStyles(error: string | undefined) {
     minHeight: 52,
     paddingHorizontal: space.md,
     borderWidth: 1.5,
+    borderStyle: 'solid',
     borderRadius: radius.control,
     borderColor: error ? colors.danger : colors.lineStrong,
     backgroundColor: colors.surface,

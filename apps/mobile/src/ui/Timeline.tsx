@@ -54,14 +54,17 @@ export function Timeline({ stops }: { stops: TimelineStop[] }) {
   );
 }
 
+/** Enough for the longest note. Those that do not fit are cut off. */
+const DASH_TOPS = Array.from({ length: 24 }, (_, index) => 3 + index * 11);
+
 function Road({ travelled }: { travelled: boolean }) {
   const styles = useStyles();
   if (travelled) return <View style={styles.travelled} />;
   return (
     <View style={styles.untravelled}>
-      <View style={styles.dash} />
-      <View style={styles.dash} />
-      <View style={styles.dash} />
+      {DASH_TOPS.map((top) => (
+        <View key={top} style={[styles.dash, { top }]} />
+      ))}
     </View>
   );
 }
@@ -83,6 +86,6 @@ const useStyles = makeStyles(({ colors }) => ({
   ahead: { borderColor: colors.lineStrong },
   here: { width: 12, height: 12, borderRadius: 6, backgroundColor: colors.accent },
   travelled: { flex: 1, width: 3, backgroundColor: colors.accent },
-  untravelled: { flex: 1, width: 3, gap: 3, paddingVertical: 3 },
-  dash: { flex: 1, backgroundColor: colors.lineStrong },
+  untravelled: { flex: 1, width: 3, marginBottom: 2, overflow: 'hidden' },
+  dash: { position: 'absolute', width: 3, height: 7, backgroundColor: colors.lineStrong },
 }));

@@ -1,6 +1,8 @@
+const channelsOf = (hex: string) => [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16));
+
 function luminance(hex: string) {
-  const [red = 0, green = 0, blue = 0] = [1, 3, 5].map((at) => {
-    const channel = parseInt(hex.slice(at, at + 2), 16) / 255;
+  const [red = 0, green = 0, blue = 0] = channelsOf(hex).map((byte) => {
+    const channel = byte / 255;
     return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
   });
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
@@ -10,6 +12,15 @@ function luminance(hex: string) {
 export function contrast(one: string, other: string) {
   const both = [luminance(one), luminance(other)];
   return (Math.max(...both) + 0.05) / (Math.min(...both) + 0.05);
+}
+
+/** A ground with a tenth of another colour mixed in. */
+export function tint(ground: string, colour: string) {
+  const added = channelsOf(colour);
+  const mixed = channelsOf(ground).map((byte, at) =>
+    Math.round(0.9 * byte + 0.1 * (added[at] ?? 0)),
+  );
+  return `#${mixed.map((byte) => byte.toString(16).padStart(2, '0')).join('')}`;
 }
 
 export function letteringOn(ground: string) {

@@ -2,7 +2,7 @@ import type { Insurer } from '@insurance/domain/insurer';
 import { createContext, use, useEffect, useMemo, type ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { paintBackdrop } from '../platform/backdrop';
-import { contrast, letteringOn } from './contrast';
+import { contrast, letteringOn, tint } from './contrast';
 import { darkColors, lightColors } from './tokens';
 
 type BrandColors = Insurer['colors'];
@@ -20,7 +20,7 @@ export function createTheme({ brand, brandDark }: BrandColors, dark: boolean) {
     onSign: letteringOn(brand),
     accent,
     onAccent: letteringOn(accent),
-    accentSoft: `${accent}1a`,
+    accentSoft: tint(base.surface, accent),
   };
   return { dark, colors };
 }

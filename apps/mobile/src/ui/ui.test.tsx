@@ -32,6 +32,7 @@ test('text is readable in both themes, whatever colours the insurer picks', () =
       [tone, `${tone}Soft`],
       ['ink', `${tone}Soft`],
     ]),
+    ['inkMuted', 'accentSoft'],
     ['onSign', 'sign'],
     ['onAccent', 'accent'],
     ['onCaution', 'caution'],

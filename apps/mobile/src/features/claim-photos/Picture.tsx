@@ -46,7 +46,7 @@ export function Picture({ photo, alt = '', full = false }: Props) {
   const [failedAt, setFailedAt] = useState<number>();
 
   return (
-    <View style={styles.frame}>
+    <View style={[styles.frame, !full && styles.placeholder]}>
       {isError || failedAt === dataUpdatedAt ? (
         <Icon as={ImageOff} color="inkMuted" />
       ) : (
@@ -73,6 +73,6 @@ const useStyles = makeStyles(({ colors }) => ({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radius.control,
-    backgroundColor: colors.line,
   },
+  placeholder: { backgroundColor: colors.line },
 }));

@@ -2,8 +2,6 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { Text } from 'react-native';
 import { openCamera, openPicker } from 'react-native-image-crop-picker';
-import { pickPhotos } from '../../platform/photo-picker';
-import { randomId } from '../../platform/random';
 import { forgetQueries } from '../../services/cache/persistence';
 import { reportOnline } from '../../services/online';
 import { keepSending, outbox } from '../../services/outbox';
@@ -17,6 +15,7 @@ import { ClaimScreen } from '.';
 import { files, Paths } from './testing/file-system';
 import { createInsurer } from './testing/insurer';
 import { installPhoneFetch } from './testing/phone-fetch';
+import { message, photos, pickerGives, report } from './testing/queueing';
 
 jest.mock('expo-file-system', () => jest.requireActual('./testing/file-system'));
 jest.mock('expo-location', () => ({}));
@@ -40,39 +39,6 @@ const asUsual = (_sent, answer) => answer();
 const queued = () => outbox.contents.getState().items;
 const flush = () => act(outbox.flush);
 const press = (name) => fireEvent.press(screen.getAllByRole('button', { name }).at(-1));
-
-async function report(accountId: string | null = null, description = 'Rear-ended') {
-  const id = randomId();
-  const lossAt = new Date().toISOString();
-  const body = {
-    policyNumber: 'PA-1',
-    lossAt,
-    lossType: 'collision',
-    locationText: 'Hartford',
-    description,
-    injuries: false,
-  };
-  await outbox.add({ kind: 'report', id, lane: id, accountId, body });
-  return id;
-}
-
-const message = (lane: string, body: string, accountId: string | null = null) =>
-  outbox.add({ kind: 'message', id: randomId(), lane, accountId, body: { body } });
-
-function pickerGives(count: number) {
-  const images = Array.from({ length: count }, (_, index) => ({
-    path: `/tmp/picked-${index}.jpg`,
-  }));
-  for (const { path } of images)
-    files.set(`file://${path}`, new TextEncoder().encode(`bytes of ${path}`));
-  openPicker.mockResolvedValueOnce(images);
-}
-
-async function photos(lane: string, count: number) {
-  pickerGives(count);
-  const { ids } = await pickPhotos('library', count);
-  await outbox.add(...ids.map((id) => ({ kind: 'photo', id, lane, accountId: null, body: null })));
-}
 
 const openClaim = (claimId: string) =>
   renderScreen('Claim', ClaimScreen, {

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import sharp from 'sharp';
 import { button, field } from './app';
+import { look } from './look';
 
 export const radio = (page: Page, name: string | RegExp) => page.getByRole('radio', { name });
 
@@ -44,6 +45,7 @@ export async function answerWhat(page: Page, lossType = 'Collision') {
 export async function sendMessage(page: Page, body: string) {
   await button(page, 'Send message').click();
   await field(page, 'Your message').fill(body);
+  await look(page, 'claim-composer');
   await button(page, 'Send').click();
   await expect(page.getByRole('log')).toContainText(body);
 }

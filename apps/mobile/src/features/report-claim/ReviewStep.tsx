@@ -1,25 +1,27 @@
 import { MOST_PHOTOS } from '@insurance/domain/claim';
 import { wordingFor } from '@insurance/domain/wording';
+import Scale from 'lucide-react-native/icons/scale';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { removePhoto } from '../../platform/photo-files';
 import { useInsurer } from '../../services/deployment';
 import { useLanguage } from '../../services/i18n';
+import type { ReportBody } from '../../services/outbox';
 import { Notice, Section, Text } from '../../ui';
 import { AddPhotos, PhotoGrid } from '../claim-photos';
 import { ReportFacts } from '../claims';
 import { useStateOf } from '../location';
-import { reportOf, type Draft } from './draft';
+import type { Draft } from './draft';
 import { useT } from './strings';
 import { useChosenPolicy } from './use-chosen-policy';
 
 interface Props {
   form: UseFormReturn<Draft>;
-  isGuest: boolean;
+  report: (draft: Draft) => ReportBody;
   /** The photos of a report that is being corrected are in the outbox already. */
   withPhotos: boolean;
 }
 
-export function ReviewStep({ form, isGuest, withPhotos }: Props) {
+export function ReviewStep({ form, report, withPhotos }: Props) {
   const t = useT();
   const language = useLanguage();
   const { fraudWarning } = useInsurer();
@@ -61,11 +63,12 @@ export function ReviewStep({ form, isGuest, withPhotos }: Props) {
       <Notice
         quiet
         tone="neutral"
+        icon={Scale}
         title={t('fraudWarning')}
         message={wordingFor(fraudWarning, policy?.state ?? stateOfLoss, language)}
       />
       <Section title={t('review')}>
-        <ReportFacts report={reportOf(draft, isGuest)} />
+        <ReportFacts report={report(draft)} />
       </Section>
     </>
   );

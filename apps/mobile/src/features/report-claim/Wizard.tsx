@@ -4,7 +4,7 @@ import type { ScrollView } from 'react-native';
 import { focusScreenTitle } from '../../platform/screen-focus';
 import { useDraft, useSubmit } from '../../services/forms';
 import { useAppNavigation } from '../../services/navigation';
-import { outbox, type ItemOf } from '../../services/outbox';
+import { outbox, type ItemOf, type ReportBody } from '../../services/outbox';
 import {
   Button,
   ErrorNotice,
@@ -17,6 +17,7 @@ import {
   useConfirm,
 } from '../../ui';
 import { clearScene } from '../accident-help';
+import { useLocalityNear } from '../location';
 import { firstDraft, removePhotosOf, reportOf, savedDraft, steps, type Draft } from './draft';
 import { PolicyStep } from './PolicyStep';
 import { ReviewStep } from './ReviewStep';
@@ -32,9 +33,13 @@ interface Props {
   onStartOver: () => void;
 }
 
-async function queue(draft: Draft, { accountId, refused }: Omit<Props, 'onStartOver'>) {
+async function queue(
+  draft: Draft,
+  report: ReportBody,
+  { accountId, refused }: Omit<Props, 'onStartOver'>,
+) {
   const { id, photoIds } = draft;
-  const body = { ...reportOf(draft, accountId === null), writtenAt: new Date().toISOString() };
+  const body = { ...report, writtenAt: new Date().toISOString() };
   if (refused) return outbox.revise(id, body);
 
   const place = { accountId, lane: id };
@@ -57,7 +62,9 @@ export function Wizard({ accountId, refused, onStartOver }: Props) {
 
   const form = useForm<Draft>({ resolver: checkStep(isGuest), defaultValues: first });
   useDraft(form, saved);
-  const step = useWatch({ control: form.control, name: 'step' });
+  const [step, fix] = useWatch({ control: form.control, name: ['step', 'where.position'] });
+  const near = useLocalityNear(fix);
+  const report = (draft: Draft) => reportOf(draft, isGuest, near);
   const { errors } = useFormState({ control: form.control });
   const position = steps.indexOf(step);
 
@@ -71,7 +78,7 @@ export function Wizard({ accountId, refused, onStartOver }: Props) {
   }
 
   const { submit, busy, error } = useSubmit(form, async (draft) => {
-    await queue(draft, { accountId, refused });
+    await queue(draft, report(draft), { accountId, refused });
     await saved.clear();
     navigation.replace('Claim', { claimId: draft.id });
   });
@@ -129,7 +136,7 @@ export function Wizard({ accountId, refused, onStartOver }: Props) {
       {step === 'policy' && <PolicyStep form={form} isGuest={isGuest} />}
       {step === 'when' && <WhenStep form={form} />}
       {step === 'what' && <WhatStep form={form} />}
-      {step === 'review' && <ReviewStep form={form} isGuest={isGuest} withPhotos={!refused} />}
+      {step === 'review' && <ReviewStep form={form} report={report} withPhotos={!refused} />}
     </Screen>
   );
 }

@@ -72,14 +72,19 @@ export function sceneOf({ policyType, scene }: Pick<Draft, 'policyType' | 'scene
   };
 }
 
-export function reportOf(draft: Draft, isGuest: boolean): ReportBody {
+/** `near` is the town at the draft's position, where the API could be asked. */
+export function reportOf(
+  draft: Draft,
+  isGuest: boolean,
+  near?: { city: string; state: string },
+): ReportBody {
   const { policyNumber, lossAt, where, vehicleText, description, reporterName, reporterPhone } =
     draft;
   const isAuto = draft.policyType === 'auto';
   return {
     policyNumber,
     lossAt,
-    locationText: describeWhereabouts(where),
+    locationText: (near ? `${near.city}, ${near.state}: ` : '') + describeWhereabouts(where),
     lat: where.position?.lat,
     lng: where.position?.lng,
     lossType: draft.lossType ?? 'other',

@@ -1,4 +1,4 @@
 export { LocateButton } from './LocateButton';
 export { LocationField } from './LocationField';
-export { geocode, useStateOf } from './queries';
+export { geocode, useLocalityNear, useStateOf } from './queries';
 export { useLocate } from './use-locate';

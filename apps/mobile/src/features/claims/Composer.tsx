@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import type { Schemas } from '@insurance/api-client';
 import { LONGEST_MESSAGE } from '@insurance/domain/claim';
 import { messageFields } from '@insurance/domain/claim-fields';
 import { useState } from 'react';
@@ -10,17 +11,20 @@ import { storedFor } from '../../services/storage';
 import { Button, ErrorNotice, Sheet } from '../../ui';
 import { FormText } from '../../ui/form';
 import type { Lane } from './lane';
+import { SentMessage } from './MessageBubbles';
 import { useT } from './strings';
 
 interface Props {
   lane: Lane;
   /** A message to correct, in place of a new one. */
   refused?: ItemOf<'message'>;
+  /** The sheet covers the conversation, so it repeats a message that is being answered. */
+  latest?: Schemas['ClaimMessage'];
   onQueued: () => void;
   onClose: () => void;
 }
 
-export function Composer({ lane: { accountId, lane }, refused, onQueued, onClose }: Props) {
+export function Composer({ lane: { accountId, lane }, refused, latest, onQueued, onClose }: Props) {
   const t = useT();
   const [id] = useState(randomId);
   const draft = storedFor(
@@ -46,6 +50,7 @@ export function Composer({ lane: { accountId, lane }, refused, onQueued, onClose
       onClose={onClose}
       footer={<Button label={t('messages.send')} busy={busy} onPress={submit} />}
     >
+      {latest?.fromHandler && <SentMessage message={latest} isNew={false} />}
       <ErrorNotice error={error} />
       <FormText
         autoFocus

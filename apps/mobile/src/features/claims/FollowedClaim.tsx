@@ -110,6 +110,7 @@ export function FollowedClaim({ followed, lane }: { followed: Followed; lane: La
         <Composer
           lane={lane}
           refused={writing.refused}
+          latest={query.data?.messages.at(-1)}
           onQueued={showMessages}
           onClose={() => setWriting(null)}
         />

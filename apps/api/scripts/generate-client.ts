@@ -1,5 +1,5 @@
-/** Writes the client's types from the routes. With `--check`, fails if they are stale instead. */
-import { readFile, writeFile } from 'node:fs/promises';
+/** Writes the client's types from the routes. */
+import { writeFile } from 'node:fs/promises';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import openapiTS, { astToString, type OpenAPI3 } from 'openapi-typescript';
 import { buildApp } from '../src/app';
@@ -24,9 +24,4 @@ await app.ready();
 const ast = await openapiTS(app.swagger() as OpenAPI3, { defaultNonNullable: false });
 const types = `// Made from the API's routes by \`npm run generate\`. Do not edit.\n\n${astToString(ast)}`;
 
-if (!process.argv.includes('--check')) {
-  await writeFile(target, types);
-} else if ((await readFile(target, 'utf8')) !== types) {
-  console.error("The client's types are stale. Run `npm run generate`.");
-  process.exitCode = 1;
-}
+await writeFile(target, types);

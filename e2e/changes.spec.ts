@@ -70,7 +70,7 @@ test('a car is replaced: request, quote, accept, new card, new amount due', asyn
   await look(page, 'change-accepted');
 
   await button(page, 'View confirmation').click();
-  await expect(page.getByRole('document')).toContainText('+$184.00');
+  await expect(page.getByRole('group', { name: 'Page 1 of 1' })).toContainText('+$184.00');
   await look(page, 'change-confirmation');
   await page.goBack();
   await button(page, 'Show ID card').click();

@@ -62,14 +62,16 @@ test('staff upload and mail a document; the customer reads it and makes a letter
 
   await signIn(page, email, '/documents');
   await button(page, /Renewal offer/).click();
-  await expect(page.getByRole('document')).toContainText('Your policy renews soon.');
+  await expect(page.getByRole('group', { name: 'Page 1 of 1' })).toContainText(
+    'Your policy renews soon.',
+  );
   await page.goBack();
 
   await button(page, 'Proof-of-insurance letter').click();
   await field(page, 'Lender or dealer').fill('First Test Bank');
   await look(page, 'letter');
   await button(page, 'Make letter').click();
-  await expect(page.getByRole('document')).toContainText(policy.number);
+  await expect(page.getByRole('group', { name: 'Page 1 of 1' })).toContainText(policy.number);
   await look(page, 'document');
   await page.goBack();
   await expect(button(page, /Proof of insurance: First Test Bank/)).toBeVisible();

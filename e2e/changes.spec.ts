@@ -61,7 +61,7 @@ test('a car is replaced: request, quote, accept, new card, new amount due', asyn
   await expect(button(staff, 'Quote again')).toBeVisible();
   await look(staff, 'underwriting-request');
 
-  await expect(shown(page, '+$184.00')).toBeVisible({ timeout: 20_000 });
+  await expect(shown(page, '+$184.00')).toBeVisible();
   await look(page, 'change-quoted');
   await button(page, 'Accept quote').click();
   await expect(shown(page, '$46.00 is added to your amount due')).toBeVisible();
@@ -116,8 +116,8 @@ test('a teenager is added once old enough, and a move is rejected with its reaso
   await staff.getByLabel('Reason').fill('We do not write policies in New York.');
   await look(staff, 'underwriting-reject');
   await button(staff, 'Reject request').click();
-  await expect(shown(page, 'We do not write policies in New York.')).toBeVisible({
-    timeout: 20_000,
-  });
+  await expect(staff.getByRole('dialog')).toBeHidden();
+  await page.reload();
+  await expect(shown(page, 'We do not write policies in New York.')).toBeVisible();
   await look(page, 'change-rejected');
 });

@@ -525,6 +525,7 @@ CREATE INDEX "emailed_codes_expires_at_index" ON "emailed_codes" USING btree ("e
 CREATE INDEX "audit_entries_created_at_id_index" ON "audit_entries" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_subject_id_index" ON "audit_entries" USING btree ("subject_id");--> statement-breakpoint
 CREATE INDEX "change_requests_policy_id_created_at_id_index" ON "change_requests" USING btree ("policy_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "change_requests_created_at_id_index" ON "change_requests" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "change_requests_status_created_at_id_index" ON "change_requests" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE INDEX "change_requests_confirmation_id_index" ON "change_requests" USING btree ("confirmation_id");--> statement-breakpoint
 CREATE INDEX "change_requests_queue" ON "change_requests" USING btree ("created_at","id") WHERE "change_requests"."needs_quote";--> statement-breakpoint

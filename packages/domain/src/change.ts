@@ -48,7 +48,8 @@ export const changeKindNames: Record<ChangeKind, Translated> = {
 
 export const changeKinds = Object.keys(changeKindNames) as [ChangeKind, ...ChangeKind[]];
 
-export const nameOfVehicle = ({ year, make, model }: VehicleFacts) => `${year} ${make} ${model}`;
+export const nameOfVehicle = ({ year, make, model }: Omit<VehicleFacts, 'vin'>) =>
+  `${year} ${make} ${model}`;
 
 export const addressLine = ({ street, city, state, zip }: Address) =>
   `${street}, ${city}, ${state} ${zip}`;

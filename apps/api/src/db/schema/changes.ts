@@ -30,6 +30,7 @@ export const changeRequests = pgTable(
   },
   (table) => [
     index().on(table.policyId, table.createdAt, table.id),
+    index().on(table.createdAt, table.id),
     index().on(table.status, table.createdAt, table.id),
     index().on(table.confirmationId),
     index('change_requests_queue')

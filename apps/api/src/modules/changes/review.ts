@@ -14,8 +14,8 @@ import {
   selectRequests,
   standingOf,
   update,
+  type RequestRecord,
 } from './requests';
-import type { RequestRecord } from './requests';
 
 const isMoving = eq(changeRequests.movePending, true);
 const awaitsCustomer = and(eq(changeRequests.status, 'quoted'), not(changeRequests.needsQuote));

@@ -39,7 +39,14 @@ const columns: Column<Schemas['StaffFeedback']>[] = [
   {
     title: 'From',
     cell: ({ customerName, customerId }) =>
-      customerName ? `${customerName} (${customerId})` : <Text c="dimmed">No account</Text>,
+      customerName ? (
+        <>
+          {customerName}
+          <Text c="dimmed">{customerId}</Text>
+        </>
+      ) : (
+        <Text c="dimmed">No account</Text>
+      ),
   },
   { title: 'Time', noWrap: true, cell: ({ createdAt }) => showInstant(createdAt) },
 ];

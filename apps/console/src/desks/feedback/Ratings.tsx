@@ -37,7 +37,7 @@ export function Ratings({ weeks }: { weeks: Schemas['RatingsWeek'][] }) {
             curveType="linear"
             gridColor="var(--line)"
             textColor="var(--muted)"
-            yAxisProps={{ domain: [1, 5], ticks: [...ratings], width: 24 }}
+            yAxisProps={{ domain: [1, 5], ticks: [...ratings], width: 24, padding: { top: 8 } }}
             xAxisProps={{
               minTickGap: 32,
               tickFormatter: (week: string) => week.replace(/,.*/, ''),

@@ -1,7 +1,7 @@
 import { ageOn } from '@insurance/domain/age';
 import { addressLine, nameOfVehicle } from '@insurance/domain/change';
 import { todayIn } from '@insurance/domain/local-day';
-import { Divider, Text, Title } from '@mantine/core';
+import { Divider, Stack, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
 import type { Schemas } from '../../services';
 import { Facts, Panel, showDate, showMoney, showName } from '../../ui';
@@ -23,7 +23,7 @@ function Part({ title, children }: { title: string; children: ReactNode[] }) {
     <>
       <Divider color="var(--line)" />
       <Title order={3}>{title}</Title>
-      {children}
+      <Stack gap={6}>{children}</Stack>
     </>
   );
 }
@@ -56,7 +56,7 @@ export function PolicyPanel({ policy }: { policy: Policy }) {
           'Amount due': showMoney(policy.amountDue),
         }}
       />
-      <div>{coveragesOf(null)}</div>
+      <Part title="Coverages">{coveragesOf(null)}</Part>
       <Part title="Vehicles">
         {policy.vehicles.map((vehicle) => (
           <div key={vehicle.id}>

@@ -83,7 +83,11 @@ export function RejectedRequest({ request }: { request: ChangeRequest }) {
 
   return (
     <Screen footer={footer}>
-      <Outcome icon={CircleSlash} title={t('request.unchanged')} message={reason ?? undefined} />
+      <Outcome
+        icon={CircleSlash}
+        title={stage === 'denied' ? t('request.denied') : t(`stage.${stage}`)}
+        message={reason ?? t('request.unchanged')}
+      />
       <Summary request={request} />
     </Screen>
   );

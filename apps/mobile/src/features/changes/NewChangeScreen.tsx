@@ -7,12 +7,12 @@ import type { ScrollView } from 'react-native';
 import { useInsurer } from '../../services/deployment';
 import { useLanguage } from '../../services/i18n';
 import type { ScreenProps } from '../../services/navigation';
-import { Button, ErrorNotice, Notice, QueryView, Screen, Text } from '../../ui';
+import { Button, ErrorNotice, Notice, QueryView, Screen, Stack, Text } from '../../ui';
 import { FormDate } from '../../ui/form';
 import { usePolicy, type PolicyDetail } from '../policy';
 import { ChangeFields } from './ChangeFields';
 import { staying } from './form';
-import { Refusal } from './Refusal';
+import { Obstacle, Refusal } from './Refusal';
 import { useT } from './strings';
 import { useChangeForm } from './use-change-form';
 
@@ -49,7 +49,7 @@ export function NewChangeScreen({ route, navigation }: ScreenProps<'NewChange'>)
   );
   return (
     <Screen footer={footer}>
-      <QueryView query={query}>{() => obstacle && <Refusal upfront code={obstacle} />}</QueryView>
+      <QueryView query={query}>{() => obstacle && <Obstacle code={obstacle} />}</QueryView>
     </Screen>
   );
 }
@@ -66,10 +66,7 @@ function ChangeForm({ policy, kind }: { policy: PolicyDetail; kind: ChangeKind }
   }, [error, refusal]);
 
   return (
-    <Screen
-      scrollRef={scroller}
-      footer={<Button label={t('form.submit')} busy={busy} onPress={submit} />}
-    >
+    <Screen scrollRef={scroller}>
       <ChangeFields kind={kind} form={form} policy={policy} />
       <FormDate
         control={form.control}
@@ -77,11 +74,14 @@ function ChangeForm({ policy, kind }: { policy: PolicyDetail; kind: ChangeKind }
         label={t('form.effectiveDate')}
         hint={t('form.effectiveHint')}
       />
+      <Stack grow />
       <Notice quiet message={t('nothingYet')} />
       <Text variant="caption" color="inkMuted">
         {wordingFor(fraudWarning, policy.state, language)}
       </Text>
       {refusal ? <Refusal code={refusal} /> : <ErrorNotice error={error} />}
+      {/* Not in the footer, from where it could be pressed before the fraud warning was in view. */}
+      <Button label={t('form.submit')} busy={busy} onPress={submit} />
     </Screen>
   );
 }

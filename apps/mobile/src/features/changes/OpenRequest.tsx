@@ -2,9 +2,10 @@ import { stageOf } from '@insurance/domain/change-flow';
 import { fromDecimal } from '@insurance/domain/money';
 import { useEffect, useRef, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
+import { problemCodeOf } from '../../services/errors';
 import { useFormat } from '../../services/i18n';
 import { Button, ErrorNotice, Screen, useConfirm } from '../../ui';
-import { useAnswer, type ChangeRequest } from './queries';
+import { useAnswer, useRequests, type ChangeRequest } from './queries';
 import { Price, Summary, Waiting } from './RequestParts';
 import { useT } from './strings';
 
@@ -25,13 +26,23 @@ export function OpenRequest({ request, notice, onRefresh }: OpenRequestProps) {
   const quote = stageOf(request) === 'quoted' ? request.quote : null;
   const wayOut = quote ? 'decline' : 'withdraw';
 
-  useEffect(() => scroller.current?.scrollTo({ y: 0 }), [answer.error, quote?.id]);
+  const hasOtherQuote = useRequests().data?.some(
+    (other) =>
+      other.id !== request.id && other.policyId === request.policyId && stageOf(other) === 'quoted',
+  );
+  // The request itself says that it is stale, and stops saying so when the new quote comes.
+  const error = problemCodeOf(answer.error) === 'quote_stale' ? null : answer.error;
+
+  useEffect(() => {
+    scroller.current?.scrollTo({ y: 0 });
+  }, [answer.error, quote?.id]);
 
   async function accept(dueNow: string) {
     const amount = format.money(dueNow.replace('-', ''));
     const sentences = [t('request.acceptHelp', { date: format.date(request.effectiveDate) })];
     if (fromDecimal(dueNow) > 0) sentences.push(t('request.adds', { amount }));
     if (fromDecimal(dueNow) < 0) sentences.push(t('request.credits', { amount }));
+    if (hasOtherQuote) sentences.push(t('request.repriced'));
     const agreed = await confirm({
       title: t('request.acceptAsk'),
       message: sentences.join(' '),
@@ -63,7 +74,7 @@ export function OpenRequest({ request, notice, onRefresh }: OpenRequestProps) {
 
   return (
     <Screen scrollRef={scroller} footer={footer} onRefresh={onRefresh}>
-      {answer.error ? <ErrorNotice error={answer.error} /> : notice}
+      {error ? <ErrorNotice error={error} /> : notice}
       {quote ? <Price quote={quote} /> : <Waiting request={request} />}
       <Summary request={request} />
       <Button

@@ -5,12 +5,15 @@ import { usePdf } from '../../services/pdf';
 import { PdfButton, PdfView, QueryView, Screen } from '../../ui';
 import { useDocument } from './queries';
 
+/** A longer title would fill a small screen with the header. */
+const LONGEST_HEADING = 50;
+
 export function DocumentScreen({ route, navigation }: ScreenProps<'Document'>) {
   const document = useDocument(route.params.documentId);
   const title = document.data?.title;
 
   useLayoutEffect(() => {
-    if (title) navigation.setOptions({ title });
+    if (title && title.length <= LONGEST_HEADING) navigation.setOptions({ title });
   }, [navigation, title]);
 
   if (document.data) return <Viewer {...document.data} />;

@@ -4,6 +4,7 @@ export const en = {
   earlier: 'Earlier requests',
   more: 'Show more',
   noPolicies: 'No policies to change',
+  notHere: 'This change cannot be made here',
   quotesReady: 'Waiting for you',
   stage: {
     submitted: 'Waiting for a quote',
@@ -69,6 +70,8 @@ export const en = {
     withdrawAsk: 'Withdraw this request?',
     keep: 'Not now',
     unchanged: 'Your policy stays as it is.',
+    denied: 'We could not make this change',
+    repriced: 'Your other quote on this policy will then be priced again.',
     done: 'Your policy is updated',
     scheduled: 'Your change is scheduled',
     since: 'It applies from {{date}}.',
@@ -77,6 +80,6 @@ export const en = {
     confirmation: 'View confirmation',
     again: 'Ask again',
     demo: 'An underwriter prices this request in the console. You can play that part.',
-    openDesk: 'Open the underwriting desk',
+    openDesk: 'Open the console',
   },
 };

@@ -6,6 +6,7 @@ export const es: typeof en = {
   earlier: 'Solicitudes anteriores',
   more: 'Mostrar más',
   noPolicies: 'No hay pólizas que cambiar',
+  notHere: 'Este cambio no se puede hacer aquí',
   quotesReady: 'Pendiente de usted',
   stage: {
     submitted: 'En espera de cotización',
@@ -71,6 +72,8 @@ export const es: typeof en = {
     withdrawAsk: '¿Retirar esta solicitud?',
     keep: 'Ahora no',
     unchanged: 'Su póliza sigue igual.',
+    denied: 'No pudimos hacer este cambio',
+    repriced: 'Después volveremos a calcular su otra cotización de esta póliza.',
     done: 'Su póliza está actualizada',
     scheduled: 'Su cambio está programado',
     since: 'Se aplica desde el {{date}}.',
@@ -79,6 +82,6 @@ export const es: typeof en = {
     confirmation: 'Ver confirmación',
     again: 'Pedir de nuevo',
     demo: 'Un suscriptor cotiza esta solicitud en la consola. Usted puede hacer ese papel.',
-    openDesk: 'Abrir la mesa de suscripción',
+    openDesk: 'Abrir la consola',
   },
 };

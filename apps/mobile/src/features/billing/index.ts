@@ -1,0 +1,2 @@
+export { AutopayScreen } from './AutopayScreen';
+export { BillingHistoryScreen } from './BillingHistoryScreen';

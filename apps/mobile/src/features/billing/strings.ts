@@ -1,0 +1,5 @@
+import { defineStrings } from '../../services/i18n';
+import { en } from './locales/en';
+import { es } from './locales/es';
+
+export const { useT } = defineStrings('billing', { en, es });

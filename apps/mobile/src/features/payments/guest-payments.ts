@@ -1,0 +1,28 @@
+import type { Schemas } from '@insurance/api-client';
+import type { Caller } from '../../services/api';
+import { storedFor } from '../../services/storage';
+
+const MOST_KEPT = 5;
+
+type Payment = Schemas['Payment'];
+
+/** The latest Express Pay payments of this device, each with the token that opens its receipt. */
+export const guestPayments = storedFor<(Payment & { token: string })[]>(null, 'payments', []);
+
+const tokenOf = (paymentId: string) =>
+  guestPayments.get().find(({ id }) => id === paymentId)?.token;
+
+export async function rememberIfGuests({ clientSecret, ...payment }: Payment): Promise<void> {
+  const token = payment.token ?? tokenOf(payment.id);
+  if (!token) return;
+  const others = guestPayments.get().filter(({ id }) => id !== payment.id);
+  const all = [{ ...payment, token }, ...others];
+  all.sort((a, b) => b.createdAt.localeCompare(a.createdAt));
+  await guestPayments.set(all.slice(0, MOST_KEPT));
+}
+
+/** Who may read a payment: the guest who made it here, or else the account. */
+export function readerOf(paymentId: string, accountId: string | null): Caller {
+  const token = tokenOf(paymentId) ?? null;
+  return token || !accountId ? { token } : { accountId };
+}

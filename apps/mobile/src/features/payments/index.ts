@@ -1,0 +1,5 @@
+export { ExpressPayScreen } from './ExpressPayScreen';
+export { PayBillScreen } from './PayBillScreen';
+export { PaymentBadge } from './PaymentBadge';
+export { ReceiptPdfScreen, ReceiptScreen } from './ReceiptScreen';
+export { UnfinishedPayment } from './UnfinishedPayment';

@@ -1,0 +1,85 @@
+import { ApiError, unwrap } from '@insurance/api-client';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useState } from 'react';
+import { anonymous } from '../../services/api';
+import { problemCodeOf, WordedError } from '../../services/errors';
+import { isOnline } from '../../services/online';
+import { useStored } from '../../services/storage';
+import { attemptsOf, type Attempt } from './attempt';
+import { gateway } from './gateway';
+import { refreshAfterPayment } from './queries';
+import { translate } from './strings';
+
+export type PaymentFlow = ReturnType<typeof usePaymentFlow>;
+
+export const attemptKey = ({ key, startedAt }: Attempt) => ['payment-attempt', key, startedAt];
+
+/** The API's own "no", which made no payment. After anything else, one may have been made. */
+function isRefusal(error: unknown, { caller }: Attempt): boolean {
+  const status = error instanceof ApiError ? error.problem?.status : undefined;
+  // An account's payment waits behind Sign In. A guest has to look the bill up again.
+  if (status === 401) return !('accountId' in caller);
+  return status !== undefined && status < 500;
+}
+
+/**
+ * Takes a payment from the tap to its result. Only a tap ever sends one: after a lost reply or a
+ * relaunch, and in other tabs, the attempt is merely asked about.
+ */
+export function usePaymentFlow(accountId: string | null) {
+  const client = useQueryClient();
+  const attempts = attemptsOf(accountId);
+  const saved = useStored(attempts.current);
+
+  // Held here too, so that the result still shows when another tab has cleared the attempt.
+  const [attempt, follow] = useState(saved);
+  if (saved && saved !== attempt) follow(saved);
+
+  async function close(ended: Attempt, how: 'finish' | 'abandon') {
+    await attempts[how](ended);
+    follow(null);
+  }
+
+  async function send(wanted: Attempt) {
+    // Offline is only a hint. It is checked with a call that cannot leave a payment in doubt.
+    if (!isOnline()) await unwrap(anonymous.GET('/health'));
+    const other = attempts.current.get();
+    if (other && other.startedAt !== wanted.startedAt) return;
+
+    await attempts.current.set(wanted).catch(() => {
+      follow(null);
+      throw new WordedError(translate('notStored'));
+    });
+    try {
+      client.setQueryData(attemptKey(wanted), await gateway.submit(wanted));
+    } catch (error) {
+      if (problemCodeOf(error) === 'idempotency_key_reused') {
+        await close(wanted, 'finish');
+        throw new WordedError(translate('arrivedLate'));
+      }
+      if (!isRefusal(error, wanted)) return;
+      await close(wanted, 'abandon');
+      throw error;
+    } finally {
+      refreshAfterPayment();
+    }
+  }
+
+  const sending = useMutation({ mutationFn: send });
+
+  return {
+    accountId,
+    attempt,
+    /** It was sent from this screen, and not before a relaunch or from another tab. */
+    isOwn: attempt !== null && sending.variables === attempt,
+    isSending: sending.isPending,
+    /** Why the last payment was not made. */
+    error: sending.error,
+    pay(details: Parameters<typeof attempts.draft>[0]) {
+      if (!sending.isPending) sending.mutate(attempts.draft(details));
+    },
+    resend: sending.mutate,
+    close,
+    clearError: sending.reset,
+  };
+}

@@ -1,0 +1,87 @@
+import {
+  CardField,
+  CollectBankAccountError,
+  collectBankAccountForSetup,
+  createPaymentMethod,
+  handleNextAction,
+  handleNextActionForSetup,
+  initStripe,
+  type PaymentMethod,
+} from '@stripe/stripe-react-native';
+import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import type { CardInputProps, Stripe, Tokenised } from './stripe-contract';
+
+async function tokenise(params: PaymentMethod.CreateParams): Promise<Tokenised> {
+  const { paymentMethod, error } = await createPaymentMethod(params);
+  if (error) return { refusal: error.localizedMessage ?? error.message };
+  const details = params.paymentMethodType === 'Card' ? 'Card' : 'USBankAccount';
+  return { token: paymentMethod.id, last4: paymentMethod[details]?.last4 ?? null };
+}
+
+export const stripe: Stripe = {
+  async tokeniseBank(publishableKey, { holderName, accountType, routingNumber, accountNumber }) {
+    await initStripe({ publishableKey });
+    return tokenise({
+      paymentMethodType: 'USBankAccount',
+      paymentMethodData: {
+        billingDetails: { name: holderName },
+        accountType: accountType === 'savings' ? 'Savings' : 'Checking',
+        routingNumber,
+        accountNumber,
+      },
+    });
+  },
+
+  async signInToBank(publishableKey, clientSecret, holderName) {
+    await initStripe({ publishableKey });
+    const { setupIntent, error } = await collectBankAccountForSetup(clientSecret, {
+      paymentMethodType: 'USBankAccount',
+      paymentMethodData: { billingDetails: { name: holderName } },
+    });
+    if (error?.code === CollectBankAccountError.Canceled) return null;
+    if (error) return { refusal: error.localizedMessage ?? error.message };
+
+    // `paymentMethod` is there only if the native SDK expanded it.
+    const { paymentMethod, paymentMethodId } = setupIntent;
+    const token = paymentMethod?.id ?? paymentMethodId;
+    return token ? { token, last4: paymentMethod?.USBankAccount?.last4 ?? null } : null;
+  },
+
+  async authenticate(publishableKey, clientSecret, purpose) {
+    await initStripe({ publishableKey });
+    await (purpose === 'payment' ? handleNextAction : handleNextActionForSetup)(clientSecret);
+  },
+};
+
+/** Stripe's native field. What is typed in it never enters JavaScript. */
+export function CardInput({ ref, publishableKey, label, colors, onUnavailable }: CardInputProps) {
+  const [isStarted, setStarted] = useState(false);
+  const giveUp = useEffectEvent(onUnavailable);
+
+  // On Android the field needs the key before it is created.
+  useEffect(() => {
+    initStripe({ publishableKey }).then(
+      () => setStarted(true),
+      () => giveUp(),
+    );
+  }, [publishableKey]);
+
+  useImperativeHandle(ref, () => ({ tokenise: () => tokenise({ paymentMethodType: 'Card' }) }));
+
+  if (!isStarted) return null;
+  return (
+    <CardField
+      accessibilityLabel={label}
+      countryCode="US"
+      style={{ height: 48 }}
+      cardStyle={{
+        fontSize: 17,
+        textColor: colors.text,
+        cursorColor: colors.text,
+        placeholderColor: colors.placeholder,
+        textErrorColor: colors.error,
+        backgroundColor: colors.background,
+      }}
+    />
+  );
+}

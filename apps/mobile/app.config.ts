@@ -118,6 +118,8 @@ const config: ExpoConfig = {
       { icon: './assets/notification-icon.png', color: brand, defaultChannel: 'default' },
     ],
     '@maplibre/maplibre-react-native',
+    // Cards and bank accounts only: no Apple Pay or Google Pay.
+    ['@stripe/stripe-react-native', { merchantIdentifier: [], enableGooglePay: false }],
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
   ],
   experiments: { reactCompiler: true },

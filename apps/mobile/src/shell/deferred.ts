@@ -2,6 +2,7 @@
 import '../services/zod-settings';
 import type { ComponentType } from 'react';
 import { AccidentHelpScreen, ExchangeDetailsScreen, GuideScreen } from '../features/accident-help';
+import { AutopayScreen, BillingHistoryScreen } from '../features/billing';
 import { ChangeRequestScreen, NewChangeScreen, PolicyChangesScreen } from '../features/changes';
 import { ClaimScreen, ClaimsScreen, OutboxKeeper } from '../features/claims';
 import { DashboardScreen } from '../features/dashboard';
@@ -10,6 +11,13 @@ import { FeedbackScreen } from '../features/feedback';
 import { FinderScreen } from '../features/finder';
 import { IdCardScreen, SavedCardsSync } from '../features/id-card';
 import { PushKeeper } from '../features/notifications';
+import { AddMethodScreen, MethodsScreen } from '../features/payment-methods';
+import {
+  ExpressPayScreen,
+  PayBillScreen,
+  ReceiptPdfScreen,
+  ReceiptScreen,
+} from '../features/payments';
 import { PolicyScreen } from '../features/policy';
 import { ReportClaimScreen } from '../features/report-claim';
 import { GlassScreen, RequestScreen, RoadsideScreen } from '../features/service-requests';
@@ -42,6 +50,14 @@ export const screens: Screens = {
   Dashboard: DashboardScreen,
   Policy: PolicyScreen,
   IdCard: IdCardScreen,
+  PayBill: PayBillScreen,
+  ExpressPay: ExpressPayScreen,
+  Receipt: ReceiptScreen,
+  ReceiptPdf: ReceiptPdfScreen,
+  PaymentMethods: MethodsScreen,
+  AddPaymentMethod: AddMethodScreen,
+  Autopay: AutopayScreen,
+  BillingHistory: BillingHistoryScreen,
   AccidentHelp: AccidentHelpScreen,
   ExchangeDetails: ExchangeDetailsScreen,
   Guide: GuideScreen,

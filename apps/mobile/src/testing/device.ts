@@ -89,3 +89,13 @@ jest.mock('expo-notifications', () => {
     addNotificationReceivedListener: listen(),
   };
 });
+
+jest.mock('@stripe/stripe-react-native', () => ({
+  CardField: 'CardField',
+  CollectBankAccountError: { Canceled: 'Canceled' },
+  initStripe: jest.fn(async () => {}),
+  createPaymentMethod: jest.fn(),
+  collectBankAccountForSetup: jest.fn(),
+  handleNextAction: jest.fn(),
+  handleNextActionForSetup: jest.fn(),
+}));

@@ -41,7 +41,7 @@ export function paymentRoutes(api: Api, context: Context) {
       schema: {
         summary: 'Pay a bill',
         description:
-          'A payment that the processor refuses is also a 201. Poll one that is `pending`. With no token, a device can only repeat a payment that it made as a guest.',
+          'A payment that the processor refuses is also a 201. Poll one that is `pending`. With no token, a device can only repeat a payment that it made as a guest. With `X-Repeat-Only: 1`, a key that has made no payment is a 404 and makes none.',
         body: paymentRequest,
         response: { 201: paymentSchema },
       },

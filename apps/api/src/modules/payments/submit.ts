@@ -47,6 +47,9 @@ async function payerOf(transaction: Transaction, request: Request) {
 /** Writes down the pending payment, unless the same key has made one before. */
 export function submitPayment({ db, insurer }: Context, request: Request) {
   return createOnce(db, attemptOf(request), async (transaction, id) => {
+    // The app asks this way after a lost reply, when the payer may no longer want to pay.
+    if (request.headers['x-repeat-only']) throw new Problem('not_found');
+
     const { policy, payer } = await payerOf(transaction, request);
     const amount = fromDecimal(request.body.amount);
     if (amount > MAX_CENTS) throw new Problem('amount_over_due', { field: 'amount' });

@@ -7,6 +7,7 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Settings from 'lucide-react-native/icons/settings';
 import Umbrella from 'lucide-react-native/icons/umbrella';
+import Wallet from 'lucide-react-native/icons/wallet';
 import type { ScreenProps } from '../../services/navigation';
 import { useAccount } from '../../services/session';
 import { Heading, List, Outcome, QueryView, Row, Screen, Section, Tile, TileGrid } from '../../ui';
@@ -15,6 +16,8 @@ import { OpenClaims } from '../claims';
 import { EmergencyTiles, ServiceTiles } from '../home';
 import { SaveCardsOffer } from '../id-card';
 import { OpenRequests } from '../open-requests';
+import { ExpiryWarnings } from '../payment-methods';
+import { UnfinishedPayment } from '../payments';
 import { usePolicies } from '../policy';
 import { BiometricsOffer } from '../sign-in';
 import { PolicyCard } from './PolicyCard';
@@ -31,6 +34,7 @@ export function DashboardScreen({ navigation: { navigate } }: ScreenProps<'Dashb
     <Screen onRefresh={() => client.invalidateQueries()}>
       <Heading variant="title">{t('greeting', { name: account?.name ?? '' })}</Heading>
       <OpenRequests signedIn />
+      <UnfinishedPayment />
       <TileGrid>
         <Tile kind="sign" icon={IdCard} label={t('idCard')} onPress={() => navigate('IdCard')} />
         <Tile kind="sign" icon={CreditCard} label={t('pay')} onPress={() => navigate('PayBill')} />
@@ -44,6 +48,7 @@ export function DashboardScreen({ navigation: { navigate } }: ScreenProps<'Dashb
           {(list) => list.map((policy) => <PolicyCard key={policy.id} policy={policy} />)}
         </QueryView>
       </Section>
+      <ExpiryWarnings />
       <SaveCardsOffer policies={policies.data ?? []} />
       <BiometricsOffer />
 
@@ -62,6 +67,11 @@ export function DashboardScreen({ navigation: { navigate } }: ScreenProps<'Dashb
       <Section title={t('account')}>
         <List>
           <Row icon={Pencil} title={t('changes')} onPress={() => navigate('PolicyChanges')} />
+          <Row
+            icon={Wallet}
+            title={t('paymentMethods')}
+            onPress={() => navigate('PaymentMethods')}
+          />
           <Row icon={FileText} title={t('documents')} onPress={() => navigate('Documents')} />
           <Row icon={MessageSquare} title={t('feedback')} onPress={() => navigate('Feedback')} />
           <Row icon={Settings} title={t('settings')} onPress={() => navigate('Settings')} />

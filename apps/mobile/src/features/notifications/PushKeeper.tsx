@@ -14,7 +14,8 @@ function open({ navigate }: AppNavigation, data: Record<string, unknown>) {
   else if (typeof requestId === 'string') navigate('ServiceRequest', { requestId });
   else if (typeof changeRequestId === 'string')
     navigate('ChangeRequest', { requestId: changeRequestId });
-  else if (typeof policyId === 'string') navigate('Policy', { policyId });
+  else if (typeof policyId === 'string')
+    navigate(data.type === 'billing' ? 'BillingHistory' : 'Policy', { policyId });
 }
 
 /** Keeps the API's copy of the push token current, and opens what a tapped notification is about. */

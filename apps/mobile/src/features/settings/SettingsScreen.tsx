@@ -2,6 +2,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { appVersion } from '../../platform/installation';
 import { chooseLanguage, useChosenLanguage } from '../../services/i18n';
 import { useAppNavigation } from '../../services/navigation';
@@ -22,6 +23,11 @@ export function SettingsScreen() {
         <>
           <List>
             <Row icon={UserRound} title={account.name} detail={account.email} />
+            <Row
+              icon={Wallet}
+              title={t('paymentMethods')}
+              onPress={() => navigation.navigate('PaymentMethods')}
+            />
           </List>
           <Security account={account} />
           <NoticeSettings />

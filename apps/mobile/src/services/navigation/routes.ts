@@ -18,7 +18,9 @@ export type Routes = {
   PayBill: { policyId?: string } | undefined;
   ExpressPay: undefined;
   Receipt: { paymentId: string };
+  ReceiptPdf: { paymentId: string };
   PaymentMethods: undefined;
+  AddPaymentMethod: undefined;
   Autopay: { policyId: string };
   BillingHistory: { policyId: string };
 
@@ -73,7 +75,9 @@ export const routes: Record<RouteName, { path: string; access: Access }> = {
   PayBill: { path: 'pay', access: 'account' },
   ExpressPay: { path: 'express-pay', access: 'public' },
   Receipt: { path: 'receipts/:paymentId', access: 'either' },
+  ReceiptPdf: { path: 'receipts/:paymentId/pdf', access: 'either' },
   PaymentMethods: { path: 'payment-methods', access: 'account' },
+  AddPaymentMethod: { path: 'payment-methods/new', access: 'account' },
   Autopay: { path: 'policies/:policyId/autopay', access: 'account' },
   BillingHistory: { path: 'policies/:policyId/billing', access: 'account' },
 

@@ -18,7 +18,9 @@ export const en = {
     PayBill: 'Pay Bill',
     ExpressPay: 'Express Pay',
     Receipt: 'Receipt',
+    ReceiptPdf: 'PDF Receipt',
     PaymentMethods: 'Payment Methods',
+    AddPaymentMethod: 'Add Payment Method',
     Autopay: 'Autopay',
     BillingHistory: 'Billing History',
 

@@ -20,7 +20,9 @@ export const es: typeof en = {
     PayBill: 'Pagar factura',
     ExpressPay: 'Pago exprés',
     Receipt: 'Recibo',
+    ReceiptPdf: 'Recibo en PDF',
     PaymentMethods: 'Métodos de pago',
+    AddPaymentMethod: 'Agregar método de pago',
     Autopay: 'Pago automático',
     BillingHistory: 'Historial de pagos',
 

@@ -10,6 +10,7 @@ export const en = {
   account: 'Your account',
   changes: 'Policy Changes',
   documents: 'Documents',
+  paymentMethods: 'Payment Methods',
   feedback: 'Feedback',
   settings: 'Settings',
 };

@@ -12,6 +12,7 @@ export const es: typeof en = {
   account: 'Su cuenta',
   changes: 'Cambios a la póliza',
   documents: 'Documentos',
+  paymentMethods: 'Métodos de pago',
   feedback: 'Su opinión',
   settings: 'Ajustes',
 };

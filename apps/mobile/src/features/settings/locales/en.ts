@@ -2,6 +2,7 @@ export const en = {
   signIn: 'Sign In',
   security: 'Security',
   changePassword: 'Change password',
+  paymentMethods: 'Payment Methods',
   devices: 'Signed-in devices',
   deleteAccount: 'Delete account',
   version: 'Version {{version}}',

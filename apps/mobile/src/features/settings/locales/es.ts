@@ -4,6 +4,7 @@ export const es: typeof en = {
   signIn: 'Iniciar sesión',
   security: 'Seguridad',
   changePassword: 'Cambiar contraseña',
+  paymentMethods: 'Métodos de pago',
   devices: 'Dispositivos con sesión',
   deleteAccount: 'Eliminar cuenta',
   version: 'Versión {{version}}',

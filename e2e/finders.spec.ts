@@ -66,6 +66,7 @@ e2e_far,repair,Far Shop,555-0102,38.2,-69,2 Buoy Way`;
 
   await far.click();
   await expect(button(page, 'Call Far Shop')).toBeInViewport();
+  await expect(near).toHaveAttribute('aria-expanded', 'false');
   await map(page).press('ArrowLeft');
   await button(page, 'Search this area').click();
   await expect(page.getByText('In this area')).toBeVisible();

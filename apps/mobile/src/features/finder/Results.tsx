@@ -1,7 +1,6 @@
 import { MOST_PLACES, type PlaceKind } from '@insurance/domain/place';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useRef, useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDeployment } from '../../services/deployment';
@@ -21,13 +20,13 @@ import {
   space,
   Text,
   useAnnouncement,
-  useReducedMotion,
 } from '../../ui';
 import type { Origin } from './origin';
 import { PlaceCard } from './PlaceCard';
 import { PlacesMap } from './PlacesMap';
 import { usePlaces } from './queries';
 import { useT } from './strings';
+import { useChosenPlace } from './use-chosen-place';
 
 const RADII = [5, 10, 25, 50];
 /** In a lower window, measured in lines of text, a fixed map would leave no room for the list. */
@@ -52,10 +51,8 @@ export function Results(props: ResultsProps) {
   const { demo } = useDeployment();
   const { bottom } = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
-  const animated = !useReducedMotion();
   const query = usePlaces(kind, origin, radiusMi);
-  const [chosenId, setChosenId] = useState<string>();
-  const list = useRef<ScrollView>(null);
+  const { chosenId, list, scrollTo, toggle, pick, reset } = useChosenPlace();
 
   const places = query.data;
   const count = places?.length ?? 0;
@@ -71,8 +68,11 @@ export function Results(props: ResultsProps) {
       radiusMi={radiusMi}
       chosenId={chosenId}
       height={Math.max(160, Math.round(height * 0.32))}
-      onPick={setChosenId}
-      onSearchAt={(center) => props.onOrigin({ ...center, source: 'map' })}
+      onPick={pick}
+      onSearchAt={(center) => {
+        reset();
+        props.onOrigin({ ...center, source: 'map' });
+      }}
     />
   );
   const { source } = origin;
@@ -108,7 +108,10 @@ export function Results(props: ResultsProps) {
           label={t('radius')}
           options={RADII.map((miles) => ({ value: miles, label: t('miles', { miles }) }))}
           value={radiusMi}
-          onChange={onRadius}
+          onChange={(miles) => {
+            reset();
+            onRadius(miles);
+          }}
         />
         <QueryView
           query={query}
@@ -134,8 +137,8 @@ export function Results(props: ResultsProps) {
                   key={place.id}
                   place={place}
                   isChosen={place.id === chosenId}
-                  onToggle={() => setChosenId(place.id === chosenId ? undefined : place.id)}
-                  onOpened={(top) => list.current?.scrollTo({ y: top - space.sm, animated })}
+                  onToggle={() => toggle(place.id)}
+                  onOpened={scrollTo}
                 />
               ))}
               {demo && <DemoHint message={t('demo')} />}

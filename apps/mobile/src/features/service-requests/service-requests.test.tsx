@@ -12,6 +12,8 @@ jest.mock('expo-location', () => ({
   getCurrentPositionAsync: jest.fn(),
 }));
 
+jest.mock('../notifications', () => ({ PushOffer: () => null }));
+
 const fix = { coords: { latitude: 41.77, longitude: -72.66, accuracy: 8 } };
 const request = {
   id: 'request-1',
@@ -61,7 +63,8 @@ async function openTowForm(signedIn = false) {
     others: { ServiceRequest: RequestScreen },
   });
   await press('Yes, everyone is safe');
-  await press(/^Tow/);
+  const tow = await screen.findByRole('button', { name: /^Tow/ });
+  await act(async () => fireEvent.press(tow));
 }
 
 function fillGuest() {

@@ -1,0 +1,29 @@
+import { useRef, useState } from 'react';
+import type { ScrollView } from 'react-native';
+import { space, useReducedMotion } from '../../ui';
+
+/** The one place that is open in the list and marked on the map, and the scrolling that shows it. */
+export function useChosenPlace() {
+  const [chosenId, setChosenId] = useState<string>();
+  const list = useRef<ScrollView>(null);
+  const chosenTop = useRef(0);
+  const animated = !useReducedMotion();
+
+  function scrollTo(top: number) {
+    chosenTop.current = top;
+    list.current?.scrollTo({ y: Math.max(top - space.sm, 0), animated });
+  }
+
+  return {
+    chosenId,
+    list,
+    scrollTo,
+    toggle: (id: string) => setChosenId(id === chosenId ? undefined : id),
+    /** A card scrolls into view as it opens, so only one that is open already needs it here. */
+    pick: (id: string) => (id === chosenId ? scrollTo(chosenTop.current) : setChosenId(id)),
+    reset() {
+      setChosenId(undefined);
+      scrollTo(0);
+    },
+  };
+}

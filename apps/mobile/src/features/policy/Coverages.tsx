@@ -1,6 +1,6 @@
+import { nameOfVehicle } from '@insurance/domain/change';
 import { useFormat } from '../../services/i18n';
 import { Heading, List, Row, Section, Stack, Text } from '../../ui';
-import { vehicleName } from './naming';
 import type { PolicyDetail } from './queries';
 import { useT } from './strings';
 
@@ -12,7 +12,7 @@ export function Coverages({ coverages, vehicles }: PolicyDetail) {
 
   const groups = [
     { vin: null, title: t('wholePolicy') },
-    ...vehicles.map((vehicle) => ({ vin: vehicle.vin, title: vehicleName(vehicle) })),
+    ...vehicles.map((vehicle) => ({ vin: vehicle.vin, title: nameOfVehicle(vehicle) })),
   ]
     .map((group) => ({ ...group, rows: coverages.filter(({ vin }) => vin === group.vin) }))
     .filter(({ rows }) => rows.length > 0);

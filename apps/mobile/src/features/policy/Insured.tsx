@@ -1,10 +1,10 @@
 /** What and whom a policy covers. */
+import { nameOfVehicle } from '@insurance/domain/change';
 import { dateIn } from '@insurance/domain/dates';
 import Car from 'lucide-react-native/icons/car';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useFormat } from '../../services/i18n';
 import { Badge, List, Row, Section } from '../../ui';
-import { vehicleName } from './naming';
 import type { PolicyDetail } from './queries';
 import { useT } from './strings';
 
@@ -35,7 +35,7 @@ export function Vehicles({ vehicles }: PolicyDetail) {
           <Row
             key={vehicle.id}
             icon={Car}
-            title={vehicleName(vehicle)}
+            title={nameOfVehicle(vehicle)}
             detail={`VIN ${vehicle.vin}`}
           >
             {stayBadge(vehicle)}

@@ -1,5 +1,5 @@
 export { AmountDue } from './AmountDue';
-export { policyIcons, PolicyStatusBadge, usePolicyName, vehicleName } from './naming';
+export { policyIcons, PolicyStatusBadge, usePolicyName } from './naming';
 export { PolicyScreen } from './PolicyScreen';
 export {
   policiesQuery,

@@ -12,9 +12,6 @@ export function usePolicyName() {
   return ({ type }: { type: PolicyType }) => t(`types.${type}`);
 }
 
-export const vehicleName = (vehicle: { year: number; make: string; model: string }) =>
-  `${vehicle.year} ${vehicle.make} ${vehicle.model}`;
-
 const TONES: Record<PolicyStatus, Tone> = {
   active: 'success',
   lapsed: 'warning',

@@ -1,3 +1,4 @@
+import { nameOfVehicle } from '@insurance/domain/change';
 import { LONGEST_DESCRIPTION, lossTypesOf } from '@insurance/domain/claim';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useEffectEvent, useState } from 'react';
@@ -6,7 +7,6 @@ import { Button, CallButton, Choice, Notice } from '../../ui';
 import { FormChoice, FormText } from '../../ui/form';
 import { hasDetails, PoliceFields, SceneFields } from '../accident-help';
 import { useLossName } from '../claims';
-import { vehicleName } from '../policy';
 import { sceneOf, type Draft } from './draft';
 import { useT } from './strings';
 import { useChosenPolicy } from './use-chosen-policy';
@@ -77,7 +77,7 @@ function Vehicle({ form }: Props) {
   function choose(id: string) {
     const vehicle = vehicles.find((each) => each.id === id);
     form.setValue('vehicleId', id);
-    form.setValue('vehicleText', vehicle ? vehicleName(vehicle) : '');
+    form.setValue('vehicleText', vehicle ? nameOfVehicle(vehicle) : '');
   }
 
   const only = vehicles.length === 1 && vehicleId === null ? vehicles[0]?.id : undefined;
@@ -86,7 +86,7 @@ function Vehicle({ form }: Props) {
     if (only) chooseOnly(only);
   }, [only]);
 
-  const options = vehicles.map((vehicle) => ({ value: vehicle.id, label: vehicleName(vehicle) }));
+  const options = vehicles.map((vehicle) => ({ value: vehicle.id, label: nameOfVehicle(vehicle) }));
   return (
     <>
       {vehicles.length > 0 && (

@@ -1,6 +1,7 @@
+import { nameOfVehicle } from '@insurance/domain/change';
 import { useQueries, useQuery } from '@tanstack/react-query';
 import { useAccount } from '../../services/session';
-import { policiesQuery, policyQuery, vehicleName } from '../policy';
+import { policiesQuery, policyQuery } from '../policy';
 
 export interface OwnVehicle {
   id: string;
@@ -28,7 +29,7 @@ export function useOnFile() {
     vehicles: loaded.flatMap(({ number, vehicles }) =>
       vehicles.map((vehicle): OwnVehicle => ({
         id: vehicle.id,
-        name: vehicleName(vehicle),
+        name: nameOfVehicle(vehicle),
         policyNumber: number,
       })),
     ),

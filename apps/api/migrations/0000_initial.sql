@@ -524,6 +524,7 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 CREATE INDEX "emailed_codes_expires_at_index" ON "emailed_codes" USING btree ("expires_at");--> statement-breakpoint
 CREATE INDEX "audit_entries_created_at_id_index" ON "audit_entries" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "audit_entries_subject_id_index" ON "audit_entries" USING btree ("subject_id");--> statement-breakpoint
+CREATE INDEX "audit_entries_actor_id_created_at_id_index" ON "audit_entries" USING btree ("actor_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "change_requests_policy_id_created_at_id_index" ON "change_requests" USING btree ("policy_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "change_requests_created_at_id_index" ON "change_requests" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "change_requests_status_created_at_id_index" ON "change_requests" USING btree ("status","created_at","id");--> statement-breakpoint

@@ -35,6 +35,15 @@ program
     process.exitCode = await importBook(files, options, process.env);
   });
 
+program
+  .command('create-admin')
+  .description('print a link that sets up an admin, or lets a member of staff back in as one')
+  .argument('<email>')
+  .option('--name <name>', 'as colleagues and customers see it (default: the email)')
+  .action(async (email: string, options: { name?: string }) =>
+    (await import('./commands/create-admin')).createAdmin(email, options),
+  );
+
 try {
   await program.parseAsync();
 } catch (error) {

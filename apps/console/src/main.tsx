@@ -16,7 +16,7 @@ createRoot(document.getElementById('root') as HTMLElement).render(
     <MantineProvider theme={theme} cssVariablesResolver={colorVariables} defaultColorScheme="auto">
       <QueryClientProvider client={queryClient}>
         <BrowserRouter basename="/console" useTransitions={false}>
-          <Notifications position="bottom-left" limit={2} containerWidth={320} />
+          <Notifications position="top-center" containerWidth={320} />
           <Console />
         </BrowserRouter>
       </QueryClientProvider>

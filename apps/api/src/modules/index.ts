@@ -3,6 +3,7 @@ import { accountsModule } from './accounts';
 import { autopayModule } from './autopay';
 import { billingDeskModule } from './billing-desk';
 import { changesModule } from './changes';
+import { auditModule } from './audit';
 import { claimsModule } from './claims';
 import { deploymentModule } from './deployment';
 import { documentsModule } from './documents';
@@ -37,6 +38,7 @@ export const modules: Module[] = [
   feedbackModule,
   geocodingModule,
   staffModule,
+  auditModule,
   claimsModule,
   mapModule,
   placesModule,

@@ -14,6 +14,12 @@ interface Options<Result> {
 
 const newKey = () => crypto.getRandomValues(new Uint32Array(4)).join('-');
 
+function announce(message: string) {
+  notifications.clean();
+  const look = { color: 'var(--accent)', withBorder: true, withCloseButton: false };
+  notifications.show({ message, role: 'status', ...look });
+}
+
 /**
  * A write, after which everything on screen is read again. `header` holds an Idempotency-Key that
  * stays the same while the same input is tried again, so a lost reply does nothing twice.
@@ -33,7 +39,7 @@ export function useAction<Input = void, Result = unknown>(
     },
     onSuccess(result) {
       unanswered.current = undefined;
-      if (done) notifications.show({ message: done, withCloseButton: false });
+      if (done) announce(done);
       onSuccess?.(result);
     },
     onError(error) {

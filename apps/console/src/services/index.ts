@@ -1,6 +1,7 @@
 export { useAction } from './actions';
 export { api, downloadFile, fileBody, unwrap, type Schemas } from './api';
 export { deployment } from './deployment';
+export { useMembers } from './members';
 export { problemOf, validateWith } from './problems';
 export { usePages } from './queries';
 export { useUser } from './session';

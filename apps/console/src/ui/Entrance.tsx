@@ -9,7 +9,7 @@ export function Sign() {
       <Text fw={700} size="md" lh={1.2}>
         {deployment.insurer.name}
       </Text>
-      <Text size="xs">{deployment.demo ? 'Demo console, made-up data' : 'Staff console'}</Text>
+      <Text size="xs">{deployment.demo ? 'Demo, made-up data' : 'Staff console'}</Text>
     </div>
   );
 }

@@ -116,3 +116,26 @@ h1:focus {
     overflow-y: auto;
   }
 }
+
+.file-input {
+  display: block;
+  width: 100%;
+  padding: 16px;
+  border: 1px dashed var(--lineStrong);
+  border-radius: 6px;
+
+  &::file-selector-button {
+    margin-right: 12px;
+    padding: 6px 14px;
+    border: 1px solid var(--line);
+    border-radius: 6px;
+    background: var(--mantine-color-default);
+    color: inherit;
+    font-weight: 600;
+    cursor: pointer;
+  }
+}
+
+[role='status']:empty {
+  margin-top: calc(-1 * var(--stack-gap, 0px));
+}

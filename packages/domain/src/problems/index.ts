@@ -12,6 +12,7 @@ import { documentProblems } from './document';
 import { paymentProblems } from './payment';
 import { placeProblems } from './place';
 import { serviceProblems } from './service';
+import { staffProblems } from './staff';
 
 export const problems = {
   ...commonProblems,
@@ -23,6 +24,7 @@ export const problems = {
   ...paymentProblems,
   ...placeProblems,
   ...serviceProblems,
+  ...staffProblems,
 };
 
 export type ProblemCode = keyof typeof problems;

@@ -1,10 +1,14 @@
 import type { Database } from '../../db/connection';
 import type { Settings } from '../../settings';
+import { expoPusher } from './expo';
 import { localPusher } from './local';
-import type { Push, Pusher } from './pusher';
+import type { Delivery, Push, Pusher } from './pusher';
 
-export type { Push, Pusher };
+export type { Delivery, Push, Pusher };
 
-export async function openPusher(_settings: Settings, db: Database): Promise<Pusher> {
-  return localPusher(db);
+export async function openPusher(settings: Settings, db: Database): Promise<Pusher> {
+  const { mode, EXPO_ACCESS_TOKEN } = settings;
+  return mode === 'production' || EXPO_ACCESS_TOKEN
+    ? expoPusher(EXPO_ACCESS_TOKEN)
+    : localPusher(db);
 }

@@ -11,6 +11,8 @@ export function localPusher(db: Database): Pusher {
           .insert(demoNotices)
           .values({ channel: 'push', recipient: token, title, body: '', data });
       }
+      return pushes.map(() => ({ fate: 'delivered' }));
     },
+    readReceipts: async (receiptIds) => receiptIds.map(() => ({ fate: 'delivered' })),
   };
 }

@@ -14,5 +14,9 @@ export const auditEntries = pgTable(
     detail: jsonb().$type<Record<string, string | number | boolean | null>>().notNull(),
     createdAt: createdAt(),
   },
-  (table) => [index().on(table.createdAt, table.id), index().on(table.subjectId)],
+  (table) => [
+    index().on(table.createdAt, table.id),
+    index().on(table.subjectId),
+    index().on(table.actorId, table.createdAt, table.id),
+  ],
 );

@@ -1,1 +1,6 @@
-export { audit } from './record';
+import type { Module } from '../../module';
+import { auditRoutes } from './routes';
+
+export { audit, type Actor } from './record';
+
+export const auditModule: Module = { name: 'audit', routes: auditRoutes };

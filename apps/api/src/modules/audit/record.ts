@@ -2,12 +2,15 @@ import type { Database } from '../../db/connection';
 import { auditEntries } from '../../db/schema/audit';
 import type { Caller } from '../../http/caller';
 
+/** `command line` is whoever runs a command on the server. */
+export type Actor = Caller | { userId: string; name: string } | { kind: 'command line' };
+
 type Detail = (typeof auditEntries.$inferInsert)['detail'];
 
 /** Notes what staff or the insurer's systems did, such as `claim.assigned`, in the same transaction. */
 export async function audit(
   db: Database,
-  actor: Caller,
+  actor: Actor,
   action: string,
   subjectId: string,
   detail: Detail = {},

@@ -1,6 +1,6 @@
 import type { Module } from '../../module';
 import { mailJob } from './mail';
-import { pushJob } from './push';
+import { pushJob, receiptsJob } from './push';
 import { sentRoutes } from './sent-routes';
 import { pushTokenRoutes } from './token-routes';
 
@@ -13,5 +13,5 @@ export const noticesModule: Module = {
     pushTokenRoutes(api, context);
     sentRoutes(api, context);
   },
-  jobs: [mailJob, pushJob],
+  jobs: [mailJob, pushJob, receiptsJob],
 };

@@ -3,6 +3,7 @@ import { seedDemoUsers } from './demo';
 import { sessionRoutes } from './routes';
 import { sweepJob } from './sweep';
 
+export { authenticatorOf, newSealedSecret, spendCode } from './authenticator';
 export { hashNewPassword } from './blocklist';
 export { issueGuestToken, revokeGuestTokens } from './guest-tokens';
 export { callerIdentifier } from './identify';

@@ -1,4 +1,5 @@
 import { signInFields } from '@insurance/domain/credentials';
+import { authenticatorCode } from '@insurance/domain/staff';
 import { eq, or } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
@@ -8,6 +9,8 @@ import type { Api } from '../../http/api';
 import { deviceIfAny, deviceOf, hashOf } from '../../http/caller';
 import { addressOf } from '../../http/limits';
 import { noContent, recordId } from '../../http/wire';
+import { audit } from '../audit';
+import { checkSecondFactor } from './authenticator';
 import { deviceName, sessionSchema } from './schemas';
 import { hasRefreshToken, refreshSession, startSession } from './sessions';
 import { checkPassword } from './sign-in';
@@ -15,7 +18,9 @@ import { endOnDevice, endSessions } from './sign-out';
 
 const refreshToken = z.string().max(200);
 
-export function sessionRoutes(api: Api, { db }: Context) {
+export function sessionRoutes(api: Api, context: Context) {
+  const { db } = context;
+
   api.post(
     '/auth/sign-in',
     {
@@ -23,6 +28,7 @@ export function sessionRoutes(api: Api, { db }: Context) {
       schema: {
         summary: 'Sign in with a password',
         body: signInFields.extend({
+          code: authenticatorCode.optional().describe("From a member of staff's authenticator app"),
           deviceName,
           biometrics: z
             .boolean()
@@ -33,13 +39,18 @@ export function sessionRoutes(api: Api, { db }: Context) {
       },
     },
     async (request) => {
-      const { email, password, ...options } = request.body;
+      const { email, password, code, ...options } = request.body;
       const device = deviceIfAny(request);
       const user = await checkPassword(db, email, password, {
         address: addressOf(request),
         device,
       });
-      return startSession(db, user, { device, ...options });
+      if (user.role === 'customer') return startSession(db, user, { device, ...options });
+
+      await checkSecondFactor(context, user.id, code);
+      await audit(db, { userId: user.id, name: user.name }, 'staff.signed_in', user.id);
+      // Never for 90 days, which would get around the code.
+      return startSession(db, user, { device, deviceName: options.deviceName });
     },
   );
 

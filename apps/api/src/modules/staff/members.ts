@@ -1,11 +1,10 @@
+import { staffRoles } from '@insurance/domain/staff';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Database } from '../../db/connection';
 import { staffProfiles } from '../../db/schema/staff';
 import { users } from '../../db/schema/users';
 import { found } from '../../http/problem';
-
-export const staffRoles = ['handler', 'admin'] as const;
 
 export const memberSchema = z
   .object({

@@ -1,16 +1,11 @@
 import { Anchor, Button, Select } from '@mantine/core';
-import { useQuery } from '@tanstack/react-query';
 import { Link } from 'react-router';
-import { api, unwrap, useAction, useUser, type Schemas } from '../../services';
+import { api, unwrap, useAction, useMembers, useUser, type Schemas } from '../../services';
 import { Facts, Panel, ProblemAlert, showDate, showMoney, showName } from '../../ui';
 
 export function HandlerPanel({ claim }: { claim: Schemas['StaffClaim'] }) {
   const user = useUser();
-  const members = useQuery({
-    queryKey: ['members'],
-    queryFn: () => unwrap(api.GET('/staff/members')),
-    refetchInterval: false,
-  });
+  const members = useMembers();
   const assigning = useAction(
     (handlerId: string) =>
       unwrap(

@@ -1,16 +1,29 @@
-import { Group, Text } from '@mantine/core';
+import { Anchor, Group, Text } from '@mantine/core';
 import { Bell, Mail, Paperclip } from 'lucide-react';
 import { api, unwrap, usePages, useUrlChoice, type Schemas } from '../../services';
 import { Choice, Page, PagedTable, showInstant, Status, type Column } from '../../ui';
 
 type Notice = Schemas['SentNotice'];
 
+/** Only links back to this server, since a mail can quote what a stranger wrote. */
+function withLinks(text: string) {
+  return text.split(/(\s+)/).map((word, place) =>
+    word.startsWith(`${location.origin}/`) ? (
+      <Anchor key={place} href={word}>
+        {word}
+      </Anchor>
+    ) : (
+      word
+    ),
+  );
+}
+
 function Content({ title, body, data, attachmentNames }: Notice) {
   return (
     <>
       <Text fw={600}>{title}</Text>
-      <Text c="dimmed" maw={640} style={{ whiteSpace: 'pre-wrap' }}>
-        {data ? JSON.stringify(data) : body.trim()}
+      <Text c="dimmed" maw={640} style={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>
+        {data ? JSON.stringify(data) : withLinks(body.trim())}
       </Text>
       <Group gap="xs">
         {attachmentNames.map((name) => (

@@ -6,6 +6,7 @@ import { http, HttpResponse } from 'msw';
 import { AppState, Platform } from 'react-native';
 import { hasBiometrics } from '../../platform/biometrics';
 import { keepBehindBiometrics, readVault } from '../../platform/token-vault';
+import { reportOnline } from '../../services/online';
 import { knownAccount, lock, useSession } from '../../services/session';
 import {
   apiUrl,
@@ -13,12 +14,14 @@ import {
   noContent,
   problem,
   renderApp,
+  renderScreen,
   server,
   signInAs,
   testAccount,
 } from '../../testing';
 import { useUnlockTries } from './biometrics';
 import { reportSignOuts, signOut } from './sign-out';
+import { SignInScreen } from './SignInScreen';
 
 const device = jest.mocked(LocalAuthentication);
 const session = (name: string) => ({
@@ -41,19 +44,22 @@ async function signInWithPassword() {
   await press('Sign In');
 }
 
-/** All that a new process would lack. */
-async function relaunch() {
+/** Far quicker than the whole app, for the tests that go through every error. */
+const renderSignIn = () => renderScreen('SignIn', SignInScreen);
+
+/** Drops all that a new process would lack. */
+async function relaunch(render = renderSignIn) {
   await cleanupAsync();
   lock('launch');
   useUnlockTries.setState(useUnlockTries.getInitialState());
   device.authenticateAsync.mockClear();
-  await renderApp();
+  await render();
 }
 
-async function launchWithBiometricsOn() {
+async function launchWithBiometricsOn(render = renderSignIn) {
   await knownAccount.set({ account: testAccount, sessionId: 'old', biometrics: true });
   await keepBehindBiometrics('refresh-old');
-  await relaunch();
+  await relaunch(render);
 }
 
 beforeEach(() => {
@@ -81,7 +87,7 @@ describe('biometrics', () => {
     await waitFor(() => expect(toggle).toBeChecked());
     expect(await readVault()).toBe('refresh-long');
 
-    await relaunch();
+    await relaunch(renderApp);
     await sees('Dashboard');
     expect(screen.queryByLabelText('Password')).toBeNull();
     expect(device.authenticateAsync.mock.calls).toMatchObject([
@@ -158,11 +164,12 @@ describe('biometrics', () => {
   test('they unlock offline, and a token that the API then refuses leads to the password', async () => {
     answer();
     server.use(http.all('*', HttpResponse.error));
-    await launchWithBiometricsOn();
+    await launchWithBiometricsOn(renderApp);
     await sees('Dashboard');
+    await screen.findAllByText('You are offline');
 
     server.use(http.post(apiUrl('/auth/refresh'), () => problem('unauthorized')));
-    await press('Try again');
+    await act(async () => reportOnline(true));
     expect(await screen.findByText(/Your session has ended/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Password')).toBeOnTheScreen();
   });
@@ -181,7 +188,7 @@ describe('biometrics', () => {
 
 test('a fresh install shows the guest home, and erases a token that the keychain kept', async () => {
   await keepBehindBiometrics('refresh-before-uninstall');
-  await relaunch();
+  await relaunch(renderApp);
 
   await screen.findByRole('button', { name: /Express Pay/ });
   await waitFor(async () => expect(await readVault()).toBeNull());
@@ -189,6 +196,7 @@ test('a fresh install shows the guest home, and erases a token that the keychain
 });
 
 test('an open account is hidden from the app switcher, and locked after 15 minutes away', async () => {
+  jest.mocked(AppState.addEventListener).mockClear();
   await signInAs();
   await renderApp();
   await sees('Dashboard');

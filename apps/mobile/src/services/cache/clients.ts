@@ -30,7 +30,8 @@ function createClient(accountId: string | null) {
           }
         },
       },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      // What was sent, a password for one, is let go soon after its screen.
+      mutations: { networkMode: 'always', gcTime: 200 },
     },
   });
   const persistence = accountId ? persistQueries(client, accountId) : undefined;

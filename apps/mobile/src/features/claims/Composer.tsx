@@ -8,10 +8,9 @@ import { randomId } from '../../platform/random';
 import { useDraft, useSubmit } from '../../services/forms';
 import { outbox, type ItemOf } from '../../services/outbox';
 import { storedFor } from '../../services/storage';
-import { Button, ErrorNotice, Sheet } from '../../ui';
+import { Button, ErrorNotice, Sheet, Text } from '../../ui';
 import { FormText } from '../../ui/form';
 import type { Lane } from './lane';
-import { SentMessage } from './MessageBubbles';
 import { useT } from './strings';
 
 interface Props {
@@ -50,7 +49,11 @@ export function Composer({ lane: { accountId, lane }, refused, latest, onQueued,
       onClose={onClose}
       footer={<Button label={t('messages.send')} busy={busy} onPress={submit} />}
     >
-      {latest?.fromHandler && <SentMessage message={latest} isNew={false} />}
+      {latest?.fromHandler && (
+        <Text variant="caption" color="inkMuted" numberOfLines={3}>
+          <Text variant="label">{latest.authorName}:</Text> {latest.body}
+        </Text>
+      )}
       <ErrorNotice error={error} />
       <FormText
         autoFocus

@@ -18,6 +18,8 @@ import { desksFor } from './desks';
 import { Shortcuts } from './Shortcuts';
 
 async function signOut() {
+  // Drafts of replies and notes.
+  sessionStorage.clear();
   // The token is forgotten here whatever the server says, and dies there when it has been idle.
   await api.POST('/auth/sign-out', { body: {} }).finally(() => setSession(null));
 }

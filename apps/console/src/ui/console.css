@@ -79,12 +79,20 @@ h1:focus {
     font-size: var(--mantine-font-size-xs);
     white-space: nowrap;
   }
+  tr:has(.letter) td {
+    vertical-align: top;
+  }
   tr:has(.row-link) {
     cursor: pointer;
   }
   tr:has(.row-link):is(:hover, :focus-within) {
     background: var(--mantine-color-brand-light);
   }
+}
+
+.letter {
+  white-space: pre-wrap;
+  overflow-wrap: anywhere;
 }
 
 .row-link {
@@ -94,8 +102,13 @@ h1:focus {
   white-space: nowrap;
 }
 
-/* The chosen one carries its own color, so that it is right before any indicator has moved. */
+/* The chosen one carries its own color, which is right before an indicator could be measured. */
+.mantine-SegmentedControl-indicator {
+  display: none;
+}
+
 .mantine-SegmentedControl-label {
+  border-radius: 6px;
   color: var(--muted);
 
   &[data-active] {

@@ -22,7 +22,7 @@ function Content({ title, body, data, attachmentNames }: Notice) {
   return (
     <>
       <Text fw={600}>{title}</Text>
-      <Text c="dimmed" maw={640} style={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}>
+      <Text c="dimmed" maw={640} className="letter">
         {data ? JSON.stringify(data) : withLinks(body.trim())}
       </Text>
       <Group gap="xs">

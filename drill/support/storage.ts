@@ -42,6 +42,8 @@ export async function startStorage(folder: string) {
       AWS_ACCESS_KEY_ID: credentials.accessKeyId,
       AWS_SECRET_ACCESS_KEY: credentials.secretAccessKey,
       AWS_EC2_METADATA_DISABLED: 'true',
+      // On Node 20 the SDK warns of its next release, at each of many starts.
+      NODE_NO_WARNINGS: '1',
     },
     /** Frozen, it takes connections and answers none, which is harder on a caller than a refusal. */
     freeze: () => server.kill('SIGSTOP'),

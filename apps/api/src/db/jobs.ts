@@ -1,3 +1,4 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import PgBoss from 'pg-boss';
 import type { Logger } from 'pino';
@@ -110,6 +111,8 @@ export async function openJobQueue(connection: Connection, log: Logger) {
     },
 
     start(workers: Worker[]) {
+      // Each resting worker listens for the stop.
+      setMaxListeners(workers.length, stopping.signal);
       loops.push(...workers.map(keepWorking));
     },
 

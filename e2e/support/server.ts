@@ -46,17 +46,23 @@ export async function startDemoServer() {
     return text ? JSON.parse(text) : undefined;
   }
 
+  /** An account with the demo's password, for a customer who is in the book. */
+  async function addAccount(customer: { customerId: string; name: string; email: string }) {
+    await db.insert(users).values({ ...customer, role: 'customer', passwordHash });
+  }
+
   return {
     url,
     context,
     call,
+    addAccount,
     addPolicy: (changes = {}) => addPolicy(context, changes),
 
     /** A customer with the demo's password and one policy, for a test that changes things. */
     async addCustomer(policyChanges = {}) {
       const policy = await addPolicy(context, policyChanges);
       const { customerId, holderName: name, holderEmail: email } = policy;
-      await db.insert(users).values({ role: 'customer', customerId, name, email, passwordHash });
+      await addAccount({ customerId, name, email });
       return { email, policy };
     },
 

@@ -92,3 +92,6 @@ export const autopayRequest = z.object({
   savedMethodId: id,
   authorisationVersion,
 });
+
+/** Why staff refund a payment or mark it reviewed. */
+export const staffReason = z.object({ reason: text(500) });

@@ -58,7 +58,7 @@ export function CardInput({ ref, publishableKey, label, colors, onUnavailable }:
   const [isStarted, setStarted] = useState(false);
   const giveUp = useEffectEvent(onUnavailable);
 
-  // On Android the field needs the key before it is created.
+  // Started here and not at launch, so that Stripe hears only of people who pay.
   useEffect(() => {
     initStripe({ publishableKey }).then(
       () => setStarted(true),

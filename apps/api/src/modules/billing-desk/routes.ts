@@ -1,4 +1,5 @@
-import { calendarDate, text } from '@insurance/domain/fields';
+import { calendarDate } from '@insurance/domain/fields';
+import { staffReason } from '@insurance/domain/payment-forms';
 import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
@@ -32,8 +33,6 @@ const detailSchema = summaryFields
       .nullable(),
   })
   .meta({ id: 'StaffPaymentDetail' });
-
-const reasonBody = z.object({ reason: text(500) });
 
 export function billingDeskRoutes(api: Api, context: Context) {
   const { db } = context;
@@ -107,7 +106,7 @@ export function billingDeskRoutes(api: Api, context: Context) {
       config: forAdmins,
       schema: {
         summary: 'Refund all of a payment, which makes that amount due again',
-        body: reasonBody,
+        body: staffReason,
         ...onePayment,
       },
     },
@@ -123,7 +122,7 @@ export function billingDeskRoutes(api: Api, context: Context) {
       config: forAdmins,
       schema: {
         summary: "Note that a difference from the processor's record has been dealt with",
-        body: reasonBody,
+        body: staffReason,
         ...onePayment,
       },
     },

@@ -3,7 +3,7 @@ import { cents, formatMoney, fromDecimal } from '@insurance/domain/money';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useAppNavigation } from '../../services/navigation';
-import { Button, Outcome, Screen, Text } from '../../ui';
+import { Button, ErrorNotice, Outcome, Screen, Text } from '../../ui';
 import { usePolicyName } from '../policy';
 import { PaymentForm, type PaymentFormProps } from './PaymentForm';
 import { useT } from './strings';
@@ -24,6 +24,7 @@ export function BillView(props: PaymentFormProps) {
 
   return (
     <Screen>
+      <ErrorNotice error={props.flow.error} />
       {state === 'payable' ? (
         <Outcome
           icon={Hourglass}

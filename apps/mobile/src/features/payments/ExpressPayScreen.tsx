@@ -26,7 +26,7 @@ export function ExpressPayScreen() {
       {lookup ? (
         <Bills key={lookup.token} flow={flow} lookup={lookup} onLookup={show} />
       ) : (
-        <LookupForm onFound={show} />
+        <LookupForm cause={flow.error} onFound={show} />
       )}
     </Paying>
   );
@@ -44,7 +44,8 @@ function Bills({ flow, lookup, onLookup }: BillsProps) {
   const [policyId, setPolicyId] = useState(bills.length === 1 ? bills[0]?.policyId : undefined);
   const bill = bills.find((candidate) => candidate.policyId === policyId);
 
-  if (problemCodeOf(error) === 'unauthorized') return <LookupForm hasExpired onFound={onLookup} />;
+  if (problemCodeOf(error) === 'unauthorized')
+    return <LookupForm cause={error} onFound={onLookup} />;
 
   const links = (
     <List>

@@ -33,11 +33,12 @@ import { useT } from './strings';
 const WARN_AT_TRIES_LEFT = 2;
 
 interface Props {
-  hasExpired?: boolean;
+  /** What brought the payer back to this form. */
+  cause: unknown;
   onFound(lookup: Lookup): void;
 }
 
-export function LookupForm({ hasExpired, onFound }: Props) {
+export function LookupForm({ cause, onFound }: Props) {
   const t = useT();
   const online = useOnline();
   const { demo } = useDeployment();
@@ -55,8 +56,7 @@ export function LookupForm({ hasExpired, onFound }: Props) {
     <Screen footer={<Button label={t('lookup.find')} busy={busy} onPress={submit} />}>
       <Heading variant="title">{t('lookup.title')}</Heading>
       {!online && !error && <OfflineNotice message={t('needsConnection')} />}
-      {hasExpired && !error && <Notice message={t('lookup.expired')} />}
-      <LookupFailure error={error} />
+      <LookupFailure error={error ?? cause} />
       <FormText
         control={control}
         name="policyNumber"
@@ -93,6 +93,7 @@ function LookupFailure({ error }: { error: unknown }) {
   const { navigate } = useAppNavigation();
   const { phones } = useInsurer();
 
+  if (problemCodeOf(error) === 'unauthorized') return <Notice message={t('lookup.expired')} />;
   if (problemCodeOf(error) === 'express_pay_locked') {
     return (
       <Notice tone="danger" message={describeError(error)}>

@@ -6,7 +6,7 @@ import Umbrella from 'lucide-react-native/icons/umbrella';
 import { useState } from 'react';
 import { useAppNavigation, type ScreenProps } from '../../services/navigation';
 import { useAccount } from '../../services/session';
-import { ErrorState, List, Loading, Outcome, QueryView, Row, Screen } from '../../ui';
+import { ErrorNotice, ErrorState, List, Loading, Outcome, QueryView, Row, Screen } from '../../ui';
 import { useSavedMethods } from '../payment-methods';
 import { usePolicies, type Policy } from '../policy';
 import { BillPicker, isPayable } from './BillPicker';
@@ -48,6 +48,7 @@ export function PayBillScreen({ route, navigation }: ScreenProps<'PayBill'>) {
         />
       ) : (
         <Screen>
+          <ErrorNotice error={flow.error} />
           <QueryView query={policies} empty={<Outcome icon={Umbrella} title={t('noPolicies')} />}>
             {(list) => (
               <BillPicker

@@ -17,30 +17,40 @@ export interface Attempt {
   startedAt: string;
 }
 
+/** Longer than a request can be on its way. Later, the same key and amount must be a new payment. */
+const KEY_REUSE_MS = 15 * 60_000;
+
 /** An account, or the guest, has one attempt at a time, which every tab of a browser shares. */
 export function attemptsOf(accountId: string | null) {
   const current = storedFor<Attempt | null>(accountId, 'payment', null);
-  const unusedKey = storedFor<string | null>(accountId, 'payment-key', null);
+  const unused = storedFor<{ key: string; until: number } | null>(accountId, 'payment-key', null);
 
-  async function close(attempt: Attempt, keyToReuse: string | null) {
-    if (current.get()?.startedAt !== attempt.startedAt) return;
-    await Promise.all([unusedKey.set(keyToReuse), current.clear()]);
-  }
+  const isCurrent = ({ startedAt }: Attempt) => current.get()?.startedAt === startedAt;
 
   return {
     current,
-    draft: (details: Omit<Attempt, 'key' | 'startedAt'>): Attempt => ({
-      ...details,
-      key: unusedKey.get() ?? randomId(),
-      startedAt: new Date().toISOString(),
-    }),
+
+    draft(details: Omit<Attempt, 'key' | 'startedAt'>): Attempt {
+      const spare = unused.get();
+      const key = spare && spare.until > Date.now() ? spare.key : randomId();
+      return { ...details, key, startedAt: new Date().toISOString() };
+    },
+
     /** The API has a payment under its key. */
-    finish: (attempt: Attempt) => close(attempt, null),
+    async finish(attempt: Attempt) {
+      if (unused.get()?.key === attempt.key) await unused.clear();
+      if (isCurrent(attempt)) await current.clear();
+    },
+
     /**
      * The API has none. The next attempt takes over the key, so that if this one is still on its
      * way somewhere, only one of the two can ever be made.
      */
-    abandon: (attempt: Attempt) => close(attempt, attempt.key),
+    async abandon(attempt: Attempt) {
+      if (!isCurrent(attempt)) return;
+      const spare = { key: attempt.key, until: Date.now() + KEY_REUSE_MS };
+      await Promise.all([unused.set(spare), current.clear()]);
+    },
   };
 }
 

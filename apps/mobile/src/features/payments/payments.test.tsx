@@ -1,0 +1,236 @@
+import { POLLING_MS } from '@insurance/domain/payment';
+import * as nativeStripe from '@stripe/stripe-react-native';
+import { act, cleanupAsync, screen, waitFor } from '@testing-library/react-native';
+import { http } from 'msw';
+import * as keyValues from '../../platform/key-values';
+import { dropQueryClient } from '../../services/cache/clients';
+import { apiUrl, json, problem, renderScreen, server, testAccount } from '../../testing';
+import { ExpressPayScreen } from '.';
+import { attemptsOf } from './attempt';
+import { bill, deployAs, openPayBill, press, reviewAndPay, servePayments, type } from './testing';
+
+const sees = (text: string | RegExp) => screen.findByText(text);
+const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+async function relaunch() {
+  await cleanupAsync();
+  dropQueryClient(testAccount.id);
+  await openPayBill();
+}
+
+describe('the amount', () => {
+  test('is read as it was meant, or refused, and never as another', async () => {
+    const api = servePayments();
+    await openPayBill();
+    for (const unclear of ['1.200', '0.99', '2000.01', '-5', '']) {
+      await type('Amount', unclear);
+      expect(screen.getByRole('button', { name: 'Review payment' })).toBeDisabled();
+    }
+
+    await type('Amount', '86,40');
+    await sees(/less than the minimum due of \$100\.00/);
+    await press('Review payment');
+    await sees('Pay $86.40');
+    await press('Close');
+
+    await type('Amount', '$1,659.84');
+    await reviewAndPay();
+    await sees('Payment received');
+    expect(api.sent.map(({ order }) => order)).toEqual([
+      { policyId: bill.policyId, amount: '1659.84', method: 'card', savedMethodId: 'method-1' },
+    ]);
+  });
+
+  test.each([
+    [{ amountDue: '0.42' }, /The balance is \$0\.42/],
+    [{ amountDue: '0.00' }, /paid up/],
+    [{ hasPendingPayment: true }, /one payment at a time/],
+  ])('is not asked for on a bill with %o', async (owed, words) => {
+    servePayments({ owed });
+    await openPayBill();
+    await sees(words);
+    expect(screen.queryByLabelText('Amount')).toBeNull();
+  });
+});
+
+describe('one payment, and never two', () => {
+  test('a slow charge is followed for two minutes, and has its receipt after a relaunch', async () => {
+    jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'setImmediate'] });
+    const api = servePayments();
+    api.result = { status: 'pending' };
+    await openPayBill();
+    await reviewAndPay();
+    await sees(/Waiting for your bank/);
+
+    await pass(90_000);
+    expect(api.polls).toBeGreaterThan(0);
+    expect(screen.queryByRole('button', { name: 'Review payment' })).toBeNull();
+    await pass(POLLING_MS - 90_000);
+    await sees('Payment pending');
+
+    api.result = { status: 'authorised' };
+    await relaunch();
+    await press('See the receipt');
+    await sees('PAY-TEST');
+    expect(api.sent).toHaveLength(1);
+    expect(attemptsOf(testAccount.id).current.get()).toBeNull();
+  });
+
+  test("a Wi-Fi login page's answer is no result, and trying again only asks", async () => {
+    const api = servePayments();
+    api.loses = 'replies';
+    await openPayBill();
+    await reviewAndPay();
+    await sees('No answer yet');
+    api.loses = null;
+    await press('Try again');
+    await sees('Payment received');
+    expect(api.sent).toHaveLength(1);
+  });
+
+  async function loseRequestAndRelaunch() {
+    const api = servePayments();
+    api.loses = 'requests';
+    await openPayBill();
+    await reviewAndPay();
+    await sees('No answer yet');
+    api.loses = null;
+    await relaunch();
+    await sees('Your payment did not reach us');
+    expect(api.made.size).toBe(0);
+    return api;
+  }
+
+  test('one that never arrived waits for a tap, and goes under its own key', async () => {
+    const api = await loseRequestAndRelaunch();
+    await press('Send it now');
+    await sees('Payment received');
+    expect(api.sent[1]).toEqual(api.sent[0]);
+  });
+
+  test('one that was given up and then arrives shuts out the next', async () => {
+    const api = await loseRequestAndRelaunch();
+    await press('Do not send it');
+    api.made.set(api.sent[0].key, api.sent[0].order);
+    await type('Amount', '500');
+    await reviewAndPay();
+    await sees(/Your earlier payment reached us after all/);
+    expect(api.made.size).toBe(1);
+  });
+
+  test("a key that was given up is not passed on to next month's payment", async () => {
+    const attempts = attemptsOf(testAccount.id);
+    const details = { order: {}, caller: { accountId: testAccount.id }, policyNumber: 'PA-100' };
+    const givenUp = attempts.draft(details);
+    await attempts.current.set(givenUp);
+    await attempts.abandon(givenUp);
+    expect(attempts.draft(details).key).toBe(givenUp.key);
+
+    jest.useFakeTimers({ now: Date.now() + 30 * 86_400_000 });
+    expect(attempts.draft(details).key).not.toBe(givenUp.key);
+  });
+
+  test('nothing is sent that could not be written down first', async () => {
+    const api = servePayments();
+    await openPayBill();
+    await press('Review payment');
+    const write = jest.spyOn(keyValues, 'writeValue').mockRejectedValue(new Error('Disk full'));
+    await press(/^Pay \$/);
+    await sees(/out of storage/);
+    write.mockRestore();
+    expect(api.sent).toEqual([]);
+  });
+
+  test('a broken rule is shown on the form, and a try after a decline has a new key', async () => {
+    const api = servePayments();
+    server.use(http.post(apiUrl('/payments'), () => problem('payment_duplicate'), { once: true }));
+    api.result = { status: 'refused', refusalReason: 'The card has expired.' };
+    await openPayBill();
+    await reviewAndPay();
+    await sees(/made a moment ago/);
+
+    await reviewAndPay();
+    await sees(/^The card has expired\. Nothing was charged/);
+    await press('Back to the bill');
+    await reviewAndPay();
+    await waitFor(() => expect(api.made.size).toBe(2));
+  });
+});
+
+test('a guest whose lookup has expired is asked to find the bill again', async () => {
+  await deployAs({ demo: true });
+  server.use(
+    http.post(apiUrl('/express-pay/lookup'), () =>
+      json({ maskedName: 'D. W.', token: 'guest', bills: [bill] }),
+    ),
+    http.get(apiUrl('/express-pay/bills'), () => problem('unauthorized')),
+    http.post(apiUrl('/payments'), () => problem('unauthorized')),
+  );
+  await renderScreen('ExpressPay', ExpressPayScreen);
+  await press('Fill it in');
+  await press('Find my bill');
+  await press('Approved');
+  await reviewAndPay();
+  await sees('For your security, find the bill again.');
+  expect(attemptsOf(null).current.get()).toBeNull();
+});
+
+describe('with Stripe', () => {
+  const sdk = jest.mocked(nativeStripe);
+  const withStripe = { stripePublishableKey: 'pk_test_1' };
+  beforeEach(() => jest.clearAllMocks());
+
+  test('a card becomes a token on the device, and 3-D Secure runs once', async () => {
+    const api = servePayments({ methods: [] });
+    api.result = { status: 'pending', clientSecret: 'pi_1_secret' };
+    sdk.createPaymentMethod
+      .mockResolvedValueOnce({ error: { message: 'Card details not complete' } })
+      .mockResolvedValueOnce({ paymentMethod: { id: 'pm_card', Card: { last4: '3155' } } });
+    sdk.handleNextAction.mockImplementation(async () => {
+      api.result = { status: 'authorised' };
+      // What the SDK says does not count.
+      return { error: { code: 'Failed' } };
+    });
+
+    await openPayBill(withStripe);
+    await screen.findByLabelText('Card details');
+    await press('Review payment');
+    await sees('Card details not complete');
+    await reviewAndPay();
+    await sees('Payment received');
+    expect(sdk.initStripe).toHaveBeenCalledWith({ publishableKey: 'pk_test_1' });
+    expect(sdk.handleNextAction.mock.calls).toEqual([['pi_1_secret']]);
+    expect(api.sent.map(({ order }) => order.paymentToken)).toEqual(['pm_card']);
+  });
+
+  test('a bank account is verified by signing in, and backing out is no error', async () => {
+    const api = servePayments({ methods: [] });
+    server.use(http.post(apiUrl('/bank-logins'), () => json({ clientSecret: 'seti_1_secret' })));
+    sdk.collectBankAccountForSetup
+      .mockResolvedValueOnce({ error: { code: 'Canceled', message: 'Canceled' } })
+      .mockResolvedValueOnce({ setupIntent: { paymentMethod: null, paymentMethodId: 'pm_bank' } });
+
+    await openPayBill(withStripe);
+    await press('Bank account', 'radio');
+    await press('Review payment');
+    await waitFor(() => expect(sdk.collectBankAccountForSetup).toHaveBeenCalled());
+    await screen.findByRole('button', { name: 'Review payment', busy: false });
+    expect(screen.queryByText('Canceled')).toBeNull();
+
+    await reviewAndPay();
+    await sees('Payment received');
+    expect(sdk.collectBankAccountForSetup).toHaveBeenLastCalledWith('seti_1_secret', {
+      paymentMethodType: 'USBankAccount',
+      paymentMethodData: { billingDetails: { name: testAccount.name } },
+    });
+    expect(api.sent[0].order).toMatchObject({ paymentToken: 'pm_bank', authorisationVersion: '1' });
+  });
+
+  test('until the processor is known, no card is asked for', async () => {
+    servePayments({ methods: [] });
+    await openPayBill({ demo: false });
+    await sees(/cannot reach our payment service/);
+    expect(screen.queryByLabelText('Card number')).toBeNull();
+    expect(sdk.initStripe).not.toHaveBeenCalled();
+  });
+});

@@ -130,7 +130,7 @@ test('a lost reply, a retry, a second tab and a relaunch make one payment and on
   await context.unrouteAll({ behavior: 'wait' });
   await tab.reload();
 
-  await expect(shown(tab, 'Your last payment went through')).toBeVisible({ timeout: 30_000 });
+  await expect(shown(tab, 'Your last payment went through')).toBeVisible();
   await look(tab, 'payment-earlier');
   await button(tab, 'See the receipt').click();
   await expect(shown(tab, 'Payment received')).toBeVisible();

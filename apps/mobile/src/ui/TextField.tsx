@@ -65,13 +65,14 @@ export function TextField({ label, hint, error, kind = 'text', ...props }: TextF
             secureTextEntry={isPassword && !revealed}
             placeholderTextColor={colors.inkMuted}
             {...input}
-            style={[
+            // In a browser, the padding of `box` would otherwise beat that of the style sheet.
+            style={StyleSheet.flatten([
               box,
               text,
               input.multiline && styles.multiline,
               kind === 'money' && styles.afterDollar,
               Boolean(button) && styles.beforeButton,
-            ]}
+            ])}
           />
           {kind === 'money' && (
             <Text aria-hidden color="inkMuted" maxFontSizeMultiplier={1.4} style={styles.dollar}>

@@ -2,7 +2,6 @@ import { useQueryClient } from '@tanstack/react-query';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useFormat } from '../../services/i18n';
 import { useAppNavigation } from '../../services/navigation';
 import { Button, Loading, Outcome, Screen } from '../../ui';
 import type { Attempt } from './attempt';
@@ -12,6 +11,7 @@ import { NotSent, Unanswered } from './InDoubt';
 import { PaymentResult } from './PaymentResult';
 import { PendingPayment } from './PendingPayment';
 import { refreshAfterPayment } from './queries';
+import { Slip } from './Slip';
 import { useT } from './strings';
 import { useFollowedPayment } from './use-followed-payment';
 import { attemptKey, type PaymentFlow } from './use-payment-flow';
@@ -21,7 +21,9 @@ export function Paying({ flow, children }: { flow: PaymentFlow; children: ReactN
   const { attempt } = flow;
   return (
     <>
-      {attempt && <Progress key={attempt.startedAt} flow={flow} attempt={attempt} />}
+      {attempt && (
+        <Progress key={`${attempt.startedAt} ${flow.sentAt}`} flow={flow} attempt={attempt} />
+      )}
       <View style={attempt ? styles.hidden : styles.shown}>{children}</View>
     </>
   );
@@ -29,7 +31,6 @@ export function Paying({ flow, children }: { flow: PaymentFlow; children: ReactN
 
 function Progress({ flow, attempt }: { flow: PaymentFlow; attempt: Attempt }) {
   const t = useT();
-  const format = useFormat();
   const client = useQueryClient();
   const navigation = useAppNavigation();
   const queryKey = attemptKey(attempt);
@@ -95,11 +96,6 @@ function Progress({ flow, attempt }: { flow: PaymentFlow; attempt: Attempt }) {
   }
 
   // Not a receipt at once: it may be weeks old, and must not pass for the bill that is due now.
-  const facts = {
-    amount: format.money(payment.amount),
-    number: payment.policyNumber,
-    when: format.instant(payment.createdAt),
-  };
   return (
     <Screen
       footer={
@@ -109,12 +105,8 @@ function Progress({ flow, attempt }: { flow: PaymentFlow; attempt: Attempt }) {
         </>
       }
     >
-      <Outcome
-        icon={CircleCheck}
-        tone="success"
-        title={t('earlier.title')}
-        message={t('earlier.message', facts)}
-      />
+      <Outcome icon={CircleCheck} tone="success" title={t('earlier.title')} />
+      <Slip payment={payment} />
     </Screen>
   );
 }

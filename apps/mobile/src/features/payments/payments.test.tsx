@@ -108,6 +108,17 @@ describe('one payment, and never two', () => {
     expect(api.sent[1]).toEqual(api.sent[0]);
   });
 
+  test('a second send whose reply is lost no longer says that nothing was charged', async () => {
+    const api = await loseRequestAndRelaunch();
+    api.loses = 'replies';
+    await press('Send it now');
+    await sees('No answer yet');
+    api.loses = null;
+    await press('Try again');
+    await sees('Payment received');
+    expect(api.made.size).toBe(1);
+  });
+
   test('one that was given up and then arrives shuts out the next', async () => {
     const api = await loseRequestAndRelaunch();
     await press('Do not send it');

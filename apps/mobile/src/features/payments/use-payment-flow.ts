@@ -50,6 +50,8 @@ export function usePaymentFlow(accountId: string | null) {
       follow(null);
       throw new WordedError(translate('notStored'));
     });
+    // What was known before this send, such as that it had not arrived, is no longer true.
+    await client.resetQueries({ queryKey: attemptKey(wanted) });
     try {
       client.setQueryData(attemptKey(wanted), await gateway.submit(wanted));
     } catch (error) {
@@ -73,6 +75,8 @@ export function usePaymentFlow(accountId: string | null) {
     /** It was sent from this screen, and not before a relaunch or from another tab. */
     isOwn: attempt !== null && sending.variables === attempt,
     isSending: sending.isPending,
+    /** Each send starts the two minutes of asking afresh. */
+    sentAt: sending.submittedAt,
     /** Why the last payment was not made. */
     error: sending.error,
     pay(details: Parameters<typeof attempts.draft>[0]) {

@@ -79,14 +79,13 @@ export const en = {
     leave: 'Check later',
   },
   challenge: {
-    title: 'Your bank needs to confirm it is you',
+    title: 'Your bank has to check that it is you',
     message: 'Nothing is charged until you do.',
     open: 'Confirm with my bank',
     cancel: 'Cancel this payment',
   },
   earlier: {
     title: 'Your last payment went through',
-    message: 'You paid {{amount}} on policy {{number}} on {{when}}.',
     receipt: 'See the receipt',
   },
   unfinished: {

@@ -93,7 +93,6 @@ export const es: typeof en = {
   },
   earlier: {
     title: 'Su último pago se realizó',
-    message: 'Pagó {{amount}} de la póliza {{number}} el {{when}}.',
     receipt: 'Ver el recibo',
   },
   unfinished: {

@@ -18,11 +18,17 @@ export interface Maker {
   models: ModelRule[];
 }
 
+/** In large chunks, since each one waits its turn on the event loop. */
+async function unpack() {
+  const packed = await readFile(join(paths.data, 'vehicles.tsv.gz'));
+  return promisify(gunzip)(packed, { chunkSize: 4 * 1024 * 1024 });
+}
+
 // Unpacked off the event loop on first use, and kept as bytes: only the line asked for is parsed.
 let table: Buffer | undefined;
 
 export async function makerOf(vin: string): Promise<Maker | undefined> {
-  table ??= await promisify(gunzip)(await readFile(join(paths.data, 'vehicles.tsv.gz')));
+  table ??= await unpack();
 
   // Small makers share a code that ends in 9, and are told apart further along.
   const code = vin[2] === '9' ? vin.slice(0, 3) + vin.slice(11, 14) : vin.slice(0, 3);

@@ -91,7 +91,11 @@ test('settings are kept, and a sign-out reaches every tab', async ({ page, serve
 
   // The first tab has the database, and the second must work without it.
   const secondTab = await context.newPage();
-  await signIn(secondTab, email);
+  await secondTab.goto('/settings');
+  await button(secondTab, 'Sign In').click();
+  await fillSignIn(secondTab, email);
+  await expect(title(secondTab)).toHaveText('Settings');
+  await button(secondTab, 'Back').click();
   await expect(secondTab.getByText(policy.number)).toBeVisible();
   await button(secondTab, 'Settings').click();
   await button(secondTab, 'Sign out').click();

@@ -162,12 +162,16 @@ test('after one user signs out and another signs in, nothing of the first is lef
     (await db.select().from(pushTokens)).some((row) => row.device === device);
   await expect.poll(holds(page, first.policy.number)).toBe(true);
 
+  await button(page, 'Save to device').click();
+  await expect(text(page, 'Saved on this device')).toBeVisible();
+
   await button(page, 'Settings').click();
   await goOffline(page);
   await button(page, 'Sign out').click();
   await look(page, 'sign-out');
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
   await expect(button(page, /Express Pay/)).toBeVisible();
+  await expect(button(page, 'Show saved ID card')).toBeVisible();
   expect(await getsPushes()).toBe(true);
   await goOnline(page);
   await expect.poll(getsPushes).toBe(false);
@@ -176,6 +180,7 @@ test('after one user signs out and another signs in, nothing of the first is lef
   await fillSignIn(page, second.email);
   await expect(text(page, second.policy.number)).toBeVisible();
   await expect.poll(holds(page, second.policy.number)).toBe(true);
+  await expect.poll(holds(page, 'id-cards')).toBe(false);
   const left = (await storageOf(page)) + (await page.content());
   const traces = [
     first.email,

@@ -5,10 +5,10 @@ import { MOST_FAILURES, useUnlockTries } from './biometrics';
 import { BiometricUnlock } from './BiometricUnlock';
 import { PasswordForm } from './PasswordForm';
 import { useT } from './strings';
-import { useDashboardOnceSignedIn } from './use-dashboard';
+import { useMoveOnOnceSignedIn } from './use-move-on';
 
 export function SignInScreen() {
-  useDashboardOnceSignedIn();
+  useMoveOnOnceSignedIn();
   return <SignInPanel />;
 }
 

@@ -154,6 +154,17 @@ test('it waits for a pending payment, and starts afresh if the bill falls during
   expect(await taken(customer)).toEqual(['12000 cancelled', '7000 authorised']);
 });
 
+test('canceling during an outage stops a payment that has not been charged yet', async () => {
+  const customer = await enrolled();
+  await runAfter(10);
+  failOnce(api.context.processor, 'confirmCharge', 'before');
+  await runAfter(10);
+  await (await again(customer)).delete(pathOf(customer));
+  travel({ minutes: 1 });
+  await api.runPeriodic(resolverJob);
+  expect(await taken(customer)).toEqual(['12000 cancelled']);
+});
+
 test('a refusal is told and not tried again, and a closed account ends autopay', async () => {
   const declined = await enrolled({ token: 'test_declined_later' });
   const closed = await enrolled({ token: 'test_bank', method: 'bank' });

@@ -6,7 +6,8 @@ import { WAIT_FOR_PAYER_MS } from '@insurance/domain/payment';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Charge } from '../../adapters/payments';
 import type { Context } from '../../context';
-import { payments } from '../../db/schema/payments';
+import { autopays, payments } from '../../db/schema/payments';
+import { policies } from '../../db/schema/policies';
 import { balanceOf } from '../ledger';
 import { findAuthorisation, processorCustomer } from '../saved-methods';
 import { loadPayment, type PaymentRow } from './payments';
@@ -16,9 +17,19 @@ import { settle } from './settle';
 const hasExpired = ({ source, createdAt }: PaymentRow) =>
   source !== 'autopay' && Date.now() - createdAt.getTime() >= WAIT_FOR_PAYER_MS;
 
-/** An import or a change may have lowered the bill since the payment was written down. */
-async function isStillDue({ db }: Context, { policyId, amount }: PaymentRow) {
-  return amount <= (await balanceOf(db, policyId)).amountDue;
+/** Since the payment was written down, the bill may have fallen or autopay may have been called off. */
+async function isStillWanted(
+  { db }: Context,
+  { policyId, amount, source, authorisationId }: PaymentRow,
+) {
+  if (amount > (await balanceOf(db, policyId)).amountDue) return false;
+  if (source !== 'autopay') return true;
+  const [standing] = await db
+    .select({ authorisationId: autopays.authorisationId })
+    .from(autopays)
+    .innerJoin(policies, eq(policies.id, autopays.policyId))
+    .where(and(eq(autopays.policyId, policyId), eq(policies.status, 'active')));
+  return standing?.authorisationId === authorisationId;
 }
 
 async function cancel(context: Context, payment: PaymentRow, as: 'cancelled' | 'expired') {
@@ -29,7 +40,7 @@ async function cancel(context: Context, payment: PaymentRow, as: 'cancelled' | '
 }
 
 async function confirm(context: Context, payment: PaymentRow, chargeId: string) {
-  if (!(await isStillDue(context, payment))) return cancel(context, payment, 'cancelled');
+  if (!(await isStillWanted(context, payment))) return cancel(context, payment, 'cancelled');
   const isUnattended = payment.source === 'autopay';
   // Autopay debits under the mandate that was given when the account was saved.
   const mandate = isUnattended

@@ -1,4 +1,5 @@
 /** A payment's last step: writing down what the processor said, once. */
+import { isDeepStrictEqual } from 'node:util';
 import { cents } from '@insurance/domain/money';
 import { ledgerEffectOf, stepsTo, type PaymentStage } from '@insurance/domain/payment';
 import { endsMethod } from '@insurance/domain/refusals';
@@ -87,7 +88,13 @@ function followUp({ cipher }: Context, payment: PaymentRow, seen: PaymentRow, ch
   };
 }
 
-export function settle(
+/** Most webhooks tell what is already known, and need no lock to be dismissed. */
+function isOldNews(context: Context, seen: PaymentRow, charge: Charge, found: PaymentStage) {
+  const after = { ...seen, ...followUp(context, seen, seen, charge) };
+  return stepsTo(seen.stage, found).length === 0 && isDeepStrictEqual(after, seen);
+}
+
+export async function settle(
   context: Context,
   seen: PaymentRow,
   charge: Charge,
@@ -97,7 +104,9 @@ export function settle(
   const refusal = 'refusal' in charge ? charge.refusal : null;
   const isIt = eq(payments.id, seen.id);
 
-  return context.db.transaction(async (transaction) => {
+  if (isOldNews(context, seen, charge, found)) return;
+
+  await context.db.transaction(async (transaction) => {
     const policy = await lockPolicy(transaction, seen.policyId);
     let payment = only(await transaction.select().from(payments).where(isIt).for('no key update'));
     // Another process has opened a charge meanwhile, and that one decides.

@@ -19,6 +19,7 @@ export const cardError = (error: object) => new Rejection(402, { type: 'card_err
 /** What a Stripe account holds. */
 export function newAccount() {
   const objects = new Map<string, Record<string, unknown>>();
+  const byKind = new Map<string, Record<string, unknown>[]>();
   const events: object[] = [];
 
   function find(id = '') {
@@ -31,6 +32,8 @@ export function newAccount() {
   function add(prefix: string, object: string, fields: object) {
     const id = newId(prefix);
     objects.set(id, { id, object, created: Math.floor(Date.now() / 1000), ...fields });
+    if (!byKind.has(object)) byKind.set(object, []);
+    byKind.get(object).push(find(id));
     return find(id);
   }
 
@@ -38,7 +41,7 @@ export function newAccount() {
     find,
     add,
     events,
-    all: (kind: string) => [...objects.values()].filter(({ object }) => object === kind),
+    all: (kind: string) => byKind.get(kind) ?? [],
 
     emit(type: string, object: object) {
       events.push({

@@ -73,6 +73,8 @@ export async function startApi({ demo = false, environment = {}, adapters = {} }
   /** Runs queued jobs until none is left. With `early`, also those that are waiting for later. */
   async function runJobs({ early = false } = {}) {
     for (let round = 0; round < 1000; round++) {
+      // PGlite reads the test's clock, which moves in steps, and a job is due only after its time.
+      if (vi.isFakeTimers()) vi.setSystemTime(Date.now() + 1);
       let count = 0;
       for (const worker of workers) {
         count += await context.jobs.runBatch(worker, { ignoreStartAfter: early && round === 0 });

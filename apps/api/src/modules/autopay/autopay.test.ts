@@ -116,7 +116,7 @@ test('a changed amount waits for ten days of notice, and the notice says that th
   travel({ days: 16 });
   await importBills(api, [{ policy: customer.policy, due: '150.00', asOf: new Date() }]);
   await runAfter(0);
-  const [, { body }] = await mailsTo(customer);
+  const { body } = (await mailsTo(customer)).find(({ title }) => title === NOTICE);
   expect(body).toContain(`On ${formatDate(addDays(today, 26), 'en')} we will charge $150.00`);
   expect(body).toContain('after the due date');
   await runAfter(9);

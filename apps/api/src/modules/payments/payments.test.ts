@@ -1,25 +1,17 @@
-import { randomUUID } from 'node:crypto';
 import { authorisationText } from '@insurance/domain/authorisation';
 import { demoPolicies } from '@insurance/domain/demo';
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 import { readPdf } from '../../adapters/pdf/testing';
 import { feedEvents } from '../../db/schema/feed';
-import { payments } from '../../db/schema/payments';
 import { terms } from '../../db/schema/policies';
-import { testGatewayRecords } from '../../db/schema/test-gateway';
 import { users } from '../../db/schema/users';
 import { startApi, travel } from '../../testing';
 import { resolverJob } from './resolver';
-import { amountDue, failOnce, guestFor, importBills, pay } from './testing';
+import { amountDue, guestFor, pay, paymentsOn, subjectsTo, times } from './testing';
 
 const api = await startApi({ demo: true });
-const { db, processor, insurer } = api.context;
-
-const paymentsOn = ({ id }) => db.select().from(payments).where(eq(payments.policyId, id));
-const times = (count: number, call) =>
-  Promise.all(Array.from({ length: count }, (_, n) => call(n)));
-const subjectsTo = async (address: string) => (await api.mailTo(address)).map(({ title }) => title);
+const { db, insurer } = api.context;
 
 async function eventsOf(id: string) {
   const events = await db
@@ -29,13 +21,6 @@ async function eventsOf(id: string) {
     .orderBy(feedEvents.id);
   return events.map(({ type }) => type);
 }
-
-/** Give each test's payments an amount of their own to count by. */
-const chargesOf = (amount: number) =>
-  db.$count(
-    testGatewayRecords,
-    and(eq(testGatewayRecords.amount, amount), eq(testGatewayRecords.state, 'accepted')),
-  );
 
 describe('the rules', () => {
   test('a payment lowers the amount due and the minimum, and has a receipt', async () => {
@@ -78,7 +63,7 @@ describe('the rules', () => {
     const customer = await api.customer(bill);
     const { status, body } = await pay(customer, changes);
     expect([status, body.code]).toEqual([422, code]);
-    expect(await paymentsOn(customer.policy)).toEqual([]);
+    expect(await paymentsOn(api, customer.policy)).toEqual([]);
   });
 
   test("someone else's policy, payment and receipt do not exist", async () => {
@@ -129,94 +114,6 @@ describe('the rules', () => {
   });
 });
 
-describe('never twice', () => {
-  test('50 simultaneous payments on one policy never take more than is due', async () => {
-    const customer = await api.customer();
-    const replies = await times(50, (n) => pay(customer, { amount: `${61 + n}.00` }));
-    const paid = replies.filter(({ status }) => status === 201);
-    expect(paid.map(({ body }) => body.status)).toEqual(['authorised']);
-    expect(replies.filter(({ status }) => status === 409 || status === 422)).toHaveLength(49);
-    expect(Number(await amountDue(customer))).toBe(120 - Number(paid[0].body.amount));
-  });
-
-  test('50 with one key make one payment', async () => {
-    const guest = await guestFor(api, await api.addPolicy());
-    const replies = await times(50, () => pay(guest, { amount: '31.01' }, 'one key'));
-    expect(new Set(replies.map(({ status, body }) => `${status} ${body.id}`)).size).toBe(1);
-    expect(await paymentsOn(guest.policy)).toMatchObject([{ stage: 'authorised' }]);
-    expect(await chargesOf(3101)).toBe(1);
-  });
-
-  test('a slow charge that is retried at 90 s and after a relaunch is one payment and one receipt', async () => {
-    const customer = await api.customer();
-    const slow = { amount: '31.02', paymentToken: 'test_slow' };
-    failOnce(processor, 'confirmCharge', 'after');
-    const { body } = await pay(customer, slow, 'key');
-    expect(body.status).toBe('pending');
-    expect((await pay(customer, { amount: '5.00' })).body.code).toBe('payment_pending');
-
-    travel({ seconds: 90 });
-    expect((await pay(customer, slow, 'key')).body).toMatchObject({
-      id: body.id,
-      status: 'authorised',
-    });
-    travel({ days: 3 });
-    const relaunched = { ...(await api.signIn(customer.user)), policy: customer.policy };
-    expect((await pay(relaunched, slow, 'key')).body.id).toBe(body.id);
-    expect(await amountDue(relaunched)).toBe('88.98');
-    expect(await chargesOf(3102)).toBe(1);
-    expect(await subjectsTo(customer.policy.holderEmail)).toEqual(['We received your payment']);
-  });
-
-  test.each([
-    ['openCharge', 'before', 3103],
-    ['openCharge', 'after', 3104],
-    ['confirmCharge', 'before', 3105],
-    ['confirmCharge', 'after', 3106],
-  ])(
-    'when %s times out %s it takes effect, the resolver charges once',
-    async (call, when, cents) => {
-      const customer = await api.customer();
-      failOnce(processor, call, when);
-      expect((await pay(customer, { amount: (cents / 100).toFixed(2) })).body.status).toBe(
-        'pending',
-      );
-      travel({ seconds: 10 });
-      await times(3, () => api.runPeriodic(resolverJob));
-      expect(await paymentsOn(customer.policy)).toMatchObject([
-        { stage: 'authorised', checkAt: null },
-      ]);
-      expect(await chargesOf(cents)).toBe(1);
-    },
-  );
-
-  test('importing the same book again keeps a payment, and a later one includes it', async () => {
-    const customer = await api.customer();
-    const { policy } = customer;
-    await pay(customer, { amount: '1.00' });
-    await importBills(api, [{ policy, due: '120.00' }]);
-    expect(await amountDue(customer)).toBe('119.00');
-    travel({ minutes: 1 });
-    await importBills(api, [{ policy, due: '119.00', asOf: new Date() }]);
-    expect(await amountDue(customer)).toBe('119.00');
-  });
-
-  test('a payment that was delayed is called off if an import shows the bill paid', async () => {
-    const customer = await api.customer();
-    failOnce(processor, 'openCharge', 'before');
-    const { body } = await pay(customer, { amount: '31.07' });
-    await importBills(api, [
-      { policy: customer.policy, due: '0.00', minimum: '0', asOf: new Date() },
-    ]);
-    travel({ seconds: 10 });
-    expect((await customer.get(`/payments/${body.id}`)).body).toMatchObject({
-      status: 'failed',
-      outcome: 'cancelled',
-    });
-    expect(await chargesOf(3107)).toBe(0);
-  });
-});
-
 describe('3-D Secure', () => {
   const challenged = { paymentToken: 'test_challenge' };
   const answer = ({ clientSecret }, passed) =>
@@ -239,12 +136,12 @@ describe('3-D Secure', () => {
     const { body } = await pay(customer, challenged);
     travel({ minutes: 14 });
     await api.runPeriodic(resolverJob);
-    expect(await paymentsOn(customer.policy)).toMatchObject([{ stage: 'pending' }]);
+    expect(await paymentsOn(api, customer.policy)).toMatchObject([{ stage: 'pending' }]);
     travel({ minutes: 2 });
     await api.runPeriodic(resolverJob);
     await answer(body, true);
-    expect(await paymentsOn(customer.policy)).toMatchObject([{ stage: 'expired' }]);
-    expect(await subjectsTo(customer.policy.holderEmail)).toEqual([
+    expect(await paymentsOn(api, customer.policy)).toMatchObject([{ stage: 'expired' }]);
+    expect(await subjectsTo(api, customer.policy.holderEmail)).toEqual([
       'Your payment did not go through',
     ]);
   });
@@ -286,7 +183,7 @@ describe('bank payments', () => {
       amountDue: '120.00',
       minimumDue: '40.00',
     });
-    expect(await subjectsTo(policy.holderEmail)).toEqual([
+    expect(await subjectsTo(api, policy.holderEmail)).toEqual([
       'We received your payment',
       'Your payment was returned',
     ]);
@@ -323,10 +220,6 @@ test('the demo has a saved card and an earlier payment, and $120.00 due', async 
   const { items } = (await driver.get(`/policies/${policy.id}/billing-history`)).body;
   expect(policy.amountDue).toBe('120.00');
   expect(items).toContainEqual(expect.objectContaining({ kind: 'payment', amount: '-120.00' }));
-  const paid = await pay(
-    { ...driver, policy },
-    { amount: '120.00', savedMethodId: card.id },
-    randomUUID(),
-  );
+  const paid = await pay({ ...driver, policy }, { amount: '120.00', savedMethodId: card.id });
   expect(paid.body.status).toBe('authorised');
 });

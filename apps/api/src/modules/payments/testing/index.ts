@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { eq } from 'drizzle-orm';
 import type { Processor } from '../../../adapters/payments';
+import { payments } from '../../../db/schema/payments';
 import type { TestApi, TestClient } from '../../../testing';
 import { importFile } from '../../imports';
 
@@ -8,6 +10,18 @@ export function pay(payer, changes = {}, key: string = randomUUID()) {
   const token = 'savedMethodId' in changes ? {} : { paymentToken: 'test_approved' };
   const body = { policyId: payer.policy.id, amount: '50.00', method: 'card', ...token, ...changes };
   return payer.post('/payments', body, { key });
+}
+
+export function times(count: number, call: (n: number) => Promise<unknown>) {
+  return Promise.all(Array.from({ length: count }, (_, n) => call(n)));
+}
+
+export function paymentsOn({ db }: TestApi, { id }) {
+  return db.select().from(payments).where(eq(payments.policyId, id));
+}
+
+export async function subjectsTo(api: TestApi, address: string) {
+  return (await api.mailTo(address)).map(({ title }) => title);
 }
 
 export async function amountDue(customer): Promise<string> {

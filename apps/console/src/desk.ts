@@ -10,6 +10,6 @@ export interface Desk {
   /** Its place in the menu. */
   order: number;
   only?: 'admin' | 'demo';
-  /** Loaded with `lazy`. It may hold `<Routes>` of its own. */
+  /** As a rule loaded with `lazy`. It may hold `<Routes>` of its own. */
   Page: ComponentType;
 }

@@ -1,20 +1,12 @@
 import { Anchor, Box, Button, Flex, NavLink, Stack, Text } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { LogOut } from 'lucide-react';
-import { Suspense } from 'react';
-import {
-  NavLink as RouterLink,
-  Navigate,
-  Route,
-  Routes,
-  useLocation,
-  useNavigate,
-} from 'react-router';
+import { NavLink as RouterLink, useNavigate } from 'react-router';
 import { api, unwrap, useAction, type Schemas } from '../services';
 import { setSession } from '../services/session';
-import { Empty, Loading, Page, showName, Sign, useShortcuts } from '../ui';
-import { CrashGuard } from './CrashGuard';
+import { showName, Sign, useShortcuts } from '../ui';
 import { desksFor } from './desks';
+import { OpenDesk } from './OpenDesk';
 import { Shortcuts } from './Shortcuts';
 
 async function signOut() {
@@ -27,7 +19,6 @@ async function signOut() {
 export function Frame({ user }: { user: Schemas['User'] }) {
   const desks = desksFor(user);
   const navigate = useNavigate();
-  const { pathname } = useLocation();
   const leaving = useAction(signOut);
   useShortcuts(
     desks.slice(0, 9).map(({ path }, place) => [`${place + 1}`, () => void navigate(`/${path}`)]),
@@ -89,26 +80,8 @@ export function Frame({ user }: { user: Schemas['User'] }) {
       </Stack>
 
       <Box component="main" id="content" flex={1} miw={0} p={{ base: 'sm', sm: 'lg' }}>
-        <CrashGuard key={pathname.split('/')[1]}>
-          <Suspense fallback={<Loading />}>
-            <Routes>
-              <Route index element={<Navigate to={`/${desks[0]?.path}`} replace />} />
-              {desks.map((desk) => (
-                <Route key={desk.path} path={`${desk.path}/*`} element={<desk.Page />} />
-              ))}
-              <Route path="*" element={<NoSuchPage />} />
-            </Routes>
-          </Suspense>
-        </CrashGuard>
+        <OpenDesk desks={desks} />
       </Box>
     </Flex>
-  );
-}
-
-function NoSuchPage() {
-  return (
-    <Page title="No such page">
-      <Empty>This page does not exist, or is for admins only. Pick a desk from the menu.</Empty>
-    </Page>
   );
 }

@@ -18,7 +18,7 @@ export function Sign() {
 export function Entrance({ title, children }: { title: string; children: ReactNode }) {
   useDocumentTitle(`${title} · ${deployment.insurer.name} console`);
   return (
-    <Stack component="main" maw={420} mx="auto" p="md" pt="10vh">
+    <Stack component="main" className="entrance" maw={420} mx="auto" p="md" pt="10vh">
       <Sign />
       <Stack className="plate" p="lg">
         <Title>{title}</Title>

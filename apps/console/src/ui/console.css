@@ -28,6 +28,11 @@ h1:focus {
   outline-offset: -5px;
 }
 
+/* A dialog is drawn outside the page that waits behind the sign-in, and must hide with it. */
+body:has(.entrance) [data-portal] {
+  display: none;
+}
+
 .skip-link:not(:focus) {
   position: absolute;
   clip-path: inset(50%);

@@ -1,3 +1,4 @@
+import { subtle } from 'node:crypto';
 import multipart from '@fastify/multipart';
 import { LARGEST_PHOTO_BYTES } from '@insurance/domain/claim';
 import type { FastifyRequest } from 'fastify';
@@ -53,7 +54,9 @@ export async function photoRoutes(api: Api, context: Context) {
     async (request, reply) => {
       const claim = await claimFor(db, request.caller, request.params.id);
       const bytes = await readPhoto(request);
-      const attempt = attemptOf(request, bytes);
+      // Hashed off the event loop, where ten photos at once would hold everyone else up.
+      const digest = await subtle.digest('SHA-256', bytes);
+      const attempt = attemptOf(request, new Uint8Array(digest));
       let id = await madeEarlier(db, attempt);
       if (!id) {
         await spendTry(db, request, 'photo');

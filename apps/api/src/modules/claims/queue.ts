@@ -16,7 +16,7 @@ import {
   type ClaimRow,
 } from './claims';
 import { claimDetailSchema, claimSchema } from './schemas';
-import { matchesSearch } from './search';
+import { searchFor } from './search';
 
 const MOST_RELATED = 20;
 
@@ -83,11 +83,12 @@ export async function listQueue(db: Database, caller: Caller, query: z.infer<typ
     new: sql`${claims.status} = 'reported'`,
     all: undefined,
   };
+  const search = query.q ? await searchFor(db, query.q) : undefined;
   const page = query.view === 'all' ? newestFirst(claims, query) : mostUrgentFirst(query);
   const rows = await db
     .select()
     .from(claims)
-    .where(and(views[query.view], query.q ? matchesSearch(query.q) : undefined, page.where))
+    .where(and(views[query.view], search, page.where))
     .orderBy(...page.orderBy)
     .limit(page.limit);
   const { items, nextCursor } = page.toPage(rows);

@@ -2,7 +2,7 @@ import { Route, Routes } from 'react-router';
 import { ClaimPage } from './ClaimPage';
 import { QueuePage } from './QueuePage';
 
-export default function ClaimsDesk() {
+export function ClaimsDesk() {
   return (
     <Routes>
       <Route index element={<QueuePage />} />

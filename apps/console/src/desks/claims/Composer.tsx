@@ -1,6 +1,6 @@
 import { LONGEST_MESSAGE } from '@insurance/domain/claim';
 import { Button, Group, Stack, Textarea } from '@mantine/core';
-import { getHotkeyHandler, useSessionStorage } from '@mantine/hooks';
+import { useSessionStorage } from '@mantine/hooks';
 import { useRef, useState, type ReactNode } from 'react';
 import { api, unwrap, useAction, useUser } from '../../services';
 import { Choice, ProblemAlert, useShortcuts } from '../../ui';
@@ -54,7 +54,9 @@ export function Composer({ claimId, children }: { claimId: string; children: Rea
         readOnly={writing.isPending}
         value={drafts[kind]}
         onChange={({ target }) => setDrafts({ ...drafts, [kind]: target.value })}
-        onKeyDown={getHotkeyHandler([['mod+Enter', send]])}
+        onKeyDown={({ key, ctrlKey, metaKey }) => {
+          if (key === 'Enter' && (ctrlKey || metaKey)) send();
+        }}
       />
       <ProblemAlert error={writing.error} />
       <Group gap="xs">

@@ -83,12 +83,23 @@ test('Android asks for what it uses and no more, takes links, and stays out of b
   expect(read('android/app/src/main/res/values/strings.xml')).toContain('>Example Mutual<');
 });
 
+test('both release builds keep the debugging tables out of the bundle, in a source map', () => {
+  expect(read('ios/ExampleMutual.xcodeproj/project.pbxproj')).toContain(
+    'SOURCEMAP_FILE = "$(SRCROOT)/main.jsbundle.map"',
+  );
+  // Android does so unless these flags are set.
+  expect(read('android/app/build.gradle')).not.toMatch(/^\s*hermesFlags/m);
+});
+
 test('both phones get a Hermes bundle of under 5 MB', async () => {
-  await expo(`export --platform ios --platform android --output-dir ${bundles}`);
+  await expo(`export --platform ios --platform android --source-maps --output-dir ${bundles}`);
   for (const platform of ['ios', 'android']) {
     const folder = join(bundles, '_expo/static/js', platform);
-    const [bundle] = readdirSync(folder);
+    const [bundle, map] = readdirSync(folder).map((file) => join(folder, file));
     expect(bundle).toMatch(/\.hbc$/);
-    expect(statSync(join(folder, bundle)).size, platform).toBeLessThan(5_000_000);
+    expect(statSync(bundle).size, platform).toBeLessThan(5_000_000);
+
+    const { sources } = JSON.parse(readFileSync(map, 'utf8'));
+    expect(sources.filter((file) => file.includes('/react-hook-form/'))).toHaveLength(1);
   }
 });

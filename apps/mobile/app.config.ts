@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withXcodeProject } from 'expo/config-plugins';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -126,4 +127,15 @@ const config: ExpoConfig = {
   extra: { apiOrigin: api.origin, insurer, eas: { projectId: env.EAS_PROJECT_ID } },
 };
 
-export default config;
+/**
+ * Asked for a source map, Hermes moves its debugging tables there, which takes a quarter off the
+ * bundle. Android's release build asks by itself.
+ */
+export default withXcodeProject(config, (project) => {
+  project.modResults.addBuildProperty(
+    'SOURCEMAP_FILE',
+    '"$(SRCROOT)/main.jsbundle.map"',
+    'Release',
+  );
+  return project;
+});

@@ -131,4 +131,5 @@ test('a quote that was replaced is shown afresh, not accepted unseen', async () 
   await press('Accept quote');
   await press('Accept');
   await screen.findByText('Your policy is updated');
+  await screen.findByText('$120.00');
 });

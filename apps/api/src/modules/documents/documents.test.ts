@@ -146,4 +146,9 @@ test('paperless needs an email and consent, records it, and then sends notices i
     { agreed: false },
     { agreed: true, version: '1', userId: me.user.id, deliveryEmail: 'me@example.com' },
   ]);
+
+  // Only a real withdrawal is free of the limit.
+  let reply;
+  for (let n = 0; n < 30; n++) reply = await set({ paperless: false, deliveryEmail: `${n}@example.com` });
+  expect(reply.code).toBe('rate_limited');
 });

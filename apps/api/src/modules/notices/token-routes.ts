@@ -1,15 +1,28 @@
-import { and, eq, ne } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
+import type { Transaction } from '../../db/connection';
 import { pushTokens } from '../../db/schema/notices';
+import { sessions } from '../../db/schema/users';
 import type { Api } from '../../http/api';
-import { deviceOf, languageOf } from '../../http/caller';
+import { deviceOf, languageOf, type Customer } from '../../http/caller';
 import { addressOf, spend, type Limit } from '../../http/limits';
+import { Problem } from '../../http/problem';
 import { noContent } from '../../http/wire';
 
 const byAddress: Limit = { name: 'push-token-address', tries: 1000, minutes: 60 };
 
 const expoPushToken = z.string().regex(/^Expo(nent)?PushToken\[[\w-]{1,200}\]$/);
+
+/** Ending a session stops the pushes to its own device, so it may register no other. */
+async function tieToDevice(transaction: Transaction, { sessionId }: Customer, device: string) {
+  const [session] = await transaction
+    .update(sessions)
+    .set({ device: sql`coalesce(${sessions.device}, ${device})` })
+    .where(eq(sessions.id, sessionId))
+    .returning({ device: sessions.device });
+  if (session?.device !== device) throw new Problem('forbidden');
+}
 
 export function pushTokenRoutes(api: Api, { db }: Context) {
   api.put(
@@ -34,6 +47,7 @@ export function pushTokenRoutes(api: Api, { db }: Context) {
       const account = caller.kind === 'customer' && { userId: caller.userId };
       const values = { token, language: languageOf(request), ...account };
       await db.transaction(async (transaction) => {
+        if (caller.kind === 'customer') await tieToDevice(transaction, caller, device);
         // A reinstalled app has a new device id, and may have its old token.
         await transaction
           .delete(pushTokens)

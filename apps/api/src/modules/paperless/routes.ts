@@ -44,9 +44,10 @@ export function paperlessRoutes(api: Api, context: Context) {
     },
     async (request) => {
       const customer = customerOf(request);
-      const { id } = await ownPolicy(db, customer, request.params.id);
+      const { id, paperless } = await ownPolicy(db, customer, request.params.id);
       // Anything else can send mail to an address of the caller's choosing. Withdrawing is a right.
-      if (request.body.paperless !== false) await spend(db, choosing, customer.userId);
+      const withdraws = paperless && request.body.paperless === false;
+      if (!withdraws) await spend(db, choosing, customer.userId);
       const policy = await setPreferences(context, customer, id, request.body, languageOf(request));
       return describePolicy(db, policy);
     },

@@ -12,8 +12,8 @@ import { noContent, recordId } from '../../http/wire';
 import { audit } from '../audit';
 import { checkSecondFactor } from './authenticator';
 import { deviceName, sessionSchema } from './schemas';
-import { hasRefreshToken, refreshSession, startSession } from './sessions';
-import { checkPassword } from './sign-in';
+import { hasRefreshToken, refreshSession } from './sessions';
+import { checkPassword, startPasswordSession } from './sign-in';
 import { endOnDevice, endSessions } from './sign-out';
 
 const refreshToken = z.string().max(200);
@@ -45,12 +45,12 @@ export function sessionRoutes(api: Api, context: Context) {
         address: addressOf(request),
         device,
       });
-      if (user.role === 'customer') return startSession(db, user, { device, ...options });
+      if (user.role === 'customer') return startPasswordSession(db, user, { device, ...options });
 
       await checkSecondFactor(context, user.id, code);
       await audit(db, { userId: user.id, name: user.name }, 'staff.signed_in', user.id);
       // Never for 90 days, which would get around the code.
-      return startSession(db, user, { device, deviceName: options.deviceName });
+      return startPasswordSession(db, user, { device, deviceName: options.deviceName });
     },
   );
 

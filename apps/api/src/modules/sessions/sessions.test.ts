@@ -4,6 +4,7 @@ import { pushTokens } from '../../db/schema/notices';
 import { sessions } from '../../db/schema/users';
 import { hashOf } from '../../http/caller';
 import { startApi, testPassword, travel, type TestClient } from '../../testing';
+import { checkPassword, startPasswordSession } from './sign-in';
 import { sweepJob } from './sweep';
 
 const api = await startApi();
@@ -24,6 +25,16 @@ async function registerPush({ deviceId, user }) {
 }
 
 describe('sign-in', () => {
+  test('gives no session for a password that was replaced while it was being checked', async () => {
+    const customer = await api.customer();
+    const checked = await checkPassword(api.db, customer.user.email, testPassword, customer);
+    const change = { currentPassword: testPassword, password: 'otter lantern gravel nine' };
+    await customer.put('/me/password', change);
+
+    const late = startPasswordSession(api.db, checked, {});
+    await expect(late).rejects.toMatchObject({ code: 'wrong_credentials' });
+  });
+
   test('takes an email as typed, and stores neither token nor password', async () => {
     const { user } = await api.customer();
     const { body } = await signIn(api.visitor(), `  ${user.email.toUpperCase()} `);
@@ -145,6 +156,19 @@ describe('sign-out', () => {
       expect(await statusWith(elsewhere.token)).toBe(200);
     },
   );
+
+  test('leaves no pushes behind on a device that the sign-in did not name', async () => {
+    const { user } = await api.customer();
+    const credentials = { email: user.email, password: testPassword };
+    const headers = { 'x-device-id': undefined };
+    const { accessToken } = (await api.visitor().post('/auth/sign-in', credentials, { headers })).body;
+    const [phone, other] = [api.visitor().withToken(accessToken), api.visitor().withToken(accessToken)];
+
+    expect((await phone.put('/push-token', { token: 'ExpoPushToken[one]' })).status).toBe(204);
+    expect((await other.put('/push-token', { token: 'ExpoPushToken[two]' })).status).toBe(403);
+    await phone.post('/auth/sign-out');
+    expect(await api.db.$count(pushTokens, eq(pushTokens.userId, user.id))).toBe(0);
+  });
 
   test('a session id works only from its device, and spares a later sign-in there', async () => {
     const customer = await api.customer();

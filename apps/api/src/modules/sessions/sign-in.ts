@@ -4,6 +4,7 @@ import { sessions, users } from '../../db/schema/users';
 import { refund, spend, type Limit } from '../../http/limits';
 import { Problem } from '../../http/problem';
 import { passwordMatches } from './passwords';
+import { startSession } from './sessions';
 
 const byAddress: Limit = { name: 'sign-in-address', tries: 200, minutes: 15 };
 const byEmailAndAddress: Limit = { name: 'sign-in', tries: 10, minutes: 15 };
@@ -43,3 +44,18 @@ export async function checkPassword(db: Database, email: string, password: strin
   for (const [limit, subject] of limits) await refund(db, limit, subject);
   return user;
 }
+
+/**
+ * A password takes a while to check, and a reset may end the account's sessions meanwhile. Without
+ * this lock, a thief who kept signing in with the old password would keep one of them.
+ */
+export const startPasswordSession: typeof startSession = (db, user, from) =>
+  db.transaction(async (transaction) => {
+    const [unchanged] = await transaction
+      .select({ id: users.id })
+      .from(users)
+      .where(and(eq(users.id, user.id), eq(users.passwordHash, user.passwordHash)))
+      .for('share');
+    if (!unchanged) throw new Problem('wrong_credentials');
+    return startSession(transaction, user, from);
+  });

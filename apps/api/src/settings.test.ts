@@ -26,6 +26,12 @@ test('production names everything that is missing or wrong, at once', () => {
   }
 });
 
+test("a roadside partner's key is long, and is not the insurer's own", () => {
+  const key = 'k'.repeat(32);
+  expect(() => readSettings({ ROADSIDE_API_KEY: 'short' })).toThrow('ROADSIDE_API_KEY');
+  expect(() => readSettings({ ROADSIDE_API_KEY: key, INTEGRATION_API_KEY: key })).toThrow('differ');
+});
+
 test('the demo refuses a live Stripe key, since its sign-ins are public', () => {
   expect(() => readSettings({ STRIPE_SECRET_KEY: 'sk_live_made_up' })).toThrow('STRIPE_SECRET_KEY');
 });

@@ -23,6 +23,7 @@ const environmentSchema = z.object({
   DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(10),
   INSURER_FILE: z.string().optional(),
   INTEGRATION_API_KEY: z.string().optional(),
+  ROADSIDE_API_KEY: z.string().min(32).optional(),
   ENCRYPTION_KEY: z.string().min(32).optional(),
 
   FILES_DIR: z.string().optional(),
@@ -74,6 +75,9 @@ export function readSettings(environment: Environment): Settings {
     ...(parsed.error?.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`) ?? []),
     ...insurer.faults,
   ];
+  if (given.ROADSIDE_API_KEY && given.ROADSIDE_API_KEY === given.INTEGRATION_API_KEY) {
+    faults.push('ROADSIDE_API_KEY: must differ from INTEGRATION_API_KEY, which opens far more');
+  }
   if (!parsed.data || !insurer.data || faults.length > 0) {
     throw new StartupError(['The settings need attention:', ...faults].join('\n  '));
   }

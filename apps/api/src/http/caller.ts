@@ -14,7 +14,9 @@ interface SignedIn {
 export type Customer = SignedIn & { kind: 'customer'; customerId: string };
 export type Staff = SignedIn & { kind: 'handler' | 'admin' };
 export type Guest = { kind: 'guest'; scope: GuestScope; recordIds: string[] };
-export type Caller = Customer | Staff | Guest | { kind: 'integration' } | { kind: 'visitor' };
+/** The insurer's own systems, or the firm that sends its tow trucks. */
+type KeyHolder = { kind: 'integration' } | { kind: 'roadside' };
+export type Caller = Customer | Staff | Guest | KeyHolder | { kind: 'visitor' };
 
 declare module 'fastify' {
   interface FastifyRequest {

@@ -22,6 +22,8 @@ function maySee(caller: Caller, claim: ClaimRow): boolean {
     case 'admin':
     case 'integration':
       return true;
+    case 'roadside':
+      return false;
   }
 }
 

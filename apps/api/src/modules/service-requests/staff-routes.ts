@@ -9,7 +9,7 @@ import { listQueue, queueQuery } from './queue';
 import { requestForStaff } from './requests';
 import { staffServiceRequestSchema } from './schemas';
 
-const access: Access = ['handler', 'integration'];
+const access: Access = ['handler', 'integration', 'roadside'];
 const oneRequest = { params: idParams, response: { 200: staffServiceRequestSchema } };
 
 export function dispatchRoutes(api: Api, context: Context) {

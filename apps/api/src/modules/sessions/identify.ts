@@ -16,8 +16,9 @@ const ACTIVITY_STEP_MS = 10_000;
 const isBackground = (request: FastifyRequest) => 'x-background' in request.headers;
 
 /** Finds who sent a request. Nothing is cached, so a sign-out holds at once in every process. */
-export function callerIdentifier({ db, integrationKey }: Context) {
+export function callerIdentifier({ db, integrationKey, settings }: Context) {
   const integrationHash = hashOf(integrationKey);
+  const roadsideHash = settings.ROADSIDE_API_KEY && hashOf(settings.ROADSIDE_API_KEY);
   const sessionByToken = db
     .select({
       sessionId: sessions.id,
@@ -52,6 +53,7 @@ export function callerIdentifier({ db, integrationKey }: Context) {
     const token = bearerOf(request) ?? '';
     const hash = hashOf(token);
     if (hash === integrationHash) return { kind: 'integration' };
+    if (hash === roadsideHash) return { kind: 'roadside' };
 
     const caller = token.startsWith(tokenPrefixes.guest)
       ? await findGuest(db, token)

@@ -149,6 +149,7 @@ test('paperless needs an email and consent, records it, and then sends notices i
 
   // Only a real withdrawal is free of the limit.
   let reply;
-  for (let n = 0; n < 30; n++) reply = await set({ paperless: false, deliveryEmail: `${n}@example.com` });
+  for (let n = 0; n < 30; n++)
+    reply = await set({ paperless: false, deliveryEmail: `${n}@example.com` });
   expect(reply.code).toBe('rate_limited');
 });

@@ -161,8 +161,12 @@ describe('sign-out', () => {
     const { user } = await api.customer();
     const credentials = { email: user.email, password: testPassword };
     const headers = { 'x-device-id': undefined };
-    const { accessToken } = (await api.visitor().post('/auth/sign-in', credentials, { headers })).body;
-    const [phone, other] = [api.visitor().withToken(accessToken), api.visitor().withToken(accessToken)];
+    const { accessToken } = (await api.visitor().post('/auth/sign-in', credentials, { headers }))
+      .body;
+    const [phone, other] = [
+      api.visitor().withToken(accessToken),
+      api.visitor().withToken(accessToken),
+    ];
 
     expect((await phone.put('/push-token', { token: 'ExpoPushToken[one]' })).status).toBe(204);
     expect((await other.put('/push-token', { token: 'ExpoPushToken[two]' })).status).toBe(403);

@@ -2,8 +2,9 @@ import { readFile } from 'node:fs/promises';
 import { dateIn } from '@insurance/domain/dates';
 import { formatExpiry } from '@insurance/domain/instrument';
 import type { Page } from '@playwright/test';
-import { sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { pino } from 'pino';
+import { payments } from '../apps/api/src/db/schema/payments';
 import { desk, expect, look, test } from './support';
 import { button, field, signIn, title } from './support/app';
 import { signInToConsole } from './support/console';
@@ -184,7 +185,7 @@ test('saved methods, autopay, paying in three taps, and a refund', async ({
   await expect(title(page)).toHaveText('Receipt');
   const reference = await shown(page, /^PAY-/).innerText();
 
-  await test.step('the billing desk finds, exports and refunds it', async () => {
+  await test.step('the billing desk finds, exports, refunds and reviews it', async () => {
     const admin = await newDevice(desk);
     await signInToConsole(admin, '/billing', 'admin');
     await admin.getByRole('searchbox').fill(policy.number);
@@ -201,7 +202,17 @@ test('saved methods, autopay, paying in three taps, and a refund', async ({
     await button(admin, 'Refund $120.00').click();
     await expect(admin.getByRole('dialog')).toBeHidden();
     await expect(shown(admin, 'Refunded')).toBeVisible();
-    await look(admin, 'billing-payment');
+
+    const { db } = server.context;
+    await db.update(payments).set({ needsReview: true }).where(eq(payments.reference, reference));
+    await admin.goto('/console/billing?view=stuck');
+    await admin.getByRole('link', { name: reference }).click();
+    await expect(shown(admin, 'Why it is stuck')).toBeVisible();
+    await look(admin, 'billing-stuck');
+    await button(admin, 'Mark reviewed').click();
+    await admin.getByLabel('Reason').fill('Matches the statement');
+    await admin.getByRole('dialog').getByRole('button', { name: 'Mark reviewed' }).click();
+    await expect(shown(admin, 'Why it is stuck')).toBeHidden();
   });
 
   await page.goto(`/policies/${policy.id}/billing`);

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { testGatewayRecords } from '../../db/schema/test-gateway';
@@ -39,6 +40,19 @@ test('50 with one key make one payment', async () => {
   expect(new Set(replies.map(({ status, body }) => `${status} ${body.id}`)).size).toBe(1);
   expect(await paymentsOn(api, guest.policy)).toMatchObject([{ stage: 'authorised' }]);
   expect(await chargesOf(3101)).toBe(1);
+});
+
+test('asking what a key made makes nothing, and leaves the key free', async () => {
+  const customer = await api.customer();
+  const order = { amount: '50.00', method: 'card', paymentToken: 'test_approved' };
+  const body = { ...order, policyId: customer.policy.id };
+  const key = randomUUID();
+  const ask = () => customer.post('/payments', body, { key, headers: { 'X-Repeat-Only': '1' } });
+
+  expect((await ask()).status).toBe(404);
+  expect(await paymentsOn(api, customer.policy)).toEqual([]);
+  const paid = await customer.post('/payments', body, { key });
+  expect((await ask()).body).toMatchObject({ id: paid.body.id, status: 'authorised' });
 });
 
 test('a slow charge that is retried at 90 s and after a relaunch is one payment and one receipt', async () => {

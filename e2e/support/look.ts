@@ -1,6 +1,6 @@
 import { join } from 'node:path';
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import axe from 'axe-core';
 
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 const SMALL_PHONE = { width: 320, height: 568 };
@@ -16,11 +16,14 @@ function settle(page: Page) {
   });
 }
 
-async function violations(axe: AxeBuilder) {
-  const results = await axe.setLegacyMode().analyze();
-  return results.violations.flatMap(({ id, nodes }) =>
-    nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`),
-  );
+async function violations(page: Page, runOnly: string[]) {
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  return page.evaluate(async (runOnly) => {
+    const results = await window.axe.run({ runOnly, resultTypes: ['violations'] });
+    return results.violations.flatMap(({ id, nodes }) =>
+      nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`),
+    );
+  }, runOnly);
 }
 
 /** Holds what is on screen to WCAG 2.2 AA in both themes. With `SCREENSHOTS` set, also saves it there. */
@@ -32,12 +35,9 @@ export async function look(page: Page, name: string) {
     await page.emulateMedia({ colorScheme });
     await settle(page);
     // Only colours differ between the themes.
-    const axe = () =>
-      colorScheme === 'dark'
-        ? new AxeBuilder({ page }).withRules(['color-contrast', 'link-in-text-block'])
-        : new AxeBuilder({ page }).withTags(WCAG_22_AA);
+    const rules = colorScheme === 'dark' ? ['color-contrast', 'link-in-text-block'] : WCAG_22_AA;
     await expect
-      .poll(() => violations(axe()), { message: `${name}, ${colorScheme}`, timeout: 15_000 })
+      .poll(() => violations(page, rules), { message: `${name}, ${colorScheme}`, timeout: 15_000 })
       .toEqual([]);
     if (folder) await page.screenshot({ path: join(folder, `${name}-${colorScheme}.png`) });
   }

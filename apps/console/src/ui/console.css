@@ -77,8 +77,18 @@ body:has(.entrance) [data-portal] {
 }
 
 .rows {
+  width: 100%;
+  border-collapse: collapse;
   font-variant-numeric: tabular-nums;
 
+  th,
+  td {
+    padding: 7px 12px;
+    text-align: left;
+  }
+  tbody tr {
+    border-top: 1px solid var(--line);
+  }
   th {
     color: var(--muted);
     font-size: var(--mantine-font-size-xs);
@@ -92,6 +102,25 @@ body:has(.entrance) [data-portal] {
   }
   tr:has(.row-link):is(:hover, :focus-within) {
     background: var(--mantine-color-brand-light);
+  }
+}
+
+.marks {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 4px;
+}
+
+.two-lines > * {
+  display: block;
+  max-width: 190px;
+  overflow: hidden;
+  text-overflow: ellipsis;
+  white-space: nowrap;
+
+  &:last-child {
+    color: var(--muted);
+    font-size: var(--mantine-font-size-xs);
   }
 }
 

@@ -1,4 +1,4 @@
-import { Button, Center, Table } from '@mantine/core';
+import { Button, Center } from '@mantine/core';
 import { useRef, type MouseEvent, type ReactNode } from 'react';
 import { Link, type To } from 'react-router';
 import { useShortcuts } from './shortcuts';
@@ -26,6 +26,7 @@ function followRowLink({ target, currentTarget }: MouseEvent<HTMLElement>) {
   currentTarget.querySelector<HTMLElement>('.row-link')?.click();
 }
 
+/** Plain elements, because hundreds of Mantine's cells are slow to draw. */
 export function DataTable<Row extends object>(props: TableProps<Row> & { rows: Row[] }) {
   const { label, columns, rows, linkTo, empty } = props;
   const body = useRef<HTMLTableSectionElement>(null);
@@ -40,9 +41,9 @@ export function DataTable<Row extends object>(props: TableProps<Row> & { rows: R
   ]);
 
   const drawRow = (row: Row, index: number) => (
-    <Table.Tr key={'id' in row ? String(row.id) : index} onClick={followRowLink}>
+    <tr key={'id' in row ? String(row.id) : index} onClick={followRowLink}>
       {columns.map(({ title, cell, align, noWrap }, place) => (
-        <Table.Td key={title} ta={align} style={noWrap ? { whiteSpace: 'nowrap' } : undefined}>
+        <td key={title} style={{ textAlign: align, whiteSpace: noWrap ? 'nowrap' : undefined }}>
           {place === 0 && linkTo ? (
             <Link className="row-link" to={linkTo(row)}>
               {cell(row)}
@@ -50,9 +51,9 @@ export function DataTable<Row extends object>(props: TableProps<Row> & { rows: R
           ) : (
             cell(row)
           )}
-        </Table.Td>
+        </td>
       ))}
-    </Table.Tr>
+    </tr>
   );
 
   return (
@@ -66,18 +67,18 @@ export function DataTable<Row extends object>(props: TableProps<Row> & { rows: R
       {rows.length === 0 ? (
         <Empty>{empty}</Empty>
       ) : (
-        <Table className="rows" aria-label={label} horizontalSpacing="sm" borderColor="var(--line)">
-          <Table.Thead>
-            <Table.Tr>
+        <table className="rows" aria-label={label}>
+          <thead>
+            <tr>
               {columns.map(({ title, align }) => (
-                <Table.Th key={title} ta={align}>
+                <th key={title} style={{ textAlign: align }}>
                   {title}
-                </Table.Th>
+                </th>
               ))}
-            </Table.Tr>
-          </Table.Thead>
-          <Table.Tbody ref={body}>{rows.map(drawRow)}</Table.Tbody>
-        </Table>
+            </tr>
+          </thead>
+          <tbody ref={body}>{rows.map(drawRow)}</tbody>
+        </table>
       )}
     </div>
   );

@@ -45,7 +45,8 @@ async function convert({ bytes, isHeic }: { bytes: Uint8Array; isHeic: boolean }
     .autoOrient()
     .resize(LONGEST_SIDE_STORED, LONGEST_SIDE_STORED, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg({ quality: 85 })
+    // Optimizing would hold the whole picture in memory once more, for a slightly smaller file.
+    .jpeg({ quality: 85, optimiseCoding: false })
     .toBuffer({ resolveWithObject: true });
   const thumbnail = await sharp(full)
     .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE, { fit: 'inside', withoutEnlargement: true })

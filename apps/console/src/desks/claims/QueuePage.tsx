@@ -1,4 +1,4 @@
-import { Group, Text } from '@mantine/core';
+import { Group } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { api, unwrap, usePages, useUrlChoice, useUrlState, type Schemas } from '../../services';
 import { Choice, Page, PagedTable, SearchBox, showAge, showName, type Column } from '../../ui';
@@ -6,14 +6,10 @@ import { ClaimStatusMark, describeReporter, Flags } from './marks';
 
 function TwoLines({ children, under }: { children: ReactNode; under: string }) {
   return (
-    <>
-      <Text truncate maw={190}>
-        {children}
-      </Text>
-      <Text size="xs" c="dimmed" truncate maw={190}>
-        {under}
-      </Text>
-    </>
+    <div className="two-lines">
+      <span>{children}</span>
+      <span>{under}</span>
+    </div>
   );
 }
 
@@ -22,9 +18,9 @@ const columns: Column<Schemas['QueuedClaim']>[] = [
   {
     title: 'Needs attention',
     cell: (claim) => (
-      <Group gap={4}>
+      <div className="marks">
         <Flags claim={claim} />
-      </Group>
+      </div>
     ),
   },
   {

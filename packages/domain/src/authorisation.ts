@@ -28,7 +28,7 @@ function wordingOf(terms: AuthorisationTerms, { legalName, phones }: Insurer): T
     const { plan, policyNumber, instrument } = terms;
     return {
       en: `I authorize ${legalName} to charge my ${describeInstrument(instrument, 'en')} for ${plans[plan].en} on policy ${policyNumber}, on or after each due date, until I cancel. I will get a notice before each payment, at least ${CHANGED_AMOUNT_NOTICE_DAYS} days before if the amount has changed. I can cancel at any time before a payment, in the app or by calling ${phones.service}.`,
-      es: `Autorizo a ${legalName} a cobrar a mi ${describeInstrument(instrument, 'es')} ${plans[plan].es} de la póliza ${policyNumber}, en cada fecha de vencimiento o después, hasta que yo lo cancele. Recibiré un aviso antes de cada pago, con al menos ${CHANGED_AMOUNT_NOTICE_DAYS} días de anticipación si el importe cambió. Puedo cancelar en cualquier momento antes de un pago, en la aplicación o llamando al ${phones.service}.`,
+      es: `Autorizo a ${legalName} a cobrar a mi ${describeInstrument(instrument, 'es')} ${plans[plan].es} de la póliza ${policyNumber}, en cada fecha de vencimiento o después, hasta que yo lo cancele. Recibiré un aviso antes de cada pago, con al menos ${CHANGED_AMOUNT_NOTICE_DAYS} días de anticipación si el monto cambió. Puedo cancelar en cualquier momento antes de un pago, en la aplicación o llamando al ${phones.service}.`,
     };
   }
 

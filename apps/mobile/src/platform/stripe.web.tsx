@@ -75,7 +75,9 @@ export function CardInput({ ref, publishableKey, label, colors, onUnavailable }:
     let isShown = true;
     function mount(instance: StripeJs) {
       if (!isShown || !holder.current) return;
-      element.current = instance.elements().create('card', { style: currentStyle() });
+      // Stripe would word its field and errors in the browser's language, which may not be the app's.
+      const locale = document.documentElement.lang === 'es' ? 'es-419' : 'en';
+      element.current = instance.elements({ locale }).create('card', { style: currentStyle() });
       element.current.mount(holder.current);
     }
     stripeJs(publishableKey)

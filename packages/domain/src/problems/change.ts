@@ -91,12 +91,12 @@ export const changeProblems = {
   quote_too_large: {
     status: 422,
     en: 'Enter an amount of at most $100,000.00.',
-    es: 'Escriba un importe de $100,000.00 como máximo.',
+    es: 'Escriba un monto de $100,000.00 como máximo.',
   },
   due_now_range: {
     status: 422,
     en: 'What is due now must lie between zero and the change in premium.',
-    es: 'El importe a pagar ahora debe estar entre cero y el cambio en la prima.',
+    es: 'El monto a pagar ahora debe estar entre cero y el cambio en la prima.',
   },
   quote_period: {
     status: 422,

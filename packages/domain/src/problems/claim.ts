@@ -50,17 +50,17 @@ export const claimProblems = {
   },
   expected_date_past: {
     status: 422,
-    en: 'Pick today or a later date.',
-    es: 'Elija hoy o una fecha posterior.',
+    en: 'Choose today or a later day.',
+    es: 'Elija hoy o un día posterior.',
   },
   claim_in_account: {
     status: 409,
-    en: "This claim is already in a customer's account.",
+    en: 'This claim is already in a customer’s account.',
     es: 'Este reclamo ya está en la cuenta de un cliente.',
   },
   claim_not_joinable: {
     status: 409,
-    en: "Only a report made as the insured, and linked to a policy, can join the holder's account.",
+    en: 'Only a report made as the insured, and linked to a policy, can join the policyholder’s account.',
     es: 'Solo un reporte hecho como asegurado y vinculado a una póliza puede pasar a la cuenta del titular.',
   },
   policy_number_unknown: {

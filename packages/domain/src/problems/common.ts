@@ -77,7 +77,7 @@ export const commonProblems = {
   amount_format: {
     status: 422,
     en: 'Enter an amount in dollars and cents, like 86.40.',
-    es: 'Escriba un importe en dólares y centavos, como 86.40.',
+    es: 'Escriba un monto en dólares y centavos, como 86.40.',
   },
   date_format: { status: 422, en: 'Enter a real date.', es: 'Escriba una fecha válida.' },
   instant_format: {

@@ -24,7 +24,7 @@ export const documentProblems = {
   card_term_unknown: {
     status: 422,
     en: 'An ID card needs the first day of one of this policy’s terms.',
-    es: 'Una tarjeta de seguro necesita el primer día de un período de esta póliza.',
+    es: 'Una tarjeta de seguro necesita el primer día de una vigencia de esta póliza.',
   },
   document_kept: {
     status: 409,

@@ -4,7 +4,7 @@ export const paymentProblems = {
   amount_too_small: {
     status: 422,
     en: 'Enter at least $1.00.',
-    es: 'Escriba un importe de $1.00 o más.',
+    es: 'Escriba un monto de $1.00 o más.',
   },
   amount_over_due: {
     status: 422,
@@ -28,13 +28,13 @@ export const paymentProblems = {
   },
   payment_token_format: {
     status: 422,
-    en: "Send the payment processor's token or a saved method, never a card or account number.",
+    en: 'Send the payment processor’s token or a saved method, never a card or account number.',
     es: 'Envíe el token del procesador de pagos o un método guardado, nunca un número de tarjeta o de cuenta.',
   },
   too_many_declines: {
     status: 429,
     en: 'Too many payments did not go through. Try again in {{minutes}} min, or call us to pay.',
-    es: 'Demasiados pagos no se completaron. Inténtelo en {{minutes}} min o llámenos para pagar.',
+    es: 'Demasiados pagos no se completaron. Vuelva a intentarlo en {{minutes}} min o llámenos para pagar.',
   },
   processor_unavailable: {
     status: 503,
@@ -103,7 +103,7 @@ export const paymentProblems = {
   method_in_use: {
     status: 409,
     en: 'Autopay uses this method. Change or cancel autopay first.',
-    es: 'El pago automático usa este método. Primero cámbielo o cancélelo.',
+    es: 'El pago automático usa este método. Primero cambie o cancele el pago automático.',
   },
   too_many_methods: {
     status: 409,

@@ -9,7 +9,7 @@ export const serviceProblems = {
   damage_required: {
     status: 422,
     en: 'Choose chip or crack.',
-    es: 'Elija entre astilla y grieta.',
+    es: 'Elija entre astilladura y grieta.',
   },
   arrival_implausible: {
     status: 422,

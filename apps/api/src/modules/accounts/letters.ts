@@ -9,7 +9,7 @@ export const letters = {
     },
     es: {
       subject: 'Active su cuenta',
-      text: `Su código de activación es ${code}.\n\nEscríbalo en la aplicación antes de ${CODE_MINUTES} minutos. Nunca se lo pediremos.\n\nSi no pidió un código, no tiene que hacer nada.`,
+      text: `Su código de activación es ${code}.\n\nEscríbalo en la aplicación en un plazo de ${CODE_MINUTES} minutos. Nunca se lo pediremos.\n\nSi no pidió un código, no tiene que hacer nada.`,
     },
   }),
 
@@ -20,7 +20,7 @@ export const letters = {
     },
     es: {
       subject: 'Restablezca su contraseña',
-      text: `Su código para restablecer la contraseña es ${code}.\n\nEscríbalo en la aplicación antes de ${CODE_MINUTES} minutos. Nunca se lo pediremos.\n\nSi no pidió un código, su contraseña sigue igual.`,
+      text: `Su código para restablecer la contraseña es ${code}.\n\nEscríbalo en la aplicación en un plazo de ${CODE_MINUTES} minutos. Nunca se lo pediremos.\n\nSi no pidió un código, su contraseña sigue igual.`,
     },
   }),
 

@@ -83,7 +83,7 @@ export function reminderLetter(
   return {
     en: {
       subject: 'Your payment is due soon',
-      text: `Policy ${policy.number} has ${due} due on ${formatDate(dueDate, 'en')}. The minimum is ${minimum}. You can pay here:\n${link}\n\nYou can turn these reminders off in the app's Settings.`,
+      text: `Policy ${policy.number} has ${due} due on ${formatDate(dueDate, 'en')}. The minimum is ${minimum}. You can pay here:\n${link}\n\nYou can turn these reminders off in the app’s Settings.`,
     },
     es: {
       subject: 'Su pago vence pronto',

@@ -1,4 +1,5 @@
 import { addressLine, nameOfVehicle } from '@insurance/domain/change';
+import { coverageWord } from '@insurance/domain/coverage';
 import { formatDate, type CalendarDate } from '@insurance/domain/dates';
 import type { Language } from '@insurance/domain/language';
 import { formatMoney, fromDecimal } from '@insurance/domain/money';
@@ -24,8 +25,8 @@ const wording = {
     number: 'Número de póliza',
     insured: 'Asegurado',
     address: 'Dirección',
-    starts: 'Inicio del período',
-    ends: 'Fin del período',
+    starts: 'Inicio de la vigencia',
+    ends: 'Fin de la vigencia',
     coverages: 'Coberturas',
     deductible: 'deducible de',
     added: 'Cubierto desde',
@@ -43,7 +44,8 @@ export function policySummary(policy: PolicyInFull, term: Term, language: Langua
       .filter((coverage) => coverage.vin === vin)
       .map(({ name, limit, deductible }): Labelled => {
         const excess = deductible && `${words.deductible} ${formatMoney(fromDecimal(deductible))}`;
-        return [name, [limit, excess].filter(Boolean).join(', ')];
+        const most = limit && coverageWord(limit, language);
+        return [coverageWord(name, language), [most, excess].filter(Boolean).join(', ')];
       });
 
   const facts: Labelled[] = [

@@ -14,7 +14,7 @@ export interface Reader {
 
 export const notInForce: Translated = {
   en: 'This policy is not active. Paying does not restore coverage: call us to ask about reinstating it.',
-  es: 'Esta póliza no está activa. Pagar no restablece la cobertura: llámenos para consultar cómo rehabilitarla.',
+  es: 'Esta póliza no está activa. Pagar no restablece la cobertura: llámenos para consultar cómo restablecerla.',
 };
 
 const paragraphs = (...parts: (string | false)[]) => parts.filter(Boolean).join('\n\n');
@@ -87,7 +87,7 @@ export function returnLetter(row: PaymentOnPolicy, reader: Reader): Translated<L
       text: paragraphs(
         `${it.es} fue devuelto por el banco.`,
         reason('es'),
-        `Ese importe vuelve a estar pendiente. Puede pagarlo aquí:\n${link}`,
+        `Ese monto vuelve a estar pendiente. Puede pagarlo aquí:\n${link}`,
       ),
     },
   };

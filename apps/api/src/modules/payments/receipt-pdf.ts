@@ -24,7 +24,7 @@ const wording = {
   },
   es: {
     title: 'Recibo de pago',
-    amount: 'Importe pagado',
+    amount: 'Monto pagado',
     reference: 'Referencia',
     date: 'Fecha',
     policy: 'Póliza',

@@ -1,5 +1,6 @@
 import { nameOfVehicle } from '@insurance/domain/change';
-import { useFormat } from '../../services/i18n';
+import { coverageWord } from '@insurance/domain/coverage';
+import { useFormat, useLanguage } from '../../services/i18n';
 import { Heading, List, Row, Section, Stack, Text } from '../../ui';
 import type { PolicyDetail } from './queries';
 import { useT } from './strings';
@@ -8,6 +9,7 @@ import { useT } from './strings';
 export function Coverages({ coverages, vehicles }: PolicyDetail) {
   const t = useT();
   const format = useFormat();
+  const language = useLanguage();
   if (coverages.length === 0) return null;
 
   const groups = [
@@ -33,9 +35,9 @@ export function Coverages({ coverages, vehicles }: PolicyDetail) {
             {rows.map(({ name, limit, deductible }) => (
               <Row
                 key={name}
-                title={name}
+                title={coverageWord(name, language)}
                 detail={[
-                  limit && t('limit', { limit }),
+                  limit && t('limit', { limit: coverageWord(limit, language) }),
                   deductible && t('deductible', { amount: format.money(deductible) }),
                 ]
                   .filter(Boolean)

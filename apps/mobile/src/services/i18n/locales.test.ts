@@ -1,5 +1,6 @@
 import { readdirSync } from 'node:fs';
 import path from 'node:path';
+import { problems } from '@insurance/domain/problems';
 
 const source = path.resolve(__dirname, '../..');
 const folders = readdirSync(source, { recursive: true, encoding: 'utf8' }).filter(
@@ -24,4 +25,22 @@ test.each(folders)('%s has every string in both languages', (folder) => {
   expect(english).not.toEqual([]);
   expect(english.filter((line) => line.endsWith('EMPTY'))).toEqual([]);
   expect(spanish.sort()).toEqual(english.sort());
+});
+
+/** Words that have a chosen equivalent, so that one thing has one name on every screen. */
+const AVOIDED = {
+  en: /\b(licence|tyre|cancelled|authoris\w+|colour|adjuster|auto-pay|postcode)\b/gi,
+  es: /\b(importes?|cristal(es)?|reclamaci\w+|coches?|carros?|app|tus?|en carretera)\b/gi,
+};
+
+const sentencesOf = (strings: unknown): string[] =>
+  typeof strings === 'string' ? [strings] : Object.values(strings as object).flatMap(sentencesOf);
+
+test.each(['en', 'es'] as const)('%s keeps to its chosen terms', (language) => {
+  const sentences = [
+    ...folders.map((folder) => jest.requireActual(path.join(source, folder, language))[language]),
+    ...Object.values(problems).map((problem) => problem[language]),
+  ].flatMap(sentencesOf);
+
+  expect(sentences.filter((sentence) => sentence.match(AVOIDED[language]))).toEqual([]);
 });

@@ -42,13 +42,13 @@ export const es: typeof en = {
     Documents: 'Documentos y preferencias',
 
     Roadside: 'Asistencia vial',
-    Glass: 'Reparación de cristales',
+    Glass: 'Reparación de vidrios',
     ServiceRequest: 'Su solicitud',
     Finder: 'Buscador',
 
     NotFound: 'Página no encontrada',
   },
-  tryAgain: 'Volver a intentar',
+  tryAgain: 'Reintentar',
   goHome: 'Ir al inicio',
   notFound: 'No hay nada en esta dirección.',
   offline: 'No tiene conexión',
@@ -57,7 +57,7 @@ export const es: typeof en = {
   crashedHelp: 'Lo que guardó o envió está a salvo.',
   update: {
     title: 'Actualice la aplicación',
-    body: 'Esta versión ya no puede acceder a su cuenta. Sus tarjetas guardadas se siguen abriendo.',
+    body: 'Esta versión ya no puede acceder a su cuenta. Sus tarjetas de seguro guardadas se siguen abriendo.',
     action: 'Obtener la actualización',
   },
   idle: {

@@ -9,7 +9,7 @@ export const es: Record<GuideName, Guide> = {
     steps: [
       {
         title: 'Deténgase y salga del tráfico',
-        text: 'Encienda las intermitentes. Si no hay heridos y el auto anda, oríllese o entre en una calle lateral. Espere lejos de la vía, nunca entre los autos.',
+        text: 'Encienda las luces de emergencia. Si no hay heridos y el auto anda, oríllese o entre en una calle lateral. Espere lejos de la vía, nunca entre los autos.',
       },
       {
         title: 'Llame a la policía',
@@ -44,11 +44,11 @@ export const es: Record<GuideName, Guide> = {
     steps: [
       {
         title: 'Aléjese de la vía todo lo que pueda',
-        text: 'Encienda las intermitentes y avance hasta una salida o la orilla derecha. Si revienta una llanta, mantenga el volante recto y suelte el acelerador. No frene de golpe.',
+        text: 'Encienda las luces de emergencia y avance hasta una salida o la orilla derecha. Si revienta una llanta, mantenga el volante recto y suelte el acelerador. No frene de golpe.',
       },
       {
         title: 'Haga que el auto se vea',
-        text: 'Ponga el freno de mano y deje las intermitentes encendidas. De noche, encienda también la luz interior.',
+        text: 'Ponga el freno de mano y deje las luces de emergencia encendidas. De noche, encienda también la luz interior.',
       },
       {
         title: 'Espere en el lugar más seguro',
@@ -56,7 +56,7 @@ export const es: Record<GuideName, Guide> = {
       },
       {
         title: 'Diga exactamente dónde está',
-        text: 'Indique la carretera, su dirección y la última salida o marcador de milla. Avise si hay niños, mascotas o necesidades médicas.',
+        text: 'Indique la carretera, en qué sentido iba y la última salida o marcador de milla. Avise si hay niños, mascotas o necesidades médicas.',
       },
       {
         title: 'Evite las reparaciones peligrosas',
@@ -64,7 +64,7 @@ export const es: Record<GuideName, Guide> = {
       },
       {
         title: 'Compruebe quién llegó',
-        text: 'Antes de bajar, pida al conductor el nombre de la empresa y su referencia de servicio. Hable con desconocidos sin abrir la puerta.',
+        text: 'Antes de bajar, pida al conductor el nombre de la empresa y su referencia del servicio. Hable con desconocidos sin abrir la puerta.',
       },
     ],
   },
@@ -96,7 +96,7 @@ export const es: Record<GuideName, Guide> = {
       },
       {
         title: 'Si el auto aparece',
-        text: 'Llame a la policía antes de tocarlo o manejarlo, porque sigue figurando como robado. Luego avise a su ajustador.',
+        text: 'Llame a la policía antes de tocarlo o conducirlo, porque sigue figurando como robado. Luego avise a su ajustador.',
       },
     ],
   },

@@ -7,7 +7,7 @@ export const es: typeof en = {
     more: 'Mostrar anteriores',
     kinds: {
       premium: 'Prima',
-      change: 'Cambio de póliza',
+      change: 'Cambio a la póliza',
       payment: 'Pago',
       autopay: 'Pago automático',
       return: 'Devuelto por el banco',
@@ -21,7 +21,7 @@ export const es: typeof en = {
     howMuch: 'Cuánto',
     plans: { minimum: 'El pago mínimo', full: 'El saldo pendiente total' },
     now: 'Ahora {{amount}}',
-    pays: 'Paga',
+    pays: 'Se paga',
     method: 'Pagar con',
     needsMethod:
       'El pago automático necesita una tarjeta guardada o una cuenta bancaria verificada.',
@@ -35,11 +35,11 @@ export const es: typeof en = {
     pastDue: 'El pago automático no cobra la factura que ya venció. Páguela usted.',
     payNow: 'Pagar ahora',
     authorisation: 'Su autorización',
-    agreed: 'La aceptó el {{when}}.',
-    change: 'Cambiar importe o método',
+    agreed: 'La aceptó el {{when}}',
+    change: 'Cambiar monto o método',
     cancel: 'Cancelar el pago automático',
     off: 'El pago automático está desactivado',
-    offHelp: 'Pague usted cada factura antes de su vencimiento.',
+    offHelp: 'Pague usted cada factura a más tardar en su fecha de vencimiento.',
     activeOnly: 'El pago automático solo funciona en pólizas activas',
   },
 };

@@ -1,7 +1,7 @@
 import type { en } from './en';
 
 export const es: typeof en = {
-  report: 'Reportar un reclamo',
+  report: 'Reportar reclamo',
   open: 'Reclamos abiertos',
   closed: 'Reclamos cerrados',
   onThisDevice: 'Sus reclamos',
@@ -69,7 +69,7 @@ export const es: typeof en = {
     no_payment: 'Liquidado sin pago',
     denied: 'Denegado',
     withdrawn: 'Retirado',
-    duplicate: 'Cerrado por duplicado',
+    duplicate: 'Cerrado por ser un duplicado',
   },
   amountPaid: 'Monto pagado',
   progress: 'Avance',

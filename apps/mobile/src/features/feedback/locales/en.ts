@@ -8,7 +8,7 @@ export const en = {
     billing: 'Billing',
     claims: 'A claim',
     policy: 'My policy',
-    roadside: 'Roadside help',
+    roadside: 'Roadside assistance',
     other: 'Something else',
   },
   comment: 'Comment (optional)',

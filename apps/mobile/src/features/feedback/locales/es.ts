@@ -1,7 +1,7 @@
 import type { en } from './en';
 
 export const es: typeof en = {
-  rating: '¿Cómo lo estamos haciendo?',
+  rating: '¿Qué le parece nuestro servicio?',
   ratingHint: '1 es malo y 5 es excelente',
   outOfFive: '{{rating}} de 5',
   topic: '¿De qué se trata?',
@@ -10,7 +10,7 @@ export const es: typeof en = {
     billing: 'Facturación',
     claims: 'Un reclamo',
     policy: 'Mi póliza',
-    roadside: 'Asistencia en carretera',
+    roadside: 'Asistencia vial',
     other: 'Otro tema',
   },
   comment: 'Comentario (opcional)',

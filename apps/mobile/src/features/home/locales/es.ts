@@ -8,7 +8,7 @@ export const es: typeof en = {
     accidentHelp: 'Ayuda en accidentes',
     reportClaim: 'Reportar reclamo',
     repair: 'Buscar taller',
-    glass: 'Reparar cristales',
+    glass: 'Reparar vidrios',
     rental: 'Auto de alquiler',
     agent: 'Buscar agente',
   },

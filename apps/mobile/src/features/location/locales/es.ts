@@ -8,7 +8,7 @@ export const es: typeof en = {
   rough: 'Puede tener un error de {{feet}} pies; agregue un punto de referencia.',
   change: 'Cambiar',
   changeLocation: 'Cambiar la ubicación',
-  denied: 'La ubicación está desactivada para esta app',
+  denied: 'La ubicación está desactivada para esta aplicación',
   unavailable: 'No pudimos obtener su ubicación',
   typeInstead: 'Escriba una dirección o un código postal.',
   address: 'Dirección o código postal',

@@ -4,7 +4,7 @@ export const es: typeof en = {
   services: {
     tow: 'Grúa',
     'jump-start': 'Paso de corriente',
-    'flat-tyre': 'Llanta ponchada',
+    'flat-tyre': 'Llanta desinflada',
     lockout: 'Apertura del auto',
     fuel: 'Combustible',
     chip: 'Vidrio astillado',

@@ -12,12 +12,12 @@ export const es: typeof en = {
     number: 'Número de tarjeta',
     expiry: 'Vencimiento',
     expiryPattern: 'MM/AA',
-    code: 'Código CVC',
+    code: 'Código de seguridad',
   },
   bank: {
     holder: 'Titular de la cuenta',
     type: 'Tipo de cuenta',
-    checking: 'Corriente',
+    checking: 'Cheques',
     savings: 'Ahorros',
     routing: 'Número de ruta',
     routingHint: '9 dígitos, abajo a la izquierda en un cheque',
@@ -28,7 +28,7 @@ export const es: typeof en = {
   },
   processorUnreachable:
     'No podemos comunicarnos con nuestro servicio de pagos. Revise su conexión.',
-  tryAgain: 'Intentar de nuevo',
+  tryAgain: 'Reintentar',
 
   none: 'No hay métodos de pago guardados',
   noneHelp:
@@ -38,7 +38,7 @@ export const es: typeof en = {
   add: 'Agregar un método de pago',
   save: { card: 'Guardar tarjeta', bank: 'Aceptar y guardar' },
   notSaved: 'No se guardó.',
-  notConfirmed: 'Su banco no lo ha confirmado. Intente de nuevo.',
+  notConfirmed: 'Su banco no lo ha confirmado. Vuelva a intentarlo.',
   done: 'Listo',
   name: 'Apodo (opcional)',
   nameHint: 'Por ejemplo, “Cuenta conjunta”',
@@ -49,7 +49,11 @@ export const es: typeof en = {
   removeYes: 'Sí, eliminarlo',
   keep: 'Conservarlo',
   needsVerifying: 'Aún sin verificar',
-  expiry: { valid: 'Vence {{month}}', expiring: 'Vence {{month}}', expired: 'Venció {{month}}' },
+  expiry: {
+    valid: 'Vence en {{month}}',
+    expiring: 'Vence en {{month}}',
+    expired: 'Venció en {{month}}',
+  },
   badges: {
     default: 'Predeterminado',
     verify: 'Verificar',
@@ -69,8 +73,8 @@ export const es: typeof en = {
     typedDetail: 'Lista en 1 o 2 días hábiles',
     next: 'Falta un paso',
     wait: 'Un depósito pequeño llegará a esta cuenta en 1 o 2 días hábiles. Entonces abra la cuenta en Métodos de pago y escriba lo que muestre su estado de cuenta.',
-    help: 'Busque en su estado de cuenta un depósito nuestro con un código que empieza por SM, o dos depósitos pequeños.',
-    proof: 'Código, o los dos importes',
+    help: 'Busque en su estado de cuenta un depósito nuestro con un código que empieza con SM, o dos depósitos pequeños.',
+    proof: 'Código, o los dos montos',
     action: 'Verificar cuenta',
   },
   demo: {

@@ -5,7 +5,7 @@ export const es: typeof en = {
   minimumDue: 'Pago mínimo',
   dueDate: 'Vence',
   pastDueSince: 'Vencido desde',
-  amount: 'Importe',
+  amount: 'Monto',
   policy: 'Póliza',
   method: 'Método',
   date: 'Fecha',
@@ -13,13 +13,13 @@ export const es: typeof en = {
   reference: 'Referencia',
   done: 'Listo',
   signIn: 'Iniciar sesión',
-  tryAgain: 'Intentar de nuevo',
+  tryAgain: 'Reintentar',
 
   whichPolicy: '¿Qué póliza va a pagar?',
   anotherPolicy: 'Pagar otra póliza',
   noPolicies: 'No tiene pólizas que pagar',
   autopay: 'Pago automático',
-  history: 'Historial de facturación',
+  history: 'Historial de pagos',
   nothingToPay: 'Nada que pagar',
   balance: {
     paid: 'Esta póliza está al día.',
@@ -39,7 +39,7 @@ export const es: typeof en = {
   },
   seePayment: 'Ver el pago',
 
-  shortcuts: 'Importes habituales',
+  shortcuts: 'Montos habituales',
   payInFull: 'Total',
   payMinimum: 'Mínimo',
   belowMinimum:
@@ -60,7 +60,7 @@ export const es: typeof en = {
     bank: 'Aceptar y pagar {{amount}}',
   },
   notStored:
-    'No se cobró nada. Este dispositivo no tiene espacio. Libere espacio e intente de nuevo.',
+    'No se cobró nada. Este dispositivo no tiene espacio. Libere espacio y vuelva a intentarlo.',
   arrivedLate:
     'Su pago anterior sí nos llegó, así que este no se hizo. Revise el saldo pendiente antes de pagar de nuevo.',
 
@@ -70,7 +70,7 @@ export const es: typeof en = {
   unanswered: {
     title: 'Aún no hay respuesta',
     message:
-      'Es posible que su pago se haya hecho, así que no pague de otra forma todavía. Intentar de nuevo solo lo consulta y no puede cobrarle dos veces.',
+      'Es posible que su pago se haya hecho, así que no pague de otra forma todavía. Reintentar solo lo consulta y no puede cobrarle dos veces.',
   },
   notSent: {
     title: 'Su pago no nos llegó',
@@ -98,7 +98,7 @@ export const es: typeof en = {
   unfinished: {
     message: 'No ha visto el resultado de su pago de {{amount}}.',
     signOut:
-      'No ha visto el resultado de su último pago. Revise el historial de facturación antes de pagar de nuevo.',
+      'No ha visto el resultado de su último pago. Revise el historial de pagos antes de pagar de nuevo.',
   },
 
   stages: {
@@ -118,19 +118,19 @@ export const es: typeof en = {
     },
     cancelled: { title: 'Pago cancelado', message: 'No se cobró nada.' },
     expired: { title: 'Pago sin completar', message: 'No se confirmó a tiempo. No se cobró nada.' },
-    returned: { title: 'Pago devuelto', message: 'Este importe vuelve a estar pendiente.' },
+    returned: { title: 'Pago devuelto', message: 'Este monto vuelve a estar pendiente.' },
     refunded: {
       title: 'Pago reembolsado',
-      message: 'Le devolvimos este importe y lo sumamos de nuevo al saldo.',
+      message: 'Le devolvimos este monto y lo sumamos de nuevo al saldo.',
     },
   },
   bankTakesDays:
-    'El débito puede tardar unos días hábiles en aparecer en su banco. Si el banco lo devuelve, el importe vuelve a estar pendiente.',
+    'El débito puede tardar unos días hábiles en aparecer en su banco. Si el banco lo devuelve, el monto vuelve a estar pendiente.',
   receipt: {
     pdf: 'Recibo en PDF',
     filename: 'Recibo.pdf',
     notHere: 'Este recibo no está en este dispositivo',
-    notHereHelp: 'Inicie sesión para buscarlo en el historial de facturación.',
+    notHereHelp: 'Inicie sesión para buscarlo en el historial de pagos.',
   },
 
   lookup: {

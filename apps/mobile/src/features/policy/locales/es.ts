@@ -1,7 +1,7 @@
 import type { en } from './en';
 
 export const es: typeof en = {
-  types: { auto: 'Póliza de auto', home: 'Póliza de vivienda', other: 'Póliza' },
+  types: { auto: 'Póliza de auto', home: 'Póliza de hogar', other: 'Póliza' },
   statuses: { active: 'Activa', lapsed: 'Caducada', cancelled: 'Cancelada' },
   notActive: 'Esta póliza no le cubre ahora. Llámenos para ver cómo restablecerla.',
   number: 'Número de póliza',
@@ -17,7 +17,7 @@ export const es: typeof en = {
   nothingDue: 'No debe nada.',
   credit: 'No debe nada. Tiene un saldo a favor de {{amount}}.',
   pay: 'Pagar ahora',
-  payPolicy: 'Pagar ahora {{number}}',
+  payPolicy: 'Pagar ahora la póliza {{number}}',
   links: {
     idCard: 'Tarjeta de seguro',
     changes: 'Cambios a la póliza',

@@ -17,7 +17,7 @@ export const en = {
   policy: 'Policy',
   policyNumber: 'Policy number',
   policyNumberHint: 'It is on the insurance ID card and the bill.',
-  policyType: 'Kind of policy',
+  policyType: 'Type of policy',
   auto: 'Auto',
   home: 'Home',
   role: 'Whose policy is it?',

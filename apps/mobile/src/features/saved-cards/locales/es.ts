@@ -19,7 +19,7 @@ export const es: typeof en = {
   howToSave: 'Guarde su tarjeta en este dispositivo y se abrirá aquí sin señal ni contraseña.',
   withdrawn: 'Su tarjeta guardada se retiró porque cambió la póliza o el vehículo.',
   openCards: 'Ir a mis tarjetas',
-  keepAtSignOut: 'Conservar mis tarjetas guardadas en este dispositivo',
+  keepAtSignOut: 'Conservar mis tarjetas de seguro en este dispositivo',
   remove: {
     action: 'Quitar del dispositivo',
     question: '¿Quitar las tarjetas guardadas?',

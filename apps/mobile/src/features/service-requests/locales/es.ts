@@ -57,7 +57,7 @@ export const es: typeof en = {
   },
   glass: {
     what: '¿Cuál es el daño?',
-    damages: { chip: 'Astilla', crack: 'Grieta' },
+    damages: { chip: 'Astilladura', crack: 'Grieta' },
     about: {
       chip: 'Menor que una moneda de 25 centavos. A menudo se puede rellenar.',
       crack: 'Una línea o algo más grande. Quizá haya que cambiar el vidrio.',

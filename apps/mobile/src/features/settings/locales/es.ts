@@ -41,10 +41,10 @@ export const es: typeof en = {
   deletion: {
     goes: 'Qué se elimina',
     goesDetail:
-      'Su acceso, sus ajustes y lo que la aplicación guarda en este dispositivo, incluidas las tarjetas guardadas.',
+      'Su acceso, sus ajustes y lo que la aplicación guarda en este dispositivo, incluidas las tarjetas de seguro.',
     stays: 'Qué se conserva',
     staysDetail:
-      'Su seguro. Las pólizas, las facturas, los reclamos, el pago automático y la entrega electrónica siguen igual, y conservamos sus registros. Para cancelar una póliza, llámenos.',
+      'Su seguro. Las pólizas, las facturas, los reclamos, el pago automático y la entrega sin papel siguen igual, y conservamos sus registros. Para cancelar una póliza, llámenos.',
     again: 'Puede activar otra cuenta cuando quiera.',
     password: 'Su contraseña',
     action: 'Eliminar mi cuenta',

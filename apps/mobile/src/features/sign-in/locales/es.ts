@@ -6,7 +6,7 @@ export const es: typeof en = {
   signIn: 'Iniciar sesión',
   forgot: '¿Olvidó su contraseña?',
   activate: '¿Es su primera vez? Active su cuenta',
-  guestHelp: 'Ayuda vial y en accidentes',
+  guestHelp: 'Asistencia vial y ayuda en accidentes',
   welcomeBack: 'Hola de nuevo',
   staff: 'Esa es una cuenta del personal, que inicia sesión en la consola.',
   locked: {

@@ -29,6 +29,7 @@ export async function spawnServer(
   return {
     url,
     pid: child.pid,
+    exited,
     /** Resolves to the exit code. */
     async stop(signal: NodeJS.Signals = 'SIGTERM') {
       child.kill(signal);

@@ -174,6 +174,14 @@ CREATE TABLE "feedback" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "feedback_tallies" (
+	"week_of" date NOT NULL,
+	"topic" text NOT NULL,
+	"rating" smallint NOT NULL,
+	"answers" integer NOT NULL,
+	CONSTRAINT "feedback_tallies_week_of_topic_rating_pk" PRIMARY KEY("week_of","topic","rating")
+);
+--> statement-breakpoint
 CREATE TABLE "installation" (
 	"name" text PRIMARY KEY NOT NULL,
 	"value" text NOT NULL
@@ -560,6 +568,7 @@ CREATE UNIQUE INDEX "payments_one_pending_per_policy" ON "payments" USING btree 
 CREATE INDEX "payments_policy_id_created_at_index" ON "payments" USING btree ("policy_id","created_at");--> statement-breakpoint
 CREATE INDEX "payments_created_at_id_index" ON "payments" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "payments_check_at_index" ON "payments" USING btree ("check_at") WHERE "payments"."check_at" is not null;--> statement-breakpoint
+CREATE INDEX "payments_not_authorised" ON "payments" USING btree ("created_at","id") WHERE stage <> 'authorised';--> statement-breakpoint
 CREATE INDEX "payments_unfinished" ON "payments" USING btree ("created_at","id") WHERE stage = 'pending' or refund_requested_at is not null or needs_review;--> statement-breakpoint
 CREATE INDEX "saved_methods_customer_id_index" ON "saved_methods" USING btree ("customer_id");--> statement-breakpoint
 CREATE INDEX "saved_methods_to_warn_of" ON "saved_methods" USING btree ("expiry") WHERE status = 'ready' and not warned_of_expiry;--> statement-breakpoint

@@ -12,3 +12,6 @@ CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON audit_entries
 --> statement-breakpoint
 CREATE TRIGGER append_only BEFORE UPDATE OR DELETE OR TRUNCATE ON authorisations
   FOR EACH STATEMENT EXECUTE FUNCTION refuse_change();
+--> statement-breakpoint
+-- With room on its page, and no index on last_active_at, noting a session's use touches no index.
+ALTER TABLE sessions SET (fillfactor = 85);

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context } from './context';
 import { guardRoutes } from './http/access';
 import { API_PREFIX, type Api } from './http/api';
@@ -9,6 +9,7 @@ import { replyWithProblem } from './http/errors';
 import { documentRoutes, serveReference } from './http/openapi';
 import { securePages, servePages } from './http/pages';
 import { Problem } from './http/problem';
+import { serialiseReplies } from './http/serialise';
 import { refuseUnstorableInput } from './http/storable';
 import { modules } from './modules';
 import { describeDeployment } from './modules/deployment';
@@ -38,7 +39,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     frameworkErrors: replyWithProblem,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setSerializerCompiler(serialiseReplies);
   app.setErrorHandler(replyWithProblem);
   app.setNotFoundHandler((request, reply) => {
     return replyWithProblem(new Problem('not_found'), request, reply.headers(API_HEADERS));

@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { pino, type DestinationStream, type Logger } from 'pino';
+import pino, { type DestinationStream, type Logger } from 'pino';
 import type { Settings } from './settings';
 
 /**
@@ -19,7 +19,13 @@ function describeError(error: unknown): object {
   };
 }
 
-export function createLog(settings: Settings, destination?: DestinationStream): Logger {
+/** A write for each line took a tenth of a request's time. What is held is written at exit too. */
+const bufferedOutput = () => pino.destination({ sync: false, minLength: 4096, periodicFlush: 250 });
+
+export function createLog(
+  settings: Settings,
+  output: DestinationStream = bufferedOutput(),
+): Logger {
   const level = settings.LOG_LEVEL ?? (settings.mode === 'demo' ? 'warn' : 'info');
-  return pino({ level, serializers: { err: describeError } }, destination);
+  return pino({ level, serializers: { err: describeError } }, output);
 }

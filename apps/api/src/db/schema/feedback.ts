@@ -1,4 +1,13 @@
-import { index, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  date,
+  index,
+  integer,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { createdAt, id } from './columns';
 import { users } from './users';
 
@@ -19,4 +28,17 @@ export const feedback = pgTable(
     index().on(table.topic, table.createdAt, table.id),
     index().on(table.userId),
   ],
+);
+
+/** Counted as answers come in, so that the chart costs the same however many there are. */
+export const feedbackTallies = pgTable(
+  'feedback_tallies',
+  {
+    /** A Monday, in the insurer's time zone. */
+    weekOf: date().notNull(),
+    topic: text().notNull(),
+    rating: smallint().notNull(),
+    answers: integer().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.weekOf, table.topic, table.rating] })],
 );

@@ -114,6 +114,10 @@ export const payments = pgTable(
     index().on(table.policyId, table.createdAt),
     index().on(table.createdAt, table.id),
     index().on(table.checkAt).where(isNotNull(table.checkAt)),
+    // Few fail, so a search for them would otherwise read all the rest.
+    index('payments_not_authorised')
+      .on(table.createdAt, table.id)
+      .where(sql`stage <> 'authorised'`),
     index('payments_unfinished')
       .on(table.createdAt, table.id)
       .where(sql`stage = 'pending' or refund_requested_at is not null or needs_review`),

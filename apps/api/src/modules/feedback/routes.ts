@@ -11,7 +11,7 @@ import { attemptOf, createOnce, madeEarlier } from '../../http/idempotency';
 import { spend, type Limit } from '../../http/limits';
 import { newestFirst, pageOf, pageQuery } from '../../http/paging';
 import { dateOut } from '../../http/wire';
-import { ratingsByWeek } from './ratings';
+import { addFeedback, ratingsByWeek } from './ratings';
 
 const sending: Limit = { name: 'feedback', tries: 30, minutes: 60 };
 
@@ -57,7 +57,7 @@ export function feedbackRoutes(api: Api, context: Context) {
       if (!(await madeEarlier(db, attempt))) await spend(db, sending, userId);
 
       const { id } = await createOnce(db, attempt, (transaction, id) =>
-        transaction.insert(feedback).values({ ...request.body, id, userId }),
+        addFeedback(context, transaction, [{ ...request.body, id, userId }]),
       );
       reply.status(201);
       return only(await db.select().from(feedback).where(eq(feedback.id, id)));

@@ -548,6 +548,7 @@ CREATE INDEX "claims_device_index" ON "claims" USING btree ("device");--> statem
 CREATE INDEX "claims_policy_id_index" ON "claims" USING btree ("policy_id");--> statement-breakpoint
 CREATE INDEX "claims_created_at_id_index" ON "claims" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "claims_queue" ON "claims" USING btree ("rank","created_at","id") WHERE (status <> 'closed' or awaiting_reply);--> statement-breakpoint
+CREATE INDEX "claims_handler_id_index" ON "claims" USING btree ("handler_id");--> statement-breakpoint
 CREATE INDEX "claims_of_handler" ON "claims" USING btree ("handler_id","rank","created_at","id") WHERE (status <> 'closed' or awaiting_reply);--> statement-breakpoint
 CREATE INDEX "claims_new" ON "claims" USING btree ("rank","created_at","id") WHERE status = 'reported';--> statement-breakpoint
 CREATE INDEX "claims_search_words_index" ON "claims" USING gin ("search_words");--> statement-breakpoint

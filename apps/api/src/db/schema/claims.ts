@@ -81,6 +81,8 @@ export const claims = pgTable(
     index().on(table.policyId),
     index().on(table.createdAt, table.id),
     index('claims_queue').on(table.rank, table.createdAt, table.id).where(needsWork),
+    // Deleting any account checks this reference, which the partial index below cannot answer.
+    index().on(table.handlerId),
     index('claims_of_handler')
       .on(table.handlerId, table.rank, table.createdAt, table.id)
       .where(needsWork),

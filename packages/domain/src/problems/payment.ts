@@ -125,6 +125,11 @@ export const paymentProblems = {
     en: 'Autopay is for active policies only.',
     es: 'El pago automático es solo para pólizas activas.',
   },
+  autopay_not_on: {
+    status: 404,
+    en: 'No policy with that number has autopay on.',
+    es: 'Ninguna póliza con ese número tiene el pago automático activado.',
+  },
 
   no_receipt: {
     status: 409,

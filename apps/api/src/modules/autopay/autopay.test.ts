@@ -2,6 +2,7 @@ import { AUTHORISATION_VERSION } from '@insurance/domain/authorisation';
 import { addDays, formatDate } from '@insurance/domain/dates';
 import { and, eq } from 'drizzle-orm';
 import { beforeEach, expect, test, vi } from 'vitest';
+import { pushTokens } from '../../db/schema/notices';
 import { autopays, payments } from '../../db/schema/payments';
 import { users } from '../../db/schema/users';
 import { startApi, travel } from '../../testing';
@@ -66,6 +67,8 @@ test('it is authorized, announced, taken once on the due date, and its result is
     'method_in_use',
   );
 
+  const phone = { device: 'd', userId: customer.user.id, token: 'phone', language: 'en' };
+  await db.insert(pushTokens).values(phone);
   await runAfter(7);
   expect(await subjectsTo(customer)).toEqual(['Autopay is on']);
   await runAfter(1);
@@ -74,6 +77,12 @@ test('it is authorized, announced, taken once on the due date, and its result is
   expect(await taken(customer)).toEqual([]);
   await runAfter(1);
   expect((await mailsTo(customer))[2].body).toContain('The automatic payment of $40.00');
+  const data = { type: 'billing', policyId: customer.policy.id };
+  expect(await api.pushesTo('phone')).toMatchObject([
+    { title: 'Autopay is on', data },
+    { title: NOTICE, data },
+    { title: 'We received your payment', data },
+  ]);
 
   const later = await again(customer);
   await later.delete(pathOf(later));
@@ -186,6 +195,21 @@ test('a refusal is told and not tried again, and a closed account ends autopay',
   expect(await subjectsTo(declined)).toContain('Your payment did not go through');
   expect(await subjectsTo(closed)).toContain('Autopay is off');
   expect((await (await again(closed)).get(pathOf(closed))).body).toEqual({ autopay: null });
+});
+
+test('staff cancel it for a customer who calls, and are told when there is none', async () => {
+  const customer = await enrolled();
+  await runAfter(10);
+  const handler = await api.handler();
+  const cancel = (policyNumber: string) =>
+    handler.post('/staff/autopay/cancel', { policyNumber, reason: 'Asked by phone' });
+
+  expect((await cancel(customer.policy.number.toLowerCase())).status).toBe(204);
+  for (const number of [customer.policy.number, 'PA-NONE'])
+    expect((await cancel(number)).body.code).toBe('autopay_not_on');
+  await runAfter(10);
+  expect(await taken(customer)).toEqual([]);
+  expect(await subjectsTo(customer)).toContain('Autopay is off');
 });
 
 test("someone else's policy or method cannot be used", async () => {

@@ -87,7 +87,7 @@ export function startAutopay(
   });
 }
 
-/** The policy must be locked. */
+/** Says whether it was on. The policy must be locked. */
 export async function stopAutopay(
   context: Context,
   transaction: Transaction,
@@ -99,7 +99,7 @@ export async function stopAutopay(
     .delete(autopays)
     .where(eq(autopays.policyId, policyId))
     .returning();
-  if (stopped.length === 0) return;
+  if (stopped.length === 0) return false;
   await forgetAnnouncements(transaction, policyId);
   await tellHolder(context, transaction, policy, stoppedLetter(context, policy, why));
   await publish(transaction, 'preferences.autopay', {
@@ -107,6 +107,7 @@ export async function stopAutopay(
     policyNumber: policy.number,
     plan: null,
   });
+  return true;
 }
 
 async function nextPayment(

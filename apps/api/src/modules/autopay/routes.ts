@@ -1,12 +1,14 @@
 import { autopayPlans } from '@insurance/domain/autopay';
-import { autopayRequest } from '@insurance/domain/payment-forms';
+import { autopayCancellation, autopayRequest } from '@insurance/domain/payment-forms';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
 import { customerOf } from '../../http/caller';
 import { spend, type Limit } from '../../http/limits';
+import { Problem } from '../../http/problem';
 import { dateOut, idParams, moneyOut, noContent } from '../../http/wire';
-import { lockPolicy, ownPolicy } from '../policies';
+import { audit } from '../audit';
+import { findPolicyByNumber, lockPolicy, ownPolicy } from '../policies';
 import { consentOf, instrumentFields } from '../saved-methods';
 import { describeAutopay, startAutopay, stopAutopay } from './autopays';
 
@@ -74,6 +76,30 @@ export function autopayRoutes(api: Api, context: Context) {
       const { id } = await ownPolicy(db, customerOf(request), request.params.id);
       await db.transaction(async (transaction) => {
         await stopAutopay(context, transaction, await lockPolicy(transaction, id), 'cancelled');
+      });
+      return reply.status(204).send();
+    },
+  );
+
+  api.post(
+    '/staff/autopay/cancel',
+    {
+      config: { access: ['handler', 'integration'] },
+      schema: {
+        summary: 'Cancel autopay for a customer who calls',
+        description: 'The authorization promises this way out, which needs no account.',
+        body: autopayCancellation,
+        response: { 204: noContent },
+      },
+    },
+    async ({ caller, body: { policyNumber, reason } }, reply) => {
+      await db.transaction(async (transaction) => {
+        const named = await findPolicyByNumber(transaction, policyNumber);
+        const policy = named && (await lockPolicy(transaction, named.id));
+        if (!policy || !(await stopAutopay(context, transaction, policy, 'cancelled'))) {
+          throw new Problem('autopay_not_on', { field: 'policyNumber' });
+        }
+        await audit(transaction, caller, 'autopay.cancelled', policy.id, { reason });
       });
       return reply.status(204).send();
     },

@@ -3,6 +3,7 @@ import { describeInstrument } from '@insurance/domain/instrument';
 import { paymentStatuses } from '@insurance/domain/payment';
 import { Button, Group, TextInput } from '@mantine/core';
 import { Download } from 'lucide-react';
+import { useState } from 'react';
 import {
   api,
   deployment,
@@ -24,6 +25,7 @@ import {
   showMoney,
   type Column,
 } from '../../ui';
+import { CancelAutopayDialog } from './CancelAutopayDialog';
 import { PaymentStatus, sourceNames, type StaffPayment } from './naming';
 
 const columns: Column<StaffPayment>[] = [
@@ -57,6 +59,7 @@ export function PaymentList() {
   const [view, setView] = useUrlChoice('view', ['all', 'stuck', ...paymentStatuses]);
   const [search, setSearch] = useUrlState('q');
   const [typedDay, setDay] = useUrlState('date');
+  const [isStoppingAutopay, setStoppingAutopay] = useState(false);
   const date = isCalendarDate(typedDay) ? typedDay : undefined;
   const query = {
     q: search.slice(0, 100) || undefined,
@@ -79,14 +82,19 @@ export function PaymentList() {
       title="Billing"
       about={`Payments, newest first. Days are counted in ${timeZone}.`}
       actions={
-        <Button
-          variant="default"
-          leftSection={<Download size={16} />}
-          loading={download.isPending}
-          onClick={() => download.mutate()}
-        >
-          Export {showDate(exportDay)} as CSV
-        </Button>
+        <>
+          <Button variant="default" onClick={() => setStoppingAutopay(true)}>
+            Stop autopay
+          </Button>
+          <Button
+            variant="default"
+            leftSection={<Download size={16} />}
+            loading={download.isPending}
+            onClick={() => download.mutate()}
+          >
+            Export {showDate(exportDay)} as CSV
+          </Button>
+        </>
       }
     >
       <ProblemAlert error={download.error} />
@@ -112,6 +120,7 @@ export function PaymentList() {
         linkTo={(payment) => `/billing/${payment.id}`}
         empty={view === 'stuck' && !search && !date ? 'Nothing is stuck.' : 'No payment matches.'}
       />
+      {isStoppingAutopay && <CancelAutopayDialog onClose={() => setStoppingAutopay(false)} />}
     </Page>
   );
 }

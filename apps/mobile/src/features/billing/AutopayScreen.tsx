@@ -126,7 +126,7 @@ function Standing({ policy, autopay }: { policy: Policy; autopay: Autopay }) {
         <Notice quiet tone="warning" message={t('autopay.activeOnly')} />
       )}
       {!next && <PayByHand policy={policy} />}
-      <ExpiryWarnings />
+      <ExpiryWarnings methodId={autopay.savedMethod.id} />
       <Card>
         <KeyValue label={t('autopay.pays')} value={t(`autopay.plans.${autopay.plan}`)} />
         <KeyValue

@@ -5,13 +5,14 @@ import { Button, Notice } from '../../ui';
 import { useSavedMethods } from './queries';
 import { useT } from './strings';
 
-/** One notice for the saved cards that have expired or soon will. */
-export function ExpiryWarnings() {
+/** One notice for the saved cards that have expired or soon will, or for the one with `methodId`. */
+export function ExpiryWarnings({ methodId }: { methodId?: string }) {
   const t = useT();
   const language = useLanguage();
   const navigation = useAppNavigation();
+  const methods = (useSavedMethods().data ?? []).filter(({ id }) => !methodId || id === methodId);
 
-  const warnings = (useSavedMethods().data ?? []).flatMap(({ expiry, expiryState, ...card }) => {
+  const warnings = methods.flatMap(({ expiry, expiryState, ...card }) => {
     if (!expiry || expiryState === 'valid') return [];
     const words = { card: describeInstrument(card, language), month: formatExpiry(expiry) };
     return t(`warning.${expiryState}`, words);

@@ -69,6 +69,10 @@ export const billingRows: Row[] = [
   ['PUT /policies/{id}/autopay', owner, autopay],
   ['GET /policies/{id}/autopay', owner, onAutopay],
   ['DELETE /policies/{id}/autopay', owner, onAutopay],
+  ['POST /staff/autopay/cancel', backOffice, async (scene) => {
+    await onAutopay(scene);
+    return { body: { policyNumber: scene.policyNumber, ...reason } };
+  }],
 
   ['GET /staff/payments', backOffice, listing('payment')],
   ['GET /staff/payments/export', backOffice, listing('payment', { date: dateIn() })],

@@ -45,7 +45,9 @@ export const gateway: PaymentGateway = {
     try {
       return await post(attempt, caller, { 'X-Repeat-Only': '1' });
     } catch (error) {
-      if (problemCodeOf(error) === 'not_found') return null;
+      // A key that an earlier attempt has used after all can have made nothing for this one.
+      const code = problemCodeOf(error);
+      if (code === 'not_found' || code === 'idempotency_key_reused') return null;
       throw error;
     }
   },

@@ -67,7 +67,13 @@ export function usePaymentFlow(accountId: string | null) {
     }
   }
 
-  const sending = useMutation({ mutationFn: send });
+  const mutationKey = ['payment', accountId];
+  const sending = useMutation({ mutationKey, mutationFn: send });
+
+  // A second tap can come before the screen has drawn the first, so the client is asked.
+  function sendOnce(wanted: Attempt) {
+    if (client.isMutating({ mutationKey }) === 0) sending.mutate(wanted);
+  }
 
   return {
     accountId,
@@ -79,10 +85,8 @@ export function usePaymentFlow(accountId: string | null) {
     sentAt: sending.submittedAt,
     /** Why the last payment was not made. */
     error: sending.error,
-    pay(details: Parameters<typeof attempts.draft>[0]) {
-      if (!sending.isPending) sending.mutate(attempts.draft(details));
-    },
-    resend: sending.mutate,
+    pay: (details: Parameters<typeof attempts.draft>[0]) => sendOnce(attempts.draft(details)),
+    resend: sendOnce,
     close,
     clearError: sending.reset,
   };

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
 import { currentDeployment } from '../../../services/deployment';
 import { stored } from '../../../services/storage';
@@ -86,8 +86,10 @@ export async function openPayBill(deployment: object = { demo: true }) {
   });
 }
 
-export const press = async (name: string | RegExp, role: 'button' | 'radio' = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
+export async function press(name: string | RegExp, role: 'button' | 'radio' = 'button') {
+  const control = await screen.findByRole(role, { name });
+  await act(async () => fireEvent.press(control));
+}
 
 export const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);

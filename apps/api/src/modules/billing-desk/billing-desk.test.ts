@@ -104,6 +104,15 @@ test('a refund that the processor will not make changes no balance, and waits fo
   expect(reviewed.body.stuckReason).toBeNull();
 });
 
+test('money that the processor holds for a declined payment waits for an admin too', async () => {
+  const { id } = (await pay(await api.customer(), { paymentToken: 'test_declined' })).body;
+  vi.spyOn(processor, 'readCharge').mockResolvedValueOnce({ state: 'accepted', hasCleared: true });
+  expect((await api.integration.post(`/staff/payments/${id}/check`)).body).toMatchObject({
+    status: 'refused',
+    stuckReason: 'differs',
+  });
+});
+
 test("a day's export is that day in the insurer's zone, whole, and safe in Excel", async () => {
   const policy = await api.addPolicy({ holderName: '=HYPERLINK("x"),José' });
   const made = (createdAt: string, n: number) => ({

@@ -76,8 +76,9 @@ function followUp({ cipher }: Context, payment: PaymentRow, seen: PaymentRow, ch
   // A refund that was asked for before this call has now been tried, and is over either way.
   const isRefundOwed = payment.stage === 'authorised' && !seen.refundRequestedAt;
   const refundRequestedAt = isRefundOwed ? payment.refundRequestedAt : null;
-  const shouldBeGone = seen.reversedAt !== null || seen.refundRequestedAt !== null;
-  const differs = charge.needsReview === true || (shouldBeGone && charge.state === 'accepted');
+  const hasEnded = seen.stage !== 'pending' && seen.stage !== 'authorised';
+  const shouldHoldNothing = hasEnded || seen.refundRequestedAt !== null;
+  const differs = charge.needsReview === true || (shouldHoldNothing && charge.state === 'accepted');
   const isChallenged = payment.stage === 'pending' && charge.state === 'challenge';
 
   return {

@@ -276,6 +276,7 @@ CREATE TABLE "payments" (
 	"language" text DEFAULT 'en' NOT NULL,
 	"charge_id" text,
 	"challenge" text,
+	"return_url" text,
 	"check_at" timestamp (3) with time zone,
 	"refund_requested_at" timestamp (3) with time zone,
 	"needs_review" boolean DEFAULT false NOT NULL,

@@ -54,6 +54,15 @@ const paymentToken = z.string().regex(/^[a-z]+_\w{1,200}$/, fault('payment_token
 
 const authorisationVersion = text(20).describe('Of the authorization wording that the payer saw');
 
+/** An app's own scheme has a dot, which keeps this from being the address of a web page. */
+const returnUrl = z
+  .string()
+  .max(200)
+  .regex(/^[A-Za-z][\w-]*\.[\w.-]+:\/\/safepay$/)
+  .describe(
+    "`<app id>://safepay`, for an app that must be reopened after a bank's 3-D Secure page",
+  );
+
 export const methodName = optionalText(40).refine(
   (name) => !/\d{7}/.test(numberKey(name)),
   fault('method_name_has_number'),
@@ -68,6 +77,7 @@ export const paymentRequest = z
     savedMethodId: id.optional().describe('In place of `paymentToken`'),
     save: z.boolean().optional().describe('Keep the method if it pays. Not for guests'),
     authorisationVersion: authorisationVersion.optional(),
+    returnUrl: returnUrl.optional(),
     receiptEmail: email.optional().describe('For a guest who wants the receipt'),
   })
   .refine((request) => !request.paymentToken !== !request.savedMethodId, {
@@ -80,6 +90,7 @@ export const savedMethodRequest = z.object({
   method: z.enum(paymentMethods),
   paymentToken,
   name: methodName.optional(),
+  returnUrl: returnUrl.optional(),
   authorisationVersion: authorisationVersion.optional(),
 });
 
@@ -95,3 +106,5 @@ export const autopayRequest = z.object({
 
 /** Why staff refund a payment or mark it reviewed. */
 export const staffReason = z.object({ reason: text(500) });
+
+export const autopayCancellation = staffReason.extend({ policyNumber });

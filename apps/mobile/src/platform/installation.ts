@@ -13,6 +13,7 @@ const { version, scheme, extra } = Constants.expoConfig as unknown as BuiltWith;
 
 export const appVersion = version;
 export const apiOrigin = extra.apiOrigin;
+export const appScheme = scheme;
 export const linkPrefixes = [`${scheme}://`, apiOrigin];
 
 /** The link that opened the app, or else its front door. */

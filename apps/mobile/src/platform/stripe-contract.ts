@@ -34,6 +34,8 @@ export interface CardInputProps {
 }
 
 export interface Stripe {
+  /** What the API must confirm a card with, where the bank's page does not close by itself. */
+  returnUrl?: string;
   tokeniseBank(publishableKey: string, account: BankAccount): Promise<Tokenised>;
   /** Null if the payer closed the bank's window. The API confirms the intent, with the mandate. */
   signInToBank(

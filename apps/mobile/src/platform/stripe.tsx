@@ -5,11 +5,26 @@ import {
   createPaymentMethod,
   handleNextAction,
   handleNextActionForSetup,
+  handleURLCallback,
   initStripe,
   type PaymentMethod,
 } from '@stripe/stripe-react-native';
 import { useEffect, useEffectEvent, useImperativeHandle, useState } from 'react';
+import { Linking, Platform } from 'react-native';
+import { appScheme } from './installation';
 import type { CardInputProps, Stripe, Tokenised } from './stripe-contract';
+
+/** Android's SDK has a return address of its own, and ignores the scheme. */
+const returnUrl = Platform.OS === 'ios' ? `${appScheme}://safepay` : undefined;
+
+const start = (publishableKey: string) => initStripe({ publishableKey, urlScheme: appScheme });
+
+/** On iOS a bank's page ends by opening a link to the app, and stays up until the SDK is handed it. */
+async function visitBank<Result>(publishableKey: string, visit: () => Promise<Result>) {
+  await start(publishableKey);
+  const links = Linking.addEventListener('url', ({ url }) => void handleURLCallback(url));
+  return visit().finally(() => links.remove());
+}
 
 async function tokenise(params: PaymentMethod.CreateParams): Promise<Tokenised> {
   const { paymentMethod, error } = await createPaymentMethod(params);
@@ -19,8 +34,10 @@ async function tokenise(params: PaymentMethod.CreateParams): Promise<Tokenised> 
 }
 
 export const stripe: Stripe = {
+  returnUrl,
+
   async tokeniseBank(publishableKey, { holderName, accountType, routingNumber, accountNumber }) {
-    await initStripe({ publishableKey });
+    await start(publishableKey);
     return tokenise({
       paymentMethodType: 'USBankAccount',
       paymentMethodData: {
@@ -33,11 +50,12 @@ export const stripe: Stripe = {
   },
 
   async signInToBank(publishableKey, clientSecret, holderName) {
-    await initStripe({ publishableKey });
-    const { setupIntent, error } = await collectBankAccountForSetup(clientSecret, {
-      paymentMethodType: 'USBankAccount',
-      paymentMethodData: { billingDetails: { name: holderName } },
-    });
+    const { setupIntent, error } = await visitBank(publishableKey, () =>
+      collectBankAccountForSetup(clientSecret, {
+        paymentMethodType: 'USBankAccount',
+        paymentMethodData: { billingDetails: { name: holderName } },
+      }),
+    );
     if (error?.code === CollectBankAccountError.Canceled) return null;
     if (error) return { refusal: error.localizedMessage ?? error.message };
 
@@ -48,8 +66,8 @@ export const stripe: Stripe = {
   },
 
   async authenticate(publishableKey, clientSecret, purpose) {
-    await initStripe({ publishableKey });
-    await (purpose === 'payment' ? handleNextAction : handleNextActionForSetup)(clientSecret);
+    const challenge = purpose === 'payment' ? handleNextAction : handleNextActionForSetup;
+    await visitBank<unknown>(publishableKey, () => challenge(clientSecret, returnUrl));
   },
 };
 
@@ -60,7 +78,7 @@ export function CardInput({ ref, publishableKey, label, colors, onUnavailable }:
 
   // Started here and not at launch, so that Stripe hears only of people who pay.
   useEffect(() => {
-    initStripe({ publishableKey }).then(
+    start(publishableKey).then(
       () => setStarted(true),
       () => giveUp(),
     );

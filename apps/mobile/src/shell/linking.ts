@@ -10,9 +10,13 @@ function startingRoutes(): { name: RouteName }[] {
   return status === 'locked' ? [{ name: 'Home' }, { name: 'Dashboard' }] : [{ name: 'Home' }];
 }
 
+/** A bank's page ends on one of these. They are for Stripe's SDK, and the payment must stay on screen. */
+const RETURN_FROM_BANK = /^[^/]+\/\/(safepay|financial_connections_redirect)\b/;
+
 export const linking: LinkingOptions<Routes> = {
   prefixes: linkPrefixes,
   getInitialURL: launchUrl,
+  filter: (url) => !RETURN_FROM_BANK.test(url),
   config: { screens: Object.fromEntries(routeNames.map((name) => [name, routes[name].path])) },
   getStateFromPath(path, config) {
     const state = getStateFromPath(path, config);

@@ -98,4 +98,5 @@ jest.mock('@stripe/stripe-react-native', () => ({
   collectBankAccountForSetup: jest.fn(),
   handleNextAction: jest.fn(),
   handleNextActionForSetup: jest.fn(),
+  handleURLCallback: jest.fn(),
 }));

@@ -25,6 +25,8 @@ export interface Confirmation {
   mandate?: Mandate;
   /** Nobody is there to answer a challenge. */
   isUnattended?: boolean;
+  /** Reopens the payer's app after a challenge. */
+  returnUrl?: string;
 }
 
 /** No money moves after `declined` or `cancelled`, whatever anyone does with the charge. */
@@ -44,11 +46,10 @@ export type Charge = {
     }
 );
 
-export interface SetupOrder {
+export interface SetupOrder extends Omit<Confirmation, 'isUnattended'> {
   customer: string;
   method: PaymentMethod;
   token: string;
-  mandate?: Mandate;
 }
 
 export type Setup = { id?: string; instrument?: Instrument } & (

@@ -97,6 +97,8 @@ export const payments = pgTable(
     chargeId: text().unique(),
     /** Sealed, and only while the payer's bank waits for them to authenticate. */
     challenge: text(),
+    /** Reopens the payer's app afterwards. */
+    returnUrl: text(),
     /** When to ask the processor next. Null once nothing more is expected. */
     checkAt: instant(),
     refundRequestedAt: instant(),

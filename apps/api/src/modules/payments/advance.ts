@@ -46,8 +46,8 @@ async function confirm(context: Context, payment: PaymentRow, chargeId: string) 
   const mandate = isUnattended
     ? undefined
     : await findAuthorisation(context.db, payment.authorisationId);
-  const charge = await context.processor.confirmCharge(chargeId, { mandate, isUnattended });
-  await settle(context, payment, charge);
+  const confirmation = { mandate, isUnattended, returnUrl: payment.returnUrl ?? undefined };
+  await settle(context, payment, await context.processor.confirmCharge(chargeId, confirmation));
 }
 
 async function start(context: Context, payment: PaymentRow) {
@@ -91,6 +91,9 @@ export async function advancePayment(context: Context, id: string): Promise<void
   const charge = await processor.readCharge(chargeId);
   if (stage === 'pending' && charge.state === 'unconfirmed')
     return confirm(context, payment, chargeId);
+  // The payer could answer for some minutes yet, and by then would pay what is no longer due.
+  if (charge.state === 'challenge' && !(await isStillWanted(context, payment)))
+    return cancel(context, payment, 'cancelled');
   await settle(context, payment, charge);
 }
 

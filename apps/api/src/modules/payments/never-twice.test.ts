@@ -104,6 +104,19 @@ test('importing the same book again keeps a payment, and a later one includes it
   expect(await amountDue(customer)).toBe('119.00');
 });
 
+test('a payment that waits for 3-D Secure is called off if an import shows the bill paid', async () => {
+  const customer = await api.customer();
+  const { body } = await pay(customer, { amount: '31.08', paymentToken: 'test_challenge' });
+  await importBills(api, [
+    { policy: customer.policy, due: '0.00', minimum: '0', asOf: new Date() },
+  ]);
+  travel({ seconds: 10 });
+  await api.runPeriodic(resolverJob);
+  await processor.answerTestChallenge(body.clientSecret, true);
+  expect(await paymentsOn(api, customer.policy)).toMatchObject([{ stage: 'cancelled' }]);
+  expect(await chargesOf(3108)).toBe(0);
+});
+
 test('a payment that was delayed is called off if an import shows the bill paid', async () => {
   const customer = await api.customer();
   failOnce(processor, 'openCharge', 'before');

@@ -10,6 +10,7 @@ import { autopayJob } from '../autopay/run';
 import { balanceColumns } from '../ledger';
 import { setupNewsJob } from '../saved-methods';
 import { resolverJob } from './resolver';
+import { pay } from './testing';
 import { policySystem } from './testing/policy-system';
 import { inParallel, seededDice, simulation } from './testing/simulation';
 
@@ -124,6 +125,17 @@ test('an unsigned webhook is refused, and with Stripe there is no test gateway',
   expect(
     (await visitor.post('/test-gateway/challenges', { clientSecret: 'x', passed: true })).status,
   ).toBe(404);
+});
+
+test("3-D Secure returns to the payer's app, and never to a web page", async () => {
+  const customer = await api.customer();
+  const returnUrl = 'com.example.insurance://safepay';
+  const card = { method: 'card', paymentToken: 'pm_card_threeDSecure2Required__1', returnUrl };
+  const replies = [await pay(customer, card), await customer.post('/payment-methods', card)];
+  for (const { body } of replies)
+    expect(stripe.find(body.clientSecret.split('_secret_')[0])).toMatchObject({ returnUrl });
+  const toPage = await pay(customer, { ...card, returnUrl: 'https://example.com/a.b://safepay' });
+  expect(toPage.body).toMatchObject({ errors: [{ field: 'returnUrl' }] });
 });
 
 test('a webhook finishes saving a card whose app never came back from 3-D Secure', async () => {

@@ -66,6 +66,7 @@ export function submitPayment({ db, insurer }: Context, request: Request) {
       id,
       amount,
       authorisationId: authorisation?.id,
+      returnUrl: request.body.returnUrl,
       language: languageOf(request),
     });
   });

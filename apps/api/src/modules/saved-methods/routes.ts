@@ -73,7 +73,7 @@ export function savedMethodRoutes(api: Api, context: Context) {
     },
     async (request, reply) => {
       const { customerId } = customerOf(request);
-      const { method, paymentToken: token, name, authorisationVersion } = request.body;
+      const { method, paymentToken: token, name, authorisationVersion, returnUrl } = request.body;
       const consent = consentOf(request, authorisationVersion);
 
       const { id } = await createOnce(db, attemptOf(request), async (transaction, id) => {
@@ -88,7 +88,7 @@ export function savedMethodRoutes(api: Api, context: Context) {
           .insert(savedMethods)
           .values({ ...saved, name: name || null, status: 'pending' });
       });
-      const saved = await advanceSetup(context, await own(request, id));
+      const saved = await advanceSetup(context, await own(request, id), returnUrl);
       return reply.status(201).send(await present(request, saved));
     },
   );

@@ -61,18 +61,19 @@ async function record(context: Context, { id }: SavedMethod, setup: Setup) {
   return { ...method, clientSecret: setup.state === 'challenge' ? setup.clientSecret : undefined };
 }
 
-async function askProcessor(context: Context, saved: SavedMethod) {
+async function askProcessor(context: Context, saved: SavedMethod, returnUrl?: string) {
   const { method, token, setupId } = saved;
   if (setupId) return context.processor.readSetup(setupId);
   const customer = await processorCustomer(context, saved.customerId);
   const mandate = await findAuthorisation(context.db, saved.authorisationId);
-  return context.processor.saveMethod({ method, token, customer, mandate });
+  return context.processor.saveMethod({ method, token, customer, mandate, returnUrl });
 }
 
 /** Starts a method's setup, or finds out how it stands. */
-export async function advanceSetup(context: Context, method: SavedMethod) {
+export async function advanceSetup(context: Context, method: SavedMethod, returnUrl?: string) {
   if (!UNFINISHED.includes(method.status)) return method;
-  return record(context, method, await orUnavailable(context, askProcessor(context, method)));
+  const setup = await orUnavailable(context, askProcessor(context, method, returnUrl));
+  return record(context, method, setup);
 }
 
 export async function verifyMethod(context: Context, method: SavedMethod, proof: DepositProof) {

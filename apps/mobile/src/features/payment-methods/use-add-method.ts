@@ -3,6 +3,7 @@ import { AUTHORISATION_VERSION } from '@insurance/domain/authorisation';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { randomId } from '../../platform/random';
+import { stripe } from '../../platform/stripe';
 import { api } from '../../services/api';
 import { WordedError } from '../../services/errors';
 import type { NewMethod } from './new-method';
@@ -29,7 +30,13 @@ export function useAddMethod(collect: () => Promise<Wanted | null>) {
     unanswered.current = request;
     const reply = await api.POST('/payment-methods', {
       params: { header: { 'Idempotency-Key': request.key } },
-      body: { method, paymentToken, name, authorisationVersion: AUTHORISATION_VERSION },
+      body: {
+        method,
+        paymentToken,
+        name,
+        authorisationVersion: AUTHORISATION_VERSION,
+        returnUrl: stripe.returnUrl,
+      },
     });
     if (reply.response.status < 500) unanswered.current = null;
     return unwrap(Promise.resolve(reply));

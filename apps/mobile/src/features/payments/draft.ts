@@ -1,5 +1,6 @@
 import { AUTHORISATION_VERSION } from '@insurance/domain/authorisation';
 import { toDecimal, type Cents } from '@insurance/domain/money';
+import { stripe } from '../../platform/stripe';
 import type { NewMethod, SavedMethod } from '../payment-methods';
 import type { Order } from './attempt';
 
@@ -17,7 +18,9 @@ export function orderFor(policyId: string, { amount, means, save, receiptEmail }
     amount: toDecimal(amount),
     method: means.method,
     ...('token' in means ? { paymentToken: means.token } : { savedMethodId: means.id }),
-    ...(means.method === 'bank' && { authorisationVersion: AUTHORISATION_VERSION }),
+    ...(means.method === 'bank'
+      ? { authorisationVersion: AUTHORISATION_VERSION }
+      : { returnUrl: stripe.returnUrl }),
     ...(save && { save }),
     ...(receiptEmail && { receiptEmail }),
   };

@@ -1,14 +1,20 @@
 import { POLLING_MS } from '@insurance/domain/payment';
 import * as nativeStripe from '@stripe/stripe-react-native';
-import { act, cleanupAsync, screen, waitFor } from '@testing-library/react-native';
-import { http } from 'msw';
+import { act, cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as Notifications from 'expo-notifications';
+import { http, HttpResponse } from 'msw';
+import { Linking } from 'react-native';
+import { appScheme } from '../../platform/installation';
 import * as keyValues from '../../platform/key-values';
 import { dropQueryClient } from '../../services/cache/clients';
+import { linking } from '../../shell/linking';
 import { apiUrl, json, problem, renderScreen, server, testAccount } from '../../testing';
+import { PushKeeper } from '../notifications';
 import { ExpressPayScreen } from '.';
 import { attemptsOf } from './attempt';
 import { bill, deployAs, openPayBill, press, reviewAndPay, servePayments, type } from './testing';
 
+const returnUrl = `${appScheme}://safepay`;
 const sees = (text: string | RegExp) => screen.findByText(text);
 const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 
@@ -37,7 +43,13 @@ describe('the amount', () => {
     await reviewAndPay();
     await sees('Payment received');
     expect(api.sent.map(({ order }) => order)).toEqual([
-      { policyId: bill.policyId, amount: '1659.84', method: 'card', savedMethodId: 'method-1' },
+      {
+        policyId: bill.policyId,
+        amount: '1659.84',
+        method: 'card',
+        savedMethodId: 'method-1',
+        returnUrl,
+      },
     ]);
   });
 
@@ -129,6 +141,28 @@ describe('one payment, and never two', () => {
     expect(api.made.size).toBe(1);
   });
 
+  test('the next is not left in doubt for good when its refusal is lost as well', async () => {
+    const api = await loseRequestAndRelaunch();
+    await press('Do not send it');
+    api.made.set(api.sent[0].key, api.sent[0].order);
+    server.use(http.post(apiUrl('/payments'), () => HttpResponse.error(), { once: true }));
+    await type('Amount', '500');
+    await reviewAndPay();
+    await press('Send it now');
+    await sees(/Your earlier payment reached us after all/);
+    expect(api.made.size).toBe(1);
+  });
+
+  test('two taps before the screen is redrawn send once, and lead to the receipt', async () => {
+    const api = servePayments();
+    await openPayBill();
+    await press('Review payment');
+    const pay = await screen.findByRole('button', { name: /^Pay \$/ });
+    await act(async () => [pay, pay].forEach((button) => fireEvent.press(button)));
+    await screen.findByRole('button', { name: 'Done' });
+    expect(api.sent).toHaveLength(1);
+  });
+
   test("a key that was given up is not passed on to next month's payment", async () => {
     const attempts = attemptsOf(testAccount.id);
     const details = { order: {}, caller: { accountId: testAccount.id }, policyNumber: 'PA-100' };
@@ -186,18 +220,30 @@ test('a guest whose lookup has expired is asked to find the bill again', async (
   expect(attemptsOf(null).current.get()).toBeNull();
 });
 
+test('a tap on a billing notification opens the billing history', async () => {
+  const content = { data: { type: 'billing', policyId: bill.policyId } };
+  jest
+    .mocked(Notifications.getLastNotificationResponse)
+    .mockReturnValueOnce({ notification: { request: { content } } });
+  await renderScreen('Dashboard', PushKeeper, { signedIn: true });
+  await sees('Screen: BillingHistory');
+});
+
 describe('with Stripe', () => {
   const sdk = jest.mocked(nativeStripe);
   const withStripe = { stripePublishableKey: 'pk_test_1' };
   beforeEach(() => jest.clearAllMocks());
 
-  test('a card becomes a token on the device, and 3-D Secure runs once', async () => {
+  test('a card becomes a token on the device, and 3-D Secure runs once and comes back', async () => {
     const api = servePayments({ methods: [] });
     api.result = { status: 'pending', clientSecret: 'pi_1_secret' };
     sdk.createPaymentMethod
       .mockResolvedValueOnce({ error: { message: 'Card details not complete' } })
       .mockResolvedValueOnce({ paymentMethod: { id: 'pm_card', Card: { last4: '3155' } } });
+    const comingBack = `${returnUrl}?payment_intent=pi_1`;
+    const listen = jest.spyOn(Linking, 'addEventListener').mockReturnValue({ remove() {} });
     sdk.handleNextAction.mockImplementation(async () => {
+      listen.mock.lastCall[1]({ url: comingBack });
       api.result = { status: 'authorised' };
       // What the SDK says does not count.
       return { error: { code: 'Failed' } };
@@ -209,8 +255,13 @@ describe('with Stripe', () => {
     await sees('Card details not complete');
     await reviewAndPay();
     await sees('Payment received');
-    expect(sdk.initStripe).toHaveBeenCalledWith({ publishableKey: 'pk_test_1' });
-    expect(sdk.handleNextAction.mock.calls).toEqual([['pi_1_secret']]);
+    expect(sdk.initStripe).toHaveBeenCalledWith({
+      publishableKey: 'pk_test_1',
+      urlScheme: appScheme,
+    });
+    expect(sdk.handleNextAction.mock.calls).toEqual([['pi_1_secret', returnUrl]]);
+    expect(sdk.handleURLCallback).toHaveBeenCalledWith(comingBack);
+    expect([comingBack, `${appScheme}://pay`].map(linking.filter)).toEqual([false, true]);
     expect(api.sent.map(({ order }) => order.paymentToken)).toEqual(['pm_card']);
   });
 

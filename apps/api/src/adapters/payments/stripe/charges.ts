@@ -82,11 +82,13 @@ export function stripeCharges(stripe: Stripe): Charges {
 
     // No payment method is sent, and Stripe takes a failed one off the intent, so a repeat cannot
     // become a second attempt.
-    async confirmCharge(id, { mandate, isUnattended }) {
+    async confirmCharge(id, { mandate, isUnattended, returnUrl }) {
       const result = await orRejection(
         intents.confirm(id, {
           ...WITH_CHARGE,
-          ...(isUnattended ? { off_session: true } : { use_stripe_sdk: true }),
+          ...(isUnattended
+            ? { off_session: true }
+            : { use_stripe_sdk: true, return_url: returnUrl }),
           mandate_data: mandate && toMandateData(mandate),
         }),
       );

@@ -42,7 +42,7 @@ export function stripeSetups(stripe: Stripe): Setups {
       return (await stripe.customers.create({ metadata: { customerId } })).id;
     },
 
-    async saveMethod({ customer, method, token, mandate }) {
+    async saveMethod({ customer, method, token, mandate, returnUrl }) {
       const order: Stripe.SetupIntentCreateParams = {
         ...WITH_METHOD,
         allowed_payment_method_types: [stripeTypes[method]],
@@ -51,6 +51,7 @@ export function stripeSetups(stripe: Stripe): Setups {
         usage: 'off_session',
         confirm: true,
         use_stripe_sdk: true,
+        return_url: returnUrl,
         mandate_data: mandate && toMandateData(mandate),
       };
       const result = await orRejection(intents.create(order));

@@ -79,7 +79,7 @@ export const en = {
     leave: 'Check later',
   },
   challenge: {
-    title: 'Your bank has to check that it is you',
+    title: 'Confirm with your bank',
     message: 'Nothing is charged until you do.',
     open: 'Confirm with my bank',
     cancel: 'Cancel this payment',

@@ -86,7 +86,7 @@ export const es: typeof en = {
     leave: 'Consultar más tarde',
   },
   challenge: {
-    title: 'Su banco necesita confirmar que es usted',
+    title: 'Confirme con su banco',
     message: 'No se cobra nada hasta que lo confirme.',
     open: 'Confirmar con mi banco',
     cancel: 'Cancelar este pago',

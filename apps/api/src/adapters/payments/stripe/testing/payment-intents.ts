@@ -74,6 +74,7 @@ export function paymentIntents({ find, add, addIntent, all, emit }: Account) {
       if (!['requires_confirmation', 'requires_action'].includes(intent.status)) {
         throw invalid('payment_intent_unexpected_state');
       }
+      intent.returnUrl = params.return_url;
       const method = find(intent.payment_method);
       if (method.type !== 'card' && !method.hasMandate && !hasOnlineMandate(params))
         throw invalid();

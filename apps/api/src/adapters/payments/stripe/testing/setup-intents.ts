@@ -27,6 +27,7 @@ export function setupIntents({ find, add, addIntent, emit }: Account) {
     'POST /v1/setup_intents'(params) {
       const intent = addIntent('seti', 'setup_intent', params);
       if (params.confirm !== 'true') return intent;
+      intent.returnUrl = params.return_url;
       const method = find(intent.payment_method);
       if (method.type !== 'card' && !hasOnlineMandate(params)) throw invalid();
       if (method.declines) throw fail(intent, method.declines);

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { afterEach, expect, test, vi } from 'vitest';
-import { addDays, dateIn, daysBetween, formatDate, isCalendarDate } from './dates';
+import { addDays, addWeekdays, dateIn, daysBetween, formatDate, isCalendarDate } from './dates';
 
 afterEach(() => vi.unstubAllEnvs());
 
@@ -12,6 +12,8 @@ test.each(['Pacific/Pago_Pago', 'America/Los_Angeles', 'America/New_York', 'Paci
     vi.stubEnv('TZ', timeZone);
     expect(formatDate('2027-03-01', 'en')).toBe('Mar 1, 2027');
     expect(addDays('2027-03-13', 2)).toBe('2027-03-15');
+    expect(addWeekdays('2027-03-11', 2)).toBe('2027-03-15');
+    expect(addWeekdays('2027-03-13', 1)).toBe('2027-03-15');
   },
 );
 

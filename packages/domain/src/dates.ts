@@ -19,6 +19,15 @@ export function addDays(date: CalendarDate, days: number): CalendarDate {
   return fromDayStart(toDayStart(date) + days * DAY_MS);
 }
 
+const isWeekend = (date: CalendarDate) => [0, 6].includes(new Date(toDayStart(date)).getUTCDay());
+
+/** Counts Monday to Friday, holidays included. */
+export function addWeekdays(date: CalendarDate, weekdays: number): CalendarDate {
+  if (weekdays === 0) return date;
+  const next = addDays(date, 1);
+  return addWeekdays(next, isWeekend(next) ? weekdays : weekdays - 1);
+}
+
 export function daysBetween(from: CalendarDate, to: CalendarDate): number {
   return (toDayStart(to) - toDayStart(from)) / DAY_MS;
 }

@@ -31,6 +31,14 @@ export const insurerSchema = z
     phones: z.strictObject({ service: phone, claims: phone, roadside: phone }),
     timeZone: z.string().refine(isTimeZone, 'must be a time zone such as America/New_York'),
     colors: z.strictObject({ brand: colour, brandDark: colour }),
+    claimContactDays: z
+      .int()
+      .min(1)
+      .max(30)
+      .optional()
+      .describe(
+        'The weekdays within which a handler contacts a reporter. Unset, no date is promised.',
+      ),
     fraudWarning: wordingByState,
     idCardNotice: wordingByState,
     paperlessConsent: z.strictObject({ version: text(20), text: translated }),

@@ -6,6 +6,10 @@ export function pressOnSpace(_press: () => void): object {
 
 export const arrowsMoveChoice: object = {};
 
+export function arrowsPan(_pan: (x: number, y: number) => void): object {
+  return {};
+}
+
 export function tabbable(_isStop: boolean): object {
   return {};
 }

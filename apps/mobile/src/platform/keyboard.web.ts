@@ -29,6 +29,18 @@ export const arrowsMoveChoice: object = {
   },
 };
 
+/** For something larger than its frame: the arrow keys look across it, by one step along x or y. */
+export function arrowsPan(pan: (x: number, y: number) => void): object {
+  return {
+    onKeyDown({ key }: KeyboardEvent) {
+      const step = STEPS[key];
+      if (!step) return;
+      if (key === 'ArrowLeft' || key === 'ArrowRight') pan(step, 0);
+      else pan(0, step);
+    },
+  };
+}
+
 /** Tab stops at one radio of a group. */
 export function tabbable(isStop: boolean): object {
   return { tabIndex: isStop ? 0 : -1 };

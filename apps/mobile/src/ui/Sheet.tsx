@@ -26,6 +26,8 @@ interface SheetProps {
   children?: ReactNode;
   /** Buttons, which stay in view while the content scrolls. */
   footer?: ReactNode;
+  /** Takes the window's height, with no scrolling or padding, for content that handles its own touches. */
+  fill?: boolean;
 }
 
 /** A dialog: at the bottom of a phone, under the thumb, and in the middle of a wide window. */
@@ -34,7 +36,7 @@ export function Sheet({ visible, ...props }: SheetProps) {
   return visible && !concealed ? <OpenSheet {...props} /> : null;
 }
 
-function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, 'visible'>) {
+function OpenSheet({ title, onClose, children, footer, fill }: Omit<SheetProps, 'visible'>) {
   const { t } = useWording();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -63,19 +65,28 @@ function OpenSheet({ title, onClose, children, footer }: Omit<SheetProps, 'visib
         <View
           accessibilityViewIsModal
           onAccessibilityEscape={onClose}
-          style={[styles.sheet, wide && styles.floating, { paddingBottom: insets.bottom }]}
+          style={[
+            styles.sheet,
+            wide && styles.floating,
+            fill && styles.tall,
+            { paddingBottom: insets.bottom },
+          ]}
         >
           <View style={styles.top}>
             <Heading style={styles.title}>{title}</Heading>
             <IconButton icon={X} label={t('close')} color="inkMuted" onPress={onClose} />
           </View>
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          {fill ? (
+            children
+          ) : (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
           {footer && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
@@ -94,6 +105,7 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   floating: { borderRadius: radius.plate, marginBottom: space.xl },
+  tall: { flex: 1 },
   top: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.lg },
   title: { flex: 1, paddingTop: 3 },
   content: { padding: space.lg, paddingTop: space.xs, gap: space.lg },

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { addWeekdays, dateIn } from '@insurance/domain/dates';
 import { describe, expect, test } from 'vitest';
 import { startApi, travel } from '../../testing';
 import { guestClaim, guestReport, report } from './testing/claims';
@@ -21,6 +22,7 @@ describe('reporting', () => {
       reporterPhone: '860-555-0199',
       vehicleText: '2019 Honda Accord',
       events: [{ status: 'reported' }],
+      expectedOn: addWeekdays(dateIn('America/New_York', new Date(claim.createdAt)), 2),
     });
     expect(claim.token).toBeUndefined();
     expect(ids((await customer.get('/claims')).body.items)).toEqual([claim.id]);

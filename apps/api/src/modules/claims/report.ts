@@ -1,6 +1,8 @@
 import { randomInt } from 'node:crypto';
 import { lossDateFault } from '@insurance/domain/claim';
 import type { ClaimReport } from '@insurance/domain/claim-fields';
+import { addWeekdays, dateIn } from '@insurance/domain/dates';
+import type { Insurer } from '@insurance/domain/insurer';
 import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/connection';
 import { claimEvents, claims } from '../../db/schema/claims';
@@ -64,7 +66,14 @@ function asGuest(report: ClaimReport, device: string | undefined) {
   return { device, policyNumber, reporterName, reporterPhone, reporterRole, vehicleText };
 }
 
-export async function fileReport(transaction: Transaction, filing: Filing): Promise<ClaimRow> {
+const firstContactBy = ({ claimContactDays, timeZone }: Insurer, now: Date) =>
+  claimContactDays ? addWeekdays(dateIn(timeZone, now), claimContactDays) : null;
+
+export async function fileReport(
+  insurer: Insurer,
+  transaction: Transaction,
+  filing: Filing,
+): Promise<ClaimRow> {
   const { id, report, reporter, idempotencyKey, now = new Date() } = filing;
   const { lossType, locationText, lat, lng, description, injuries, scene = {} } = report;
   const lossAt = new Date(report.lossAt);
@@ -83,6 +92,7 @@ export async function fileReport(transaction: Transaction, filing: Filing): Prom
     // A fast clock must not leave a loss that happened after it was reported.
     lossAt: lossAt > now ? now : lossAt,
     vehicleText: who.vehicleText || null,
+    expectedOn: firstContactBy(insurer, now),
     createdAt: now,
     updatedAt: now,
   };

@@ -22,7 +22,7 @@ const filedClaimSchema = claimDetailSchema
   })
   .meta({ id: 'FiledClaim' });
 
-export function claimRoutes(api: Api, { db }: Context) {
+export function claimRoutes(api: Api, { db, insurer }: Context) {
   api.post(
     '/claims',
     {
@@ -41,7 +41,7 @@ export function claimRoutes(api: Api, { db }: Context) {
       if (!(await madeEarlier(db, attempt))) await spendTry(db, request, 'report');
 
       const made = await createOnce(db, attempt, (transaction, id) =>
-        fileReport(transaction, { id, report, reporter, idempotencyKey: attempt?.key }),
+        fileReport(insurer, transaction, { id, report, reporter, idempotencyKey: attempt?.key }),
       );
       const claim = await getClaim(db, made.id);
       reply.status(201);

@@ -2,10 +2,11 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Badge, Button, IconButton, Inline, Sheet, space, Tappable } from '../../ui';
 import { Picture, type Photo } from './Picture';
 import { useT } from './strings';
+import { ZoomablePicture } from './ZoomablePicture';
 
 interface Props {
   photos: Photo[];
@@ -15,7 +16,6 @@ interface Props {
 /** Thumbnails, each of which opens the viewer. */
 export function PhotoGrid({ photos, onRemove }: Props) {
   const t = useT();
-  const { height } = useWindowDimensions();
   const [opened, setOpened] = useState(-1);
   const photo = photos[opened];
   const nameOf = (index: number) => t('photo', { number: index + 1, total: photos.length });
@@ -47,10 +47,11 @@ export function PhotoGrid({ photos, onRemove }: Props) {
       {photo && (
         <Sheet
           visible
+          fill
           title={nameOf(opened)}
           onClose={() => setOpened(-1)}
           footer={
-            <Inline spread>
+            <Inline spread style={styles.controls}>
               <IconButton
                 icon={ChevronLeft}
                 label={t('previous')}
@@ -74,9 +75,7 @@ export function PhotoGrid({ photos, onRemove }: Props) {
             </Inline>
           }
         >
-          <View style={{ height: height * 0.6 }}>
-            <Picture key={photo.id} full photo={photo} alt={nameOf(opened)} />
-          </View>
+          <ZoomablePicture key={photo.id} photo={photo} alt={nameOf(opened)} />
         </Sheet>
       )}
     </View>
@@ -86,5 +85,6 @@ export function PhotoGrid({ photos, onRemove }: Props) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
   cell: { width: '33.33%', aspectRatio: 1, padding: space.xs },
+  controls: { paddingTop: space.sm },
   mark: { position: 'absolute', left: space.sm, right: 0, bottom: space.sm },
 });

@@ -28,10 +28,12 @@ interface Props {
   alt?: string;
   /** The whole photo, and not a square cut from its thumbnail. */
   full?: boolean;
+  /** Hears its width over its height, once it has loaded. */
+  onAspect?: (aspect: number) => void;
 }
 
 /** It fills its parent. */
-export function Picture({ photo, alt = '', full = false }: Props) {
+export function Picture({ photo, alt = '', full = false, onAspect }: Props) {
   const styles = useStyles();
   const {
     data: source,
@@ -46,7 +48,7 @@ export function Picture({ photo, alt = '', full = false }: Props) {
   const [failedAt, setFailedAt] = useState<number>();
 
   return (
-    <View style={[styles.frame, !full && styles.placeholder]}>
+    <View style={[styles.frame, !full && styles.thumbnail]}>
       {isError || failedAt === dataUpdatedAt ? (
         <Icon as={ImageOff} color="inkMuted" />
       ) : (
@@ -55,8 +57,11 @@ export function Picture({ photo, alt = '', full = false }: Props) {
             source={source}
             accessibilityLabel={alt}
             contentFit={full ? 'contain' : 'cover'}
+            // Decoded at the frame's size, it would blur when zoomed.
+            allowDownscaling={!full}
             // Nothing of a claim may stay on disk after a sign-out.
             cachePolicy="memory"
+            onLoad={({ source: { width, height } }) => onAspect?.(width / height)}
             onError={() => setFailedAt(dataUpdatedAt)}
             style={StyleSheet.absoluteFill}
           />
@@ -71,8 +76,6 @@ const useStyles = makeStyles(({ colors }) => ({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    overflow: 'hidden',
-    borderRadius: radius.control,
   },
-  placeholder: { backgroundColor: colors.line },
+  thumbnail: { overflow: 'hidden', borderRadius: radius.control, backgroundColor: colors.line },
 }));

@@ -1,3 +1,4 @@
+import { dateIn } from '@insurance/domain/dates';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useInsurer } from '../../services/deployment';
 import { useFormat } from '../../services/i18n';
@@ -43,6 +44,7 @@ export function NextStep({ claim }: { claim: ClaimDetail }) {
   const t = useT();
   const format = useFormat();
   const { status, outcome, amountPaid, nextStep, expectedOn } = claim;
+  const today = dateIn(useInsurer().timeZone);
   const reason = status === 'closed' ? claim.events.at(-1)?.note : undefined;
 
   return (
@@ -66,7 +68,11 @@ export function NextStep({ claim }: { claim: ClaimDetail }) {
         <Inline gap="sm">
           <Icon as={CalendarClock} size={20} color="accent" />
           <Stack grow>
-            <Text variant="strong">{t('next.by', { date: format.date(expectedOn) })}</Text>
+            <Text variant="strong">
+              {t(expectedOn < today ? 'next.overdue' : 'next.by', {
+                date: format.date(expectedOn),
+              })}
+            </Text>
           </Stack>
         </Inline>
       ) : null}

@@ -1,6 +1,7 @@
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import { useHeldByLock } from '../../services/outbox';
 import { useAccount } from '../../services/session';
-import { List, QueryView, Row, Section } from '../../ui';
+import { List, Notice, QueryView, Row, Section } from '../../ui';
 import { ClaimRows } from './ClaimRows';
 import { JoinOffers } from './JoinOffers';
 import { useT } from './strings';
@@ -35,11 +36,16 @@ export function OpenClaims() {
 export function GuestClaims() {
   const t = useT();
   const { listed } = useClaimList({ asGuest: true });
-  if (listed.length === 0) return null;
+  const held = useHeldByLock();
 
   return (
-    <Section title={t('onThisDevice')}>
-      <ClaimRows listed={listed} />
-    </Section>
+    <>
+      {held ? <Notice tone="warning" message={held} /> : null}
+      {listed.length > 0 && (
+        <Section title={t('onThisDevice')}>
+          <ClaimRows listed={listed} />
+        </Section>
+      )}
+    </>
   );
 }

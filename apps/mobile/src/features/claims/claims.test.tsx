@@ -11,6 +11,7 @@ import { problem, renderScreen, signInAs, testAccount } from '../../testing';
 import { PushKeeper } from '../notifications';
 import { ReportClaimScreen } from '../report-claim';
 import { firstDraft, savedDraft } from '../report-claim/draft';
+import { SignInScreen } from '../sign-in';
 import { ClaimScreen } from '.';
 import { files, Paths } from './testing/file-system';
 import { createInsurer } from './testing/insurer';
@@ -205,6 +206,9 @@ describe('the outbox', () => {
     await report(testAccount.id);
     lock('expired');
     await flush();
+    await renderScreen('SignIn', SignInScreen);
+    await screen.findByText(/has not reached us yet. Sign in to send it/);
+    screen.unmount();
     await signInAs({ ...testAccount, id: 'someone-else' });
     await flush();
     expect(insurer.posted('/claims')).toEqual([]);

@@ -1,8 +1,9 @@
 import { useQueries } from '@tanstack/react-query';
+import { NOBODY } from '../../services/api';
 import { useOutbox, type Item, type ItemOf } from '../../services/outbox';
 import { useAccount } from '../../services/session';
 import { itemsOf } from './lane';
-import { claimQuery, following, useAccountClaims, type Claim } from './queries';
+import { claimQuery, following, useAccountClaims, type Claim, type Followed } from './queries';
 
 /** A line of the list: a claim, or a report that has not arrived yet. */
 export type Listed = {
@@ -14,7 +15,7 @@ export type Listed = {
   moved?: boolean;
 } & ({ claim: Claim; report?: never } | { report: ItemOf<'report'>; claim?: never });
 
-export const isOpen = ({ claim }: Listed) => claim?.status !== 'closed';
+export const isOpen = ({ claim }: { claim?: Claim }) => claim?.status !== 'closed';
 
 function listOf({ items, filed }: ReturnType<typeof useOutbox>, claims: Claim[]): Listed[] {
   const waitingFor = (id: string) =>
@@ -40,6 +41,11 @@ function listOf({ items, filed }: ReturnType<typeof useOutbox>, claims: Claim[])
 
 const newestFirst = (a: Claim, b: Claim) => b.createdAt.localeCompare(a.createdAt);
 
+/** Fetches claims in full before they are opened, since by then there may be no signal. */
+function useKeptOnDevice(claims: Followed[]) {
+  useQueries({ queries: claims.map((each) => ({ ...claimQuery(each), notifyOnChangeProps: [] })) });
+}
+
 /** The account's claims, or the guest's, with whatever the outbox holds for them. */
 export function useClaimList({ asGuest = false } = {}) {
   const account = useAccount();
@@ -47,13 +53,20 @@ export function useClaimList({ asGuest = false } = {}) {
   const own = useOutbox(accountId);
   const guest = useOutbox(null);
   const query = useAccountClaims(accountId !== null);
-  const followed = guest.filed.filter(({ token, claim }) => token && claim.status !== 'closed');
-  useQueries({ queries: followed.map((filed) => claimQuery(following(filed))) });
+  const known = (accountId && query.data) || [];
+  useKeptOnDevice([
+    ...guest.filed.filter((filed) => filed.token && isOpen(filed)).map(following),
+    ...known
+      .filter((claim) => isOpen({ claim }))
+      .map(({ id: claimId }) => {
+        const filed = own.filed.find(({ claim }) => claim.id === claimId);
+        return { claimId, caller: accountId ? { accountId } : NOBODY, filed };
+      }),
+  ]);
 
   const guests = listOf(guest, guest.filed.map(({ claim }) => claim).sort(newestFirst));
   if (!accountId) return { listed: guests, loading: guest.reading, more: null };
 
-  const known = query.data ?? [];
   const isKnown = (id: string) => known.some((claim) => claim.id === id);
   const justFiled = own.filed.map(({ claim }) => claim).filter(({ id }) => !isKnown(id));
   // The other driver's report never shows to the policyholder.

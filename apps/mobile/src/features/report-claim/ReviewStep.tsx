@@ -1,18 +1,13 @@
 import { MOST_PHOTOS } from '@insurance/domain/claim';
-import { wordingFor } from '@insurance/domain/wording';
-import Scale from 'lucide-react-native/icons/scale';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { removePhoto } from '../../platform/photo-files';
-import { useInsurer } from '../../services/deployment';
-import { useLanguage } from '../../services/i18n';
 import type { ReportBody } from '../../services/outbox';
-import { Notice, Section, Text } from '../../ui';
+import { Section, Text } from '../../ui';
 import { AddPhotos, PhotoGrid } from '../claim-photos';
 import { ReportFacts } from '../claims';
-import { useStateOf } from '../location';
 import type { Draft } from './draft';
+import { FraudWarning } from './FraudWarning';
 import { useT } from './strings';
-import { useChosenPolicy } from './use-chosen-policy';
 
 interface Props {
   form: UseFormReturn<Draft>;
@@ -23,13 +18,8 @@ interface Props {
 
 export function ReviewStep({ form, report, withPhotos }: Props) {
   const t = useT();
-  const language = useLanguage();
-  const { fraudWarning } = useInsurer();
   const draft = useWatch({ control: form.control, compute: (values: Draft) => values });
   const { photoIds } = draft;
-  const { policy } = useChosenPolicy(draft.policyNumber);
-  // A guest is never told a policy's state, so the place of the loss decides.
-  const stateOfLoss = useStateOf(draft.where);
 
   function remove(id: string) {
     form.setValue(
@@ -60,13 +50,7 @@ export function ReviewStep({ form, report, withPhotos }: Props) {
         </Section>
       )}
       {/* Above the summary, so that it is on screen before anyone can submit. */}
-      <Notice
-        quiet
-        tone="neutral"
-        icon={Scale}
-        title={t('fraudWarning')}
-        message={wordingFor(fraudWarning, policy?.state ?? stateOfLoss, language)}
-      />
+      <FraudWarning form={form} />
       <Section title={t('review')}>
         <ReportFacts report={report(draft)} />
       </Section>

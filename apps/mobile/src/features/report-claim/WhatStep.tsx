@@ -1,13 +1,15 @@
 import { nameOfVehicle } from '@insurance/domain/change';
 import { LONGEST_DESCRIPTION, lossTypesOf } from '@insurance/domain/claim';
+import type { Scene } from '@insurance/domain/claim-fields';
 import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useStored } from '../../services/storage';
 import { Button, CallButton, Choice, Notice } from '../../ui';
 import { FormChoice, FormText } from '../../ui/form';
-import { hasDetails, PoliceFields, SceneFields } from '../accident-help';
+import { hasDetails, PoliceFields, sceneDetails, SceneFields } from '../accident-help';
 import { useLossName } from '../claims';
-import { sceneOf, type Draft } from './draft';
+import { usesSceneNotes, type Draft } from './draft';
 import { useT } from './strings';
 import { useChosenPolicy } from './use-chosen-policy';
 
@@ -112,9 +114,17 @@ function Vehicle({ form }: Props) {
 function OthersInvolved({ form }: Props) {
   const t = useT();
   const [policyType, typed] = useWatch({ control: form.control, name: ['policyType', 'scene'] });
-  const scene = sceneOf({ policyType, scene: typed });
+  const notes = useStored(sceneDetails);
+  const isNoted = usesSceneNotes({ policyType, scene: typed });
+  const scene = isNoted ? notes : typed;
   const [isOpen, setOpen] = useState(hasDetails(scene));
   const isAuto = policyType === 'auto';
+
+  function change(changed: Scene) {
+    // As for the draft, a full disk is reported on submitting.
+    if (isNoted) sceneDetails.set(changed).catch(() => {});
+    else form.setValue('scene', changed);
+  }
 
   if (!isOpen) {
     return (
@@ -127,5 +137,5 @@ function OthersInvolved({ form }: Props) {
     );
   }
   const Fields = isAuto ? SceneFields : PoliceFields;
-  return <Fields value={scene} onChange={(changed) => form.setValue('scene', changed)} />;
+  return <Fields value={scene} onChange={change} />;
 }

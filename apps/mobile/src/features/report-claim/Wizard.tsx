@@ -18,7 +18,15 @@ import {
 } from '../../ui';
 import { clearScene } from '../accident-help';
 import { useLocalityNear } from '../location';
-import { firstDraft, removePhotosOf, reportOf, savedDraft, steps, type Draft } from './draft';
+import {
+  firstDraft,
+  removePhotosOf,
+  reportOf,
+  savedDraft,
+  steps,
+  usesSceneNotes,
+  type Draft,
+} from './draft';
 import { PolicyStep } from './PolicyStep';
 import { ReviewStep } from './ReviewStep';
 import { checkStep } from './step-rules';
@@ -47,7 +55,7 @@ async function queue(
     { kind: 'report', id, body, ...place },
     ...photoIds.map((photoId) => ({ kind: 'photo', id: photoId, body: null, ...place }) as const),
   );
-  if (draft.policyType === 'auto') await clearScene();
+  if (usesSceneNotes(draft)) await clearScene();
 }
 
 export function Wizard({ accountId, refused, onStartOver }: Props) {

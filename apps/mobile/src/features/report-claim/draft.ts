@@ -3,6 +3,7 @@ import type { LossType, ReporterRole } from '@insurance/domain/claim';
 import type { Scene } from '@insurance/domain/claim-fields';
 import { describeWhereabouts, nowhere, type Whereabouts } from '@insurance/domain/location';
 import type { PolicyType } from '@insurance/domain/policy';
+import type { StateCode } from '@insurance/domain/states';
 import { removePhoto } from '../../platform/photo-files';
 import { randomId } from '../../platform/random';
 import { outbox, type ItemOf, type ReportBody } from '../../services/outbox';
@@ -25,14 +26,16 @@ export interface Draft {
   /** Empty until its step is first reached, when it starts as that moment. */
   lossAt: string;
   where: Whereabouts;
+  /** Asked only where the API cannot place `where`. It chooses the fraud warning. */
+  stateOfLoss: StateCode | null;
   lossType: LossType | null;
   /** Null until chosen, and empty for a vehicle that is not on the policy. */
   vehicleId: string | null;
   vehicleText: string;
   description: string;
   injuries: boolean | null;
-  /** Null until it is changed here. Till then it is what was written down in Accident Help. */
-  scene: Scene | null;
+  /** A property loss's police report, or all that a refused report said. See `usesSceneNotes`. */
+  scene: Scene;
   photoIds: string[];
 }
 
@@ -46,12 +49,13 @@ const newDraft = (): Draft => ({
   reporterPhone: '',
   lossAt: '',
   where: nowhere,
+  stateOfLoss: null,
   lossType: null,
   vehicleId: null,
   vehicleText: '',
   description: '',
   injuries: null,
-  scene: null,
+  scene: {},
   photoIds: [],
 });
 
@@ -64,12 +68,14 @@ export const removePhotosOf = (draft: Draft | null) =>
 
 onSignOut({ wipe: (accountId) => removePhotosOf(savedDraft(accountId).get()) });
 
-export function sceneOf({ policyType, scene }: Pick<Draft, 'policyType' | 'scene'>): Scene {
-  if (policyType === 'auto') return scene ?? sceneDetails.get();
-  return {
-    policeReportNumber: scene?.policeReportNumber,
-    policeDepartment: scene?.policeDepartment,
-  };
+/** A new auto report edits Accident Help's own notes, so that a witness added in either place is sent. */
+export const usesSceneNotes = ({ policyType, scene }: Pick<Draft, 'policyType' | 'scene'>) =>
+  policyType === 'auto' && !scene.otherParties;
+
+function sceneOf(draft: Draft): Scene {
+  const scene = usesSceneNotes(draft) ? sceneDetails.get() : draft.scene;
+  const { policeReportNumber, policeDepartment } = scene;
+  return draft.policyType === 'auto' ? tidyScene(scene) : { policeReportNumber, policeDepartment };
 }
 
 /** `near` is the town at the draft's position, where the API could be asked. */
@@ -80,7 +86,6 @@ export function reportOf(
 ): ReportBody {
   const { policyNumber, lossAt, where, vehicleText, description, reporterName, reporterPhone } =
     draft;
-  const isAuto = draft.policyType === 'auto';
   return {
     policyNumber,
     lossAt,
@@ -92,7 +97,7 @@ export function reportOf(
     vehicleText,
     description,
     injuries: draft.injuries === true,
-    scene: isAuto ? tidyScene(sceneOf(draft)) : sceneOf(draft),
+    scene: sceneOf(draft),
     ...(isGuest && { reporterName, reporterPhone, reporterRole: draft.reporterRole ?? 'other' }),
   };
 }

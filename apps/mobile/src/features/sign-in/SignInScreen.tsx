@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useHeldByLock } from '../../services/outbox';
 import { knownAccount, useSession } from '../../services/session';
 import { useStored } from '../../services/storage';
 import { MOST_FAILURES, useUnlockTries } from './biometrics';
@@ -19,8 +20,10 @@ export function SignInPanel() {
   const reason = useSession((session) => session.reason);
   const fellBack = useUnlockTries((tries) => tries.failures >= MOST_FAILURES);
   const [wantsPassword, setWantsPassword] = useState(false);
+  const held = useHeldByLock();
 
   const whyLocked = reason === 'idle' || reason === 'expired' ? t(`locked.${reason}`) : undefined;
+  const note = held ?? whyLocked;
   // Biometrics would only bring back the token that the API has just refused.
   const canUnlock = known?.biometrics && reason !== 'expired';
 
@@ -28,16 +31,13 @@ export function SignInPanel() {
     return (
       <BiometricUnlock
         account={known.account}
-        note={whyLocked}
+        note={note}
         atLaunch={reason === 'launch'}
         onUsePassword={() => setWantsPassword(true)}
       />
     );
   }
   return (
-    <PasswordForm
-      known={known}
-      note={canUnlock && fellBack ? t('biometrics.fellBack') : whyLocked}
-    />
+    <PasswordForm known={known} note={canUnlock && fellBack ? t('biometrics.fellBack') : note} />
   );
 }

@@ -3,13 +3,13 @@ import { useStore } from 'zustand';
 import { readPhoto, removePhoto } from '../../platform/photo-files';
 import { apiAs } from '../api';
 import { defineStrings } from '../i18n';
-import { onSignOut } from '../session';
+import { onSignOut, useSession } from '../session';
 import { query } from '../storage';
 import { en } from './locales/en';
 import { es } from './locales/es';
 import { createOutbox } from './outbox';
 
-const { translate } = defineStrings('outbox', { en, es });
+const { translate, useT } = defineStrings('outbox', { en, es });
 
 export const outbox = createOutbox({ query, apiAs, readPhoto, removePhoto });
 
@@ -32,6 +32,14 @@ export function useOutbox(accountId: string | null) {
       hasFailed: errorUpdateCount > 0,
     },
   };
+}
+
+/** Words for a session that locked before there was signal: its items go nowhere until it is unlocked. */
+export function useHeldByLock(): string | undefined {
+  const t = useT();
+  const lockedId = useSession(({ status, account }) => (status === 'locked' ? account.id : null));
+  const { items } = useOutbox(lockedId);
+  return lockedId && items.length > 0 ? t('heldByLock') : undefined;
 }
 
 onSignOut({

@@ -6,5 +6,7 @@ export const en = {
   pending: 'Pending',
   previous: 'Previous photo',
   next: 'Next photo',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
   remove: 'Remove photo',
 };

@@ -8,5 +8,7 @@ export const es: typeof en = {
   pending: 'Pendiente',
   previous: 'Foto anterior',
   next: 'Foto siguiente',
+  zoomIn: 'Acercar',
+  zoomOut: 'Alejar',
   remove: 'Quitar foto',
 };

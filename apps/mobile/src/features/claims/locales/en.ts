@@ -56,6 +56,7 @@ export const en = {
   next: {
     title: 'What happens next',
     by: 'Expected by {{date}}',
+    overdue: 'This was expected by {{date}}. Call or write to us for news.',
     reported: 'We assign a handler, who reviews your report and contacts you.',
     assigned: 'Your handler checks your coverage and arranges a look at the damage.',
     inspecting: 'We assess the damage and work out what the policy pays.',

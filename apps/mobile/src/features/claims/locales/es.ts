@@ -59,6 +59,7 @@ export const es: typeof en = {
   next: {
     title: 'Qué sigue',
     by: 'Previsto para el {{date}}',
+    overdue: 'Estaba previsto para el {{date}}. Llámenos o escríbanos para saber cómo va.',
     reported: 'Asignamos un ajustador, que revisa su reporte y se comunica con usted.',
     assigned: 'Su ajustador comprueba su cobertura y coordina la revisión de los daños.',
     inspecting: 'Evaluamos los daños y calculamos lo que paga la póliza.',

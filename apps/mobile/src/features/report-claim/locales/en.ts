@@ -55,5 +55,6 @@ export const en = {
   canSkip: 'You can skip this and add photos later.',
   optional: 'Photos are optional, and can follow after you submit.',
   review: 'Your report',
+  stateOfLoss: 'State where it happened',
   fraudWarning: 'Fraud warning',
 };

@@ -58,5 +58,6 @@ export const es: typeof en = {
   canSkip: 'Puede omitir este paso y agregar fotos más tarde.',
   optional: 'Las fotos son opcionales y puede agregarlas después de enviar.',
   review: 'Su reporte',
+  stateOfLoss: 'Estado donde ocurrió',
   fraudWarning: 'Advertencia sobre fraude',
 };

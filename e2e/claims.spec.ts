@@ -59,7 +59,7 @@ test('8. Offline claim queued', async ({ page, server }) => {
     await addPhotos(page, [await makePhoto(1), await makePhoto(2)]);
     await expect(button(page, 'Photo 2 of 2')).toBeVisible();
     await page.goto('/accident-help');
-    await button(page, /details$/).click();
+    await button(page, 'See the details you wrote down').click();
     await field(page, 'Their policy number').fill('OM-77');
     await page.goto('/report-claim');
     await expect(shown(page, 'We kept the report that you started.')).toBeVisible();

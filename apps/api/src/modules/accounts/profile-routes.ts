@@ -4,6 +4,7 @@ import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../../context';
+import { isGiven, prepared } from '../../db/prepared';
 import { users } from '../../db/schema/users';
 import type { Api } from '../../http/api';
 import { customerOf } from '../../http/caller';
@@ -25,14 +26,15 @@ const profileSchema = preferences
 
 const wrongPasswords: Limit = { name: 'confirm-password', tries: 5, minutes: 15 };
 
+const userById = prepared('user_by_id', (db) =>
+  db.select().from(users).where(isGiven(users.id, 'id')),
+);
+
 export function profileRoutes(api: Api, context: Context) {
   const { db, insurer } = context;
 
   async function userOf(request: FastifyRequest) {
-    const [user] = await db
-      .select()
-      .from(users)
-      .where(eq(users.id, customerOf(request).userId));
+    const [user] = await userById(db, { id: customerOf(request).userId });
     return found(user);
   }
 

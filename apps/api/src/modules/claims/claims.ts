@@ -2,6 +2,7 @@ import { toDecimal } from '@insurance/domain/money';
 import { eq, sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { only, type Database, type Transaction } from '../../db/engine';
+import { isGiven, prepared } from '../../db/prepared';
 import { claimEvents, claimMessages, claimPhotos, claims } from '../../db/schema/claims';
 import { policies } from '../../db/schema/policies';
 import { API_PREFIX } from '../../http/api';
@@ -27,8 +28,12 @@ function maySee(caller: Caller, claim: ClaimRow): boolean {
   }
 }
 
+const claimById = prepared('claim_by_id', (db) =>
+  db.select().from(claims).where(isGiven(claims.id, 'id')),
+);
+
 export async function getClaim(db: Database, id: string): Promise<ClaimRow> {
-  const [claim] = await db.select().from(claims).where(eq(claims.id, id));
+  const [claim] = await claimById(db, { id });
   return found(claim);
 }
 
@@ -82,23 +87,34 @@ export function describePhoto(photo: PhotoRow) {
   return { ...photo, storageKey, uploaded: true, url, thumbnailUrl: `${url}?size=thumbnail` };
 }
 
+const eventsOf = prepared('events_of_claim', (db) =>
+  db
+    .select()
+    .from(claimEvents)
+    .where(isGiven(claimEvents.claimId, 'claimId'))
+    .orderBy(claimEvents.position),
+);
+const messagesOf = prepared('messages_of_claim', (db) =>
+  db
+    .select()
+    .from(claimMessages)
+    .where(isGiven(claimMessages.claimId, 'claimId'))
+    .orderBy(claimMessages.position),
+);
+const photosOf = prepared('photos_of_claim', (db) =>
+  db
+    .select()
+    .from(claimPhotos)
+    .where(isGiven(claimPhotos.claimId, 'claimId'))
+    .orderBy(claimPhotos.position),
+);
+
 export async function describeClaimInFull(db: Database, claim: ClaimRow) {
+  const given = { claimId: claim.id };
   const [events, messages, photos] = await Promise.all([
-    db
-      .select()
-      .from(claimEvents)
-      .where(eq(claimEvents.claimId, claim.id))
-      .orderBy(claimEvents.position),
-    db
-      .select()
-      .from(claimMessages)
-      .where(eq(claimMessages.claimId, claim.id))
-      .orderBy(claimMessages.position),
-    db
-      .select()
-      .from(claimPhotos)
-      .where(eq(claimPhotos.claimId, claim.id))
-      .orderBy(claimPhotos.position),
+    eventsOf(db, given),
+    messagesOf(db, given),
+    photosOf(db, given),
   ]);
   return {
     ...describeClaim(claim),

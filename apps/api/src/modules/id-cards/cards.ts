@@ -6,14 +6,31 @@ import { stateNames } from '@insurance/domain/states';
 import { wordingFor } from '@insurance/domain/wording';
 import { and, desc, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { isGiven, prepared } from '../../db/prepared';
 import { documents } from '../../db/schema/documents';
-import { terms, vehicles } from '../../db/schema/policies';
+import { vehicles } from '../../db/schema/policies';
 import { hashOf } from '../../http/caller';
-import type { PolicyRow } from '../policies';
+import { termsOf, type PolicyRow } from '../policies';
 import type { IdCard } from './schemas';
 
 /** With where the state's own form is stored, if the insurer supplied one. */
 export type IssuedCard = IdCard & { storageKey: string | undefined };
+
+const vehiclesOf = prepared('vehicles_of_policy', (db) =>
+  db
+    .select()
+    .from(vehicles)
+    .where(isGiven(vehicles.policyId, 'policyId'))
+    .orderBy(desc(vehicles.year), vehicles.vin),
+);
+
+const stateFormsOf = prepared('state_forms_of_policy', (db) =>
+  db
+    .select()
+    .from(documents)
+    .where(and(isGiven(documents.policyId, 'policyId'), eq(documents.kind, 'id_card')))
+    .orderBy(desc(documents.createdAt)),
+);
 
 function factsOf(insurer: Insurer, policy: PolicyRow, vehicle: typeof vehicles.$inferSelect) {
   const { street, city, state, zip } = policy;
@@ -41,18 +58,11 @@ export async function cardsOf({ db, insurer }: Context, policy: PolicyRow): Prom
   if (policy.type !== 'auto' || policy.status !== 'active' || !policy.idCardEligible) return [];
 
   const today = dateIn(insurer.timeZone);
+  const given = { policyId: policy.id };
   const [termRows, vehicleRows, stateForms] = await Promise.all([
-    db.select().from(terms).where(eq(terms.policyId, policy.id)).orderBy(terms.effective),
-    db
-      .select()
-      .from(vehicles)
-      .where(eq(vehicles.policyId, policy.id))
-      .orderBy(desc(vehicles.year), vehicles.vin),
-    db
-      .select()
-      .from(documents)
-      .where(and(eq(documents.policyId, policy.id), eq(documents.kind, 'id_card')))
-      .orderBy(desc(documents.createdAt)),
+    termsOf(db, given),
+    vehiclesOf(db, given),
+    stateFormsOf(db, given),
   ]);
 
   const cards = termsWithCards(termRows, today).flatMap((term) =>

@@ -1,6 +1,7 @@
 import { cents, type Cents } from '@insurance/domain/money';
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import { only, type Database, type Transaction } from '../../db/engine';
+import { isGiven, prepared } from '../../db/prepared';
 import { ledgerEntries } from '../../db/schema/ledger';
 import { policies } from '../../db/schema/policies';
 import { bookTime } from '../feed';
@@ -34,11 +35,13 @@ export function toBalance({
   };
 }
 
+const balanceOfPolicy = prepared('balance_of_policy', (db) =>
+  db.select(balanceColumns).from(policies).where(isGiven(policies.id, 'policyId')),
+);
+
 /** To decide anything by it, call `lockPolicy` first. */
 export async function balanceOf(db: Database, policyId: string): Promise<Balance> {
-  return toBalance(
-    only(await db.select(balanceColumns).from(policies).where(eq(policies.id, policyId))),
-  );
+  return toBalance(only(await balanceOfPolicy(db, { policyId })));
 }
 
 /** A source has one entry of each kind at most, so a repeat fails rather than counts twice. */

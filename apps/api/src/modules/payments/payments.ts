@@ -6,6 +6,7 @@ import { refusals } from '@insurance/domain/refusals';
 import { and, eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Database } from '../../db/connection';
+import { isGiven, prepared } from '../../db/prepared';
 import { payments } from '../../db/schema/payments';
 import { policies } from '../../db/schema/policies';
 import { API_PREFIX } from '../../http/api';
@@ -32,11 +33,15 @@ export async function loadPayment(db: Database, id: string): Promise<PaymentOnPo
   return found(row);
 }
 
-export async function pendingPaymentOn(db: Database, policyId: string) {
-  const [pending] = await db
+const pendingOfPolicy = prepared('pending_payment_of_policy', (db) =>
+  db
     .select()
     .from(payments)
-    .where(and(eq(payments.policyId, policyId), eq(payments.stage, 'pending')));
+    .where(and(isGiven(payments.policyId, 'policyId'), eq(payments.stage, 'pending'))),
+);
+
+export async function pendingPaymentOn(db: Database, policyId: string) {
+  const [pending] = await pendingOfPolicy(db, { policyId });
   return pending;
 }
 

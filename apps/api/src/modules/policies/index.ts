@@ -8,6 +8,7 @@ export {
   isOnPolicy,
   lockPolicy,
   ownPolicy,
+  termsOf,
   type PolicyRow,
 } from './policies';
 export { sealLicence } from './licence';

@@ -1,9 +1,10 @@
 import { dateIn, type CalendarDate } from '@insurance/domain/dates';
 import { toDecimal } from '@insurance/domain/money';
 import { numberKey } from '@insurance/domain/policy';
-import { and, desc, eq, gt, isNull, lte, or, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull, lte, or, sql, type Placeholder } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
+import { isGiven, prepared } from '../../db/prepared';
 import { coverages, drivers, policies, terms, vehicles } from '../../db/schema/policies';
 import type { Customer } from '../../http/caller';
 import { found } from '../../http/problem';
@@ -12,16 +13,20 @@ import { balanceColumns, balanceOf, toBalance, type Balance } from '../ledger';
 export type PolicyRow = typeof policies.$inferSelect;
 type Member = typeof vehicles | typeof drivers;
 
+const policyOfCustomer = prepared('policy_of_customer', (db) =>
+  db
+    .select()
+    .from(policies)
+    .where(and(isGiven(policies.id, 'id'), isGiven(policies.customerId, 'customerId'))),
+);
+
 /** One of the customer's own policies, or a 404. */
 export async function ownPolicy(
   db: Database,
   { customerId }: Customer,
   id: string,
 ): Promise<PolicyRow> {
-  const [policy] = await db
-    .select()
-    .from(policies)
-    .where(and(eq(policies.id, id), eq(policies.customerId, customerId)));
+  const [policy] = await policyOfCustomer(db, { id, customerId });
   return found(policy);
 }
 
@@ -51,7 +56,7 @@ export async function findPolicyByNumber(
   return policy;
 }
 
-const hasNotLeft = (table: Member, day: CalendarDate) =>
+const hasNotLeft = (table: Member, day: CalendarDate | Placeholder) =>
   or(isNull(table.removedOn), gt(table.removedOn, day));
 
 /** The condition that a vehicle or driver is on its policy on a day. */
@@ -63,48 +68,55 @@ function withBalance<Policy>(policy: Policy, { amountDue, minimumDue }: Balance)
   return { ...policy, amountDue: toDecimal(amountDue), minimumDue: toDecimal(minimumDue) };
 }
 
-/** The most called read of all, so it is prepared once. */
-export function policyLister(db: Database) {
+const policiesOfCustomer = prepared('policies_of_customer', (db) => {
   const { id, number, type, status, state, idCardEligible, dueDate, paperless, deliveryEmail } =
     policies;
-  const columns = {
-    id,
-    number,
-    type,
-    status,
-    state,
-    idCardEligible,
-    dueDate,
-    paperless,
-    deliveryEmail,
-  };
-  const query = db
-    .select({ ...columns, ...balanceColumns })
+  const standing = { status, idCardEligible, dueDate, ...balanceColumns };
+  return db
+    .select({ id, number, type, state, paperless, deliveryEmail, ...standing })
     .from(policies)
-    .where(eq(policies.customerId, sql.placeholder('customerId')))
-    .orderBy(status, type, number)
-    .prepare('policies_of_customer');
+    .where(isGiven(policies.customerId, 'customerId'))
+    .orderBy(status, type, number);
+});
 
-  return async (customerId: string) => {
-    const rows = await query.execute({ customerId });
-    return rows.map((row) => withBalance(row, toBalance(row)));
-  };
+export async function listPolicies(db: Database, { customerId }: Customer) {
+  const rows = await policiesOfCustomer(db, { customerId });
+  return rows.map((row) => withBalance(row, toBalance(row)));
 }
 
 export async function describePolicy(db: Database, policy: PolicyRow) {
   return withBalance(policy, await balanceOf(db, policy.id));
 }
 
+const isCurrent = (table: Member) =>
+  and(isGiven(table.policyId, 'policyId'), hasNotLeft(table, sql.placeholder('today')));
+
+export const termsOf = prepared('terms_of_policy', (db) =>
+  db.select().from(terms).where(isGiven(terms.policyId, 'policyId')).orderBy(terms.effective),
+);
+const currentVehicles = prepared('current_vehicles', (db) =>
+  db.select().from(vehicles).where(isCurrent(vehicles)).orderBy(desc(vehicles.year), vehicles.vin),
+);
+const currentDrivers = prepared('current_drivers', (db) =>
+  db.select().from(drivers).where(isCurrent(drivers)).orderBy(drivers.dob, drivers.name),
+);
+const coveragesOf = prepared('coverages_of_policy', (db) =>
+  db
+    .select()
+    .from(coverages)
+    .where(isGiven(coverages.policyId, 'policyId'))
+    .orderBy(coverages.name),
+);
+
 /** With the vehicles and drivers that are on the policy today or are due to join it. */
 export async function describePolicyInFull({ db, insurer }: Context, policy: PolicyRow) {
-  const today = dateIn(insurer.timeZone);
-  const current = (table: Member) => and(eq(table.policyId, policy.id), hasNotLeft(table, today));
+  const given = { policyId: policy.id, today: dateIn(insurer.timeZone) };
   const [summary, termRows, vehicleRows, driverRows, coverageRows] = await Promise.all([
     describePolicy(db, policy),
-    db.select().from(terms).where(eq(terms.policyId, policy.id)).orderBy(terms.effective),
-    db.select().from(vehicles).where(current(vehicles)).orderBy(desc(vehicles.year), vehicles.vin),
-    db.select().from(drivers).where(current(drivers)).orderBy(drivers.dob, drivers.name),
-    db.select().from(coverages).where(eq(coverages.policyId, policy.id)).orderBy(coverages.name),
+    termsOf(db, given),
+    currentVehicles(db, given),
+    currentDrivers(db, given),
+    coveragesOf(db, given),
   ]);
   const vins = new Set(['', ...vehicleRows.map((vehicle) => vehicle.vin)]);
 

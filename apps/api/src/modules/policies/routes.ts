@@ -3,12 +3,10 @@ import type { Context } from '../../context';
 import type { Api } from '../../http/api';
 import { customerOf } from '../../http/caller';
 import { idParams } from '../../http/wire';
-import { describePolicyInFull, ownPolicy, policyLister } from './policies';
+import { describePolicyInFull, listPolicies, ownPolicy } from './policies';
 import { policyDetailSchema, policySchema } from './schemas';
 
 export function policyRoutes(api: Api, context: Context) {
-  const listPolicies = policyLister(context.db);
-
   api.get(
     '/policies',
     {
@@ -18,7 +16,7 @@ export function policyRoutes(api: Api, context: Context) {
         response: { 200: z.array(policySchema) },
       },
     },
-    (request) => listPolicies(customerOf(request).customerId),
+    (request) => listPolicies(context.db, customerOf(request)),
   );
 
   api.get(

@@ -1,6 +1,7 @@
 import { IDLE_LIMIT_MS } from '@insurance/domain/session';
 import { and, eq, gt, isNull, lte, sql } from 'drizzle-orm';
 import type { Database } from '../../db/connection';
+import { isGiven } from '../../db/prepared';
 import { sessions, users } from '../../db/schema/users';
 
 /** Activity is noted at most this often, so that a screen's burst of reads makes one write. */
@@ -15,7 +16,7 @@ const commitWithoutWaitingForDisk = sql`set_config('synchronous_commit', 'off', 
 /** Every signed-in request begins here, so one prepared statement finds the session and notes its use. */
 export function liveSessionFinder(db: Database) {
   const isLive = and(
-    eq(sessions.accessHash, sql.placeholder('hash')),
+    isGiven(sessions.accessHash, 'hash'),
     gt(sessions.lastActiveAt, ago(IDLE_LIMIT_MS)),
   );
   const isWorthNoting = and(

@@ -7,7 +7,8 @@ import { Button, CallButton, Card, ErrorNotice, KeyValue, Outcome, Screen } from
 import type { Attempt } from './attempt';
 import { useT } from './strings';
 
-function Facts({ order, policyNumber, startedAt }: Attempt) {
+function Facts({ attempt }: { attempt: Attempt }) {
+  const { order, policyNumber, startedAt } = attempt;
   const t = useT();
   const format = useFormat();
   return (
@@ -32,7 +33,7 @@ export function Unanswered(props: { attempt: Attempt; error: unknown; onCheck():
         message={t('unanswered.message')}
       />
       <ErrorNotice error={props.error} />
-      <Facts {...props.attempt} />
+      <Facts attempt={props.attempt} />
       <CallButton phone={phones.service} />
     </Screen>
   );
@@ -56,7 +57,7 @@ export function NotSent(props: { attempt: Attempt; onSend(): void; onDrop(): voi
         title={t('notSent.title')}
         message={t('notSent.message')}
       />
-      <Facts {...props.attempt} />
+      <Facts attempt={props.attempt} />
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { HomeScreen } from '../features/home';
 import { FullScreenCardScreen, SavedCardsScreen } from '../features/saved-cards';
 import { useUpdateNeeded } from '../services/deployment';
 import type { RouteName, ScreenProps } from '../services/navigation';
+import { Arriving } from '../ui';
 import { NotFoundScreen, NotLoaded, StillLoading, UpdateNeeded } from './Fallbacks';
 import type { AnyScreen, Screens } from './ScreenStack';
 import { loadDeferred, useDeferred } from './use-deferred';
@@ -37,7 +38,11 @@ export function DeferredScreen(props: ScreenProps<RouteName>) {
   if (outdated) return <UpdateNeeded />;
   if (!screens) return <WaitingForDeferred />;
   const Found = (screens[name] ?? NotFoundScreen) as AnyScreen;
-  return <Found {...props} />;
+  return (
+    <Arriving>
+      <Found {...props} />
+    </Arriving>
+  );
 }
 
 export function DeferredSignIn() {

@@ -1,4 +1,12 @@
-import { useRef, useState, type ReactNode, type Ref } from 'react';
+import {
+  createContext,
+  use,
+  useDeferredValue,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
@@ -24,8 +32,24 @@ interface ScreenProps {
   scrollRef?: Ref<ScrollView>;
 }
 
+const ArrivedContext = createContext(true);
+
+/**
+ * Answers the tap that opens a screen with its header at once, however much the screen holds.
+ * Its queries start in that first frame too, and what is in its `Screen` follows in the next.
+ */
+export function Arriving({ children }: { children: ReactNode }) {
+  const arrived = useDeferredValue(true, false);
+  return <ArrivedContext value={arrived}>{children}</ArrivedContext>;
+}
+
 /** Everything under the header: it scrolls, and keeps clear of the keyboard and the home bar. */
-export function Screen({ children, footer, fill, onRefresh, scrollRef }: ScreenProps) {
+export function Screen(props: ScreenProps) {
+  const styles = useStyles();
+  return use(ArrivedContext) ? <Body {...props} /> : <View aria-busy style={styles.screen} />;
+}
+
+function Body({ children, footer, fill, onRefresh, scrollRef }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();

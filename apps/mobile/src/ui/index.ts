@@ -15,7 +15,7 @@ export { PdfButton } from './PdfButton';
 export { PdfView } from './PdfView';
 export { QueryView } from './QueryView';
 export { KeyValue, Row } from './Row';
-export { Screen } from './Screen';
+export { Arriving, Screen } from './Screen';
 export { ConcealedContext, Sheet } from './Sheet';
 export { Keyline, Sign } from './Sign';
 export { Inline, Stack } from './Stack';

@@ -1,7 +1,8 @@
 import {
   createContext,
+  startTransition,
   use,
-  useDeferredValue,
+  useEffect,
   useRef,
   useState,
   type ReactNode,
@@ -39,7 +40,8 @@ const ArrivedContext = createContext(true);
  * Its queries start in that first frame too, and what is in its `Screen` follows in the next.
  */
 export function Arriving({ children }: { children: ReactNode }) {
-  const arrived = useDeferredValue(true, false);
+  const [arrived, setArrived] = useState(false);
+  useEffect(() => startTransition(() => setArrived(true)), []);
   return <ArrivedContext value={arrived}>{children}</ArrivedContext>;
 }
 

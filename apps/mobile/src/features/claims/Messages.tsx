@@ -7,6 +7,7 @@ import type { ClaimDetail } from './queries';
 import { useT } from './strings';
 
 const SHOWN_AT_FIRST = 3;
+const MORE_AT_A_TAP = 10;
 
 interface Props {
   messages: ClaimDetail['messages'];
@@ -30,7 +31,11 @@ export function Messages({ messages, newIds, lane, onEdit }: Props) {
     <Section title={t('messages.title')}>
       {messages.length + unsent.length === 0 && <Text color="inkMuted">{t('messages.none')}</Text>}
       {hidden > 0 && (
-        <Button kind="plain" label={t('messages.earlier')} onPress={() => setHidden(0)} />
+        <Button
+          kind="plain"
+          label={t('messages.earlier')}
+          onPress={() => setHidden(Math.max(0, hidden - MORE_AT_A_TAP))}
+        />
       )}
       <Stack role="log" aria-label={t('messages.title')}>
         {messages.slice(hidden).map((message) => (

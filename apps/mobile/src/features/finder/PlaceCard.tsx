@@ -1,4 +1,5 @@
 import Navigation from 'lucide-react-native/icons/navigation';
+import { memo } from 'react';
 import { Linking, View } from 'react-native';
 import { directionsUrl } from '../../platform/directions';
 import {
@@ -18,13 +19,18 @@ import { useT } from './strings';
 interface PlaceCardProps {
   place: Place;
   isChosen: boolean;
-  onToggle: () => void;
+  onToggle: (id: string) => void;
   /** Told where in the list the card lies, once it has opened. */
   onOpened: (top: number) => void;
 }
 
-/** Its details open in place, so that the map stays in view. */
-export function PlaceCard({ place, isChosen, onToggle, onOpened }: PlaceCardProps) {
+/** Its details open in place, so that the map stays in view. The other cards are not redrawn. */
+export const PlaceCard = memo(function PlaceCard({
+  place,
+  isChosen,
+  onToggle,
+  onOpened,
+}: PlaceCardProps) {
   const t = useT();
   const styles = useStyles();
   const { name, phone } = place;
@@ -34,7 +40,7 @@ export function PlaceCard({ place, isChosen, onToggle, onOpened }: PlaceCardProp
       onLayout={({ nativeEvent }) => isChosen && onOpened(nativeEvent.layout.y)}
       style={[styles.card, isChosen && styles.chosen]}
     >
-      <Tappable aria-expanded={isChosen} onPress={onToggle} style={styles.summary}>
+      <Tappable aria-expanded={isChosen} onPress={() => onToggle(place.id)} style={styles.summary}>
         <Stack grow gap="none">
           <Text variant="strong">{name}</Text>
           <Text variant="caption" color="inkMuted">
@@ -72,7 +78,7 @@ export function PlaceCard({ place, isChosen, onToggle, onOpened }: PlaceCardProp
       )}
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors }) => ({
   card: {

@@ -137,7 +137,7 @@ export function Results(props: ResultsProps) {
                   key={place.id}
                   place={place}
                   isChosen={place.id === chosenId}
-                  onToggle={() => toggle(place.id)}
+                  onToggle={toggle}
                   onOpened={scrollTo}
                 />
               ))}

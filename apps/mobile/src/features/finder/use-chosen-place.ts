@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import type { ScrollView } from 'react-native';
 import { space, useReducedMotion } from '../../ui';
 
@@ -9,16 +9,24 @@ export function useChosenPlace() {
   const chosenTop = useRef(0);
   const animated = !useReducedMotion();
 
-  function scrollTo(top: number) {
-    chosenTop.current = top;
-    list.current?.scrollTo({ y: Math.max(top - space.sm, 0), animated });
-  }
+  const toggle = useCallback(
+    (id: string) => setChosenId((open) => (id === open ? undefined : id)),
+    [],
+  );
+
+  const scrollTo = useCallback(
+    (top: number) => {
+      chosenTop.current = top;
+      list.current?.scrollTo({ y: Math.max(top - space.sm, 0), animated });
+    },
+    [animated],
+  );
 
   return {
     chosenId,
     list,
     scrollTo,
-    toggle: (id: string) => setChosenId(id === chosenId ? undefined : id),
+    toggle,
     /** A card scrolls into view as it opens, so only one that is open already needs it here. */
     pick: (id: string) => (id === chosenId ? scrollTo(chosenTop.current) : setChosenId(id)),
     reset() {

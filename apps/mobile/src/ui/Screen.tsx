@@ -48,7 +48,11 @@ export function Arriving({ children }: { children: ReactNode }) {
 /** Everything under the header: it scrolls, and keeps clear of the keyboard and the home bar. */
 export function Screen(props: ScreenProps) {
   const styles = useStyles();
-  return use(ArrivedContext) ? <Body {...props} /> : <View aria-busy style={styles.screen} />;
+  return use(ArrivedContext) ? (
+    <Body {...props} />
+  ) : (
+    <View role="main" aria-busy style={styles.screen} />
+  );
 }
 
 function Body({ children, footer, fill, onRefresh, scrollRef }: ScreenProps) {

@@ -1,3 +1,4 @@
+import { milesBetween, type Fix } from '@insurance/domain/geo';
 import type { Whereabouts } from '@insurance/domain/location';
 import type { ServiceKind, ServiceSubtype } from '@insurance/domain/service';
 import { randomId } from '../../platform/random';
@@ -16,11 +17,14 @@ interface Draft {
   savedAt: number;
   answers?: Answers;
   /** The last try. Its reply may have been lost, so the same request goes with the same key. */
-  attempt?: { key: string; body: string };
+  attempt?: { key: string; body: string; position: Fix | null };
 }
 
 /** Last week's address must never send a truck. */
 const KEPT_FOR_MS = 60 * 60_000;
+
+/** Two readings of one parked car differ by less than this. */
+const SAME_SPOT_MI = 0.05;
 
 export function draftOf(accountId: string | null, kind: ServiceKind) {
   const stored = storedFor<Draft>(accountId, `${kind}-draft`, { savedAt: 0 });
@@ -41,11 +45,17 @@ export function draftOf(accountId: string | null, kind: ServiceKind) {
       });
     },
 
-    async keyFor(request: object): Promise<string> {
+    /** A new reading of the last try's spot is that spot, or a second try would order a second truck. */
+    steadied(position: Fix | null): Fix | null {
+      const tried = read().attempt?.position;
+      return position && tried && milesBetween(position, tried) < SAME_SPOT_MI ? tried : position;
+    },
+
+    async keyFor(request: object, position: Fix | null): Promise<string> {
       const body = JSON.stringify(request);
       const last = read().attempt;
       const key = last?.body === body ? last.key : randomId();
-      await write({ attempt: { key, body } });
+      await write({ attempt: { key, body, position } });
       return key;
     },
   };

@@ -69,6 +69,10 @@ async function openTowForm(signedIn = false) {
 
 function fillGuest() {
   type('Address or ZIP code', 'Route 44, 06103');
+  fillCaller();
+}
+
+function fillCaller() {
   type('Vehicle', 'Red sedan');
   type('Your name', 'Pat Guest');
   type('Callback number', '860-555-0123');
@@ -121,6 +125,24 @@ test('after a lost reply the call is offered, and trying again uses the same key
   await screen.findByText('R-100001');
   expect(sent).toEqual([sent[0], sent[0]]);
   expect(draftOf(null, 'roadside').answers()).toBeUndefined();
+});
+
+test('asking again after a restart, from the same spot, orders no second truck', async () => {
+  const sent = acceptRequests({ lost: 3 });
+  for (const latitude of [41.77, 41.7701, 41.78]) {
+    locationIs(true, Promise.resolve({ coords: { ...fix.coords, latitude } }));
+    await openTowForm();
+    await screen.findByText('Near Hartford, CT');
+    fillCaller();
+    await press('Request help');
+    await screen.findByText('You are offline');
+    screen.unmount();
+  }
+
+  const [first, sameSpot, downTheRoad] = sent;
+  expect(sameSpot).toEqual(first);
+  expect(downTheRoad.body.lat).toBe(41.78);
+  expect(downTheRoad.key).not.toBe(first.key);
 });
 
 test('a position that comes late does not replace a typed address', async () => {

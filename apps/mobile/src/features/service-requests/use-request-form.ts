@@ -58,8 +58,10 @@ export function useRequestForm(given: Given, onFile: OnFile) {
   );
 
   const sending = useSubmit(form, async (answers) => {
-    const body = toRequest(given, answers);
-    const header = { 'Idempotency-Key': await draft.keyFor(body) };
+    const position = draft.steadied(answers.whereabouts.position);
+    const whereabouts = { ...answers.whereabouts, position };
+    const body = toRequest(given, { ...answers, whereabouts });
+    const header = { 'Idempotency-Key': await draft.keyFor(body, position) };
     const api = apiAs(accountId ? { accountId } : NOBODY);
     const { token, ...request } = await unwrap(
       api.POST('/service-requests', { body, params: { header } }),

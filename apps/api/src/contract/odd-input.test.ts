@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { isFullSize } from '../testing';
 import { readDocument } from './testing/document';
 import { isRead, send } from './testing/request';
-import { damageTo, spoil, spoilingsOf, type Spoiling } from './testing/spoil';
+import { spoil, spoilingsOf, type Spoiling } from './testing/spoil';
 import { firstAllowed, startWithCallers, table } from './testing/table';
 
 const { api, prepare } = await startWithCallers();
@@ -33,8 +33,7 @@ test.each(rows.map((row) => [row[0], row] as const))('%s', async (operation, row
     expect(document.misfit(operation, reply)).toBeUndefined();
   }
 
-  const parts = spoilingsOf(document.operations[operation], !isRead(operation));
-  if (Buffer.isBuffer(valid.request.body)) parts.push(damageTo(valid.request.body));
+  const parts = spoilingsOf(document.operations[operation], valid.request, !isRead(operation));
 
   for (const part of parts) {
     // A seed of its own for each part, or they would all try the same few values.

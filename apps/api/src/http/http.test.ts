@@ -50,7 +50,7 @@ describe('refusals', () => {
 });
 
 test('pages allow no inline script, no outside host and no framing', async () => {
-  for (const url of ['/', '/console/claims', '/api/docs']) {
+  for (const url of ['/', '/console/claims', '/api/docs', '/api/v1/openapi.json']) {
     const { headers } = await api.app.inject(url);
     expect(headers['content-security-policy']).toContain("script-src 'self' 'wasm-unsafe-eval';");
     expect(headers['content-security-policy']).toContain("frame-ancestors 'none'");

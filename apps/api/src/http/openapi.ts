@@ -47,9 +47,9 @@ export async function documentRoutes(app: FastifyInstance) {
     transform: describeOperation,
     transformObject: jsonSchemaTransformObject,
   });
-  app.get(`${API_PREFIX}/openapi.json`, () => app.swagger());
 }
 
 export async function serveReference(pages: FastifyInstance) {
+  pages.get(`${API_PREFIX}/openapi.json`, () => pages.swagger());
   await pages.register(swaggerUi, { routePrefix: '/api/docs', uiConfig: { docExpansion: 'none' } });
 }

@@ -18,23 +18,31 @@ function fieldsOf(schema, place: Place): [Place, object][] {
   return [[place, schema], ...children.flatMap(([key, child]) => fieldsOf(child, [...place, key]))];
 }
 
-/** One arbitrary for each part of an operation's request, as the OpenAPI document describes it. */
+/** Of a body that comes in several kinds, the kind that the valid request has. */
+function bodySchemaOf({ requestBody }, body) {
+  const schema = requestBody?.content['application/json']?.schema ?? {};
+  return schema.oneOf?.find(({ properties }) => properties.kind.enum.includes(body.kind)) ?? schema;
+}
+
+/** One arbitrary for each part of a request, as the OpenAPI document describes its operation. */
 export function spoilingsOf(
-  { parameters = [], requestBody },
+  operation,
+  { body }: Request,
   takesBody: boolean,
 ): fc.Arbitrary<Spoiling>[] {
-  const where = (location: string) => parameters.filter((parameter) => parameter.in === location);
-  const json = requestBody?.content['application/json']?.schema;
+  const where = (location: string) =>
+    operation.parameters?.filter((each) => each.in === location) ?? [];
   const fields = [
     ...where('path').flatMap(({ schema }, index) => fieldsOf(schema, ['params', index])),
     ...where('query').flatMap(({ schema, name }) => fieldsOf(schema, ['query', name])),
-    ...(json ? fieldsOf(json, ['body']).filter(([place]) => place.length > 1) : []),
+    ...fieldsOf(bodySchemaOf(operation, body), ['body']).filter(([place]) => place.length > 1),
   ];
   return [
     ...fields.map(([place, schema]) =>
       fc.tuple(fc.constant(place), oddValue(place.at(-1), schema)),
     ),
     ...(takesBody ? [fc.tuple(fc.constant(['body']), oddBody)] : []),
+    ...(Buffer.isBuffer(body) ? [damageTo(body)] : []),
     oddHeader.map(([name, value]): Spoiling => [['headers', name], value]),
   ];
 }
@@ -50,7 +58,7 @@ export const spoil = (request: Request, [place, value]: Spoiling): Request =>
   withValue(request, place, value);
 
 /** A file cut short, or with some of its bytes overwritten. */
-export const damageTo = (file: Buffer): fc.Arbitrary<Spoiling> =>
+const damageTo = (file: Buffer): fc.Arbitrary<Spoiling> =>
   fc
     .tuple(fc.nat(file.length), fc.option(fc.uint8Array({ minLength: 1, maxLength: 8 })))
     .map(([at, bytes]) => {

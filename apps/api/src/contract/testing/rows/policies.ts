@@ -1,4 +1,4 @@
-import { car, teen } from '../../../modules/changes/testing/steps';
+import { car, home, teen } from '../../../modules/changes/testing/steps';
 import { csv, policyRow } from '../../../modules/imports/testing/files';
 import { andBackOffice, anyone, backOffice, customers, owner, systems, YES } from '../answers';
 import { listing, on, type Row } from '../request';
@@ -31,7 +31,9 @@ export const policyRows: Row[] = [
   ['POST /imports/{kind}', { ...systems, admin: YES }, book],
   ['GET /feed', systems, listing('change')],
 
-  ['POST /change-requests', owner, change('addVehicle', car)],
+  ['POST /change-requests', owner, change('address', home)],
+  ['POST /change-requests', owner, (scene) =>
+    change('replaceVehicle', { ...car, replaces: { id: scene.policy().vehicle.id } })(scene)],
   ['POST /change-requests', owner, change('addDriver', teen)],
   ['GET /change-requests', customers, listing('change')],
   ['GET /change-requests', customers, async (scene) => ({ query: { policyId: (await scene.change()).policyId } })],

@@ -71,6 +71,8 @@ export const terms = pgTable(
 const stay = () => ({
   addedOn: date(),
   removedOn: date(),
+  /** Added by an accepted change, whose day no import brings forward. */
+  addedHere: boolean().notNull().default(false),
   /** Removed by an accepted change, which only an import with a later `added_on` undoes. */
   removedHere: boolean().notNull().default(false),
 });

@@ -3,24 +3,18 @@ import { refusalOf } from '@insurance/domain/change-rules';
 import type { CalendarDate } from '@insurance/domain/dates';
 import { todayIn } from '@insurance/domain/local-day';
 import type { ProblemCode } from '@insurance/domain/problems';
-import { and, eq, gt, isNull, or } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/connection';
-import { drivers, vehicles } from '../../db/schema/policies';
 import { Problem } from '../../http/problem';
-import type { PolicyRow } from '../policies';
+import { currentDrivers, currentVehicles, type PolicyRow } from '../policies';
 
 /** A policy with the vehicles and drivers that are on it or are due to join it. */
 export async function withMembers(transaction: Transaction, policy: PolicyRow) {
-  const staying = (table: typeof vehicles | typeof drivers) =>
-    and(
-      eq(table.policyId, policy.id),
-      or(isNull(table.removedOn), gt(table.removedOn, todayIn(policy.state))),
-    );
+  const given = { policyId: policy.id, today: todayIn(policy.state) };
   return {
     ...policy,
-    vehicles: await transaction.select().from(vehicles).where(staying(vehicles)),
-    drivers: await transaction.select().from(drivers).where(staying(drivers)),
+    vehicles: await currentVehicles(transaction, given),
+    drivers: await currentDrivers(transaction, given),
   };
 }
 export type PolicyWithMembers = Awaited<ReturnType<typeof withMembers>>;

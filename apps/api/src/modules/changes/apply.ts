@@ -8,12 +8,16 @@ import type { Transaction } from '../../db/connection';
 import { coverages, drivers, policies, vehicles } from '../../db/schema/policies';
 import { bookTime } from '../feed';
 import { sealLicence } from '../policies';
-import { refusal } from './allowed';
 import type { ChangeRequest } from './schemas';
 
 type Dated = Pick<ChangeRequest, 'policyId' | 'effectiveDate'>;
 
-const joining = (day: CalendarDate) => ({ addedOn: day, removedOn: null, removedHere: false });
+const joining = (day: CalendarDate) => ({
+  addedOn: day,
+  addedHere: true,
+  removedOn: null,
+  removedHere: false,
+});
 const leaving = (day: CalendarDate) => ({ removedOn: day, removedHere: true });
 
 async function addVehicle(transaction: Transaction, change: Dated, facts: VehicleFacts) {
@@ -41,7 +45,10 @@ async function passOnCoverages(
   for (const row of rows) await transaction.insert(coverages).values({ ...row, vin: to });
 }
 
-/** Someone who was on the policy before gets their row back, which is how imports know them. */
+/**
+ * Someone who was on the policy before gets their row back, which is how imports know them. A
+ * license number tells nobody apart: two learners may both give "permit".
+ */
 async function addDriver(
   context: Context,
   transaction: Transaction,
@@ -56,19 +63,10 @@ async function addDriver(
     ...joining(effectiveDate),
   };
   const everyone = await transaction.select().from(drivers).where(eq(drivers.policyId, policyId));
-  const earlier = everyone.find(
-    (other) =>
-      isSamePerson(other, driver) ||
-      (other.licenceDigest === driver.licenceDigest && other.licenceState === driver.licenceState),
-  );
+  const earlier = everyone.find((other) => isSamePerson(other, driver));
 
-  if (!earlier) {
-    await transaction.insert(drivers).values({ policyId, ...driver });
-  } else if (earlier.removedOn && earlier.removedOn <= effectiveDate) {
-    await transaction.update(drivers).set(driver).where(eq(drivers.id, earlier.id));
-  } else {
-    throw refusal(context, 'driver_on_policy');
-  }
+  if (earlier) await transaction.update(drivers).set(driver).where(eq(drivers.id, earlier.id));
+  else await transaction.insert(drivers).values({ policyId, ...driver });
 }
 
 export async function moveHouse(transaction: Transaction, policyId: string, address: Address) {

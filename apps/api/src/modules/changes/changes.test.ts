@@ -105,6 +105,29 @@ describe('acceptance', () => {
     await me.accepted('addDriver', { name, dob, licenceNumber: 'T98765432', licenceState: 'CT' });
     expect((await me.read()).drivers).toMatchObject([{ id }, { name: teen.name }]);
   });
+
+  test('adds two learners who give the same placeholder for a license', async () => {
+    const me = await policyholder(api);
+    for (const name of ['First Twin', 'Second Twin']) {
+      await me.accepted('addDriver', { ...teen, name, licenceNumber: 'permit' });
+    }
+    expect((await me.read()).drivers).toHaveLength(3);
+  });
+
+  test('brings a removed car back on its day, whatever an old file says', async () => {
+    const me = await policyholder(api);
+    const { vin } = me.policy.vehicle;
+    await me.accepted('replaceVehicle', { ...car, replaces: { vin } });
+    await me.accepted('addVehicle', { ...car, vin }, { effectiveDate: inDays(30) });
+    const oldFile = `policy_number,vin,year,make,model,added_on
+${me.policy.number},${vin},2019,Honda,Accord,2020-01-15`;
+    const headers = { 'content-type': 'text/csv' };
+    expect((await api.integration.post('/imports/vehicles', oldFile, { headers })).status).toBe(
+      200,
+    );
+    const cards = await me.read('/idcards');
+    expect(cards.map(({ effective }) => effective)).toEqual([inDays(0), inDays(30)]);
+  });
 });
 
 describe('a quote', () => {

@@ -1,9 +1,9 @@
-import { dateIn } from '@insurance/domain/dates';
 import {
   LARGEST_PDF_BYTES,
   LARGEST_PDF_MEGABYTES,
   uploadFields,
 } from '@insurance/domain/documents';
+import { todayIn } from '@insurance/domain/local-day';
 import { numberKey } from '@insurance/domain/policy';
 import type { z } from 'zod';
 import type { Context } from '../../context';
@@ -29,7 +29,7 @@ async function cardOf(context: Context, policy: PolicyRow, { vin = '', termEffec
   const vehicle = vehicles.find((candidate) => candidate.vin === numberKey(vin));
   if (!vehicle) throw new Problem('card_vehicle_unknown', { field: 'vin' });
 
-  const today = dateIn(context.insurer.timeZone);
+  const today = todayIn(policy.state);
   const term = terms.find(({ effective, expires }) =>
     termEffective ? effective === termEffective : expires > today,
   );

@@ -1,7 +1,7 @@
 /** Cards are not stored. They follow from the policy as it stands, so none outlives its cover. */
-import { dateIn } from '@insurance/domain/dates';
 import { cardPeriod, inShowingOrder, termsWithCards } from '@insurance/domain/id-card';
 import type { Insurer } from '@insurance/domain/insurer';
+import { todayIn } from '@insurance/domain/local-day';
 import { stateNames } from '@insurance/domain/states';
 import { wordingFor } from '@insurance/domain/wording';
 import { and, desc, eq } from 'drizzle-orm';
@@ -57,7 +57,7 @@ function factsOf(insurer: Insurer, policy: PolicyRow, vehicle: typeof vehicles.$
 export async function cardsOf({ db, insurer }: Context, policy: PolicyRow): Promise<IssuedCard[]> {
   if (policy.type !== 'auto' || policy.status !== 'active' || !policy.idCardEligible) return [];
 
-  const today = dateIn(insurer.timeZone);
+  const today = todayIn(policy.state);
   const given = { policyId: policy.id };
   const [termRows, vehicleRows, stateForms] = await Promise.all([
     termsOf(db, given),

@@ -1,4 +1,5 @@
-import { addDays, dateIn } from '@insurance/domain/dates';
+import { addDays } from '@insurance/domain/dates';
+import { todayIn } from '@insurance/domain/local-day';
 import { eq } from 'drizzle-orm';
 import { expect, test } from 'vitest';
 import { readPdf } from '../../adapters/pdf/testing';
@@ -7,7 +8,7 @@ import { policies, terms, vehicles } from '../../db/schema/policies';
 import { startApi } from '../../testing';
 
 const api = await startApi();
-const inDays = (days: number) => addDays(dateIn(api.context.insurer.timeZone), days);
+const inDays = (days: number) => addDays(todayIn('CT'), days);
 
 async function holder(policyChanges = {}) {
   const customer = await api.customer(policyChanges);
@@ -81,6 +82,18 @@ test('a car that is leaving has a card until its last day, and then none', async
 
   await removeOn(inDays(0));
   expect(await cards()).toEqual([]);
+});
+
+// At any hour, at least one of the two is on another day than the insurer.
+test.each(['GU', 'AS'] as const)('a car leaves at midnight where it is kept: %s', async (state) => {
+  const { policy, cards, get } = await holder({ state });
+  async function countsOnLeavingIn(days: number) {
+    const removedOn = addDays(todayIn(state), days);
+    await api.db.update(vehicles).set({ removedOn }).where(eq(vehicles.id, policy.vehicle.id));
+    return [(await cards()).length, (await get(`/policies/${policy.id}`)).body.vehicles.length];
+  }
+  expect(await countsOnLeavingIn(1)).toEqual([1, 1]);
+  expect(await countsOnLeavingIn(0)).toEqual([0, 0]);
 });
 
 test('a card past its end stays', async () => {

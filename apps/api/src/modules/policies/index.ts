@@ -2,10 +2,11 @@ import type { Module } from '../../module';
 import { policyRoutes } from './routes';
 
 export {
+  currentDrivers,
+  currentVehicles,
   describePolicy,
   describePolicyInFull,
   findPolicyByNumber,
-  isOnPolicy,
   lockPolicy,
   ownPolicy,
   termsOf,

@@ -1,7 +1,7 @@
-import { dateIn, type CalendarDate } from '@insurance/domain/dates';
+import { todayIn } from '@insurance/domain/local-day';
 import { toDecimal } from '@insurance/domain/money';
 import { numberKey } from '@insurance/domain/policy';
-import { and, desc, eq, gt, isNull, lte, or, sql, type Placeholder } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull, or, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import type { Database, Transaction } from '../../db/connection';
 import { isGiven, prepared } from '../../db/prepared';
@@ -56,14 +56,6 @@ export async function findPolicyByNumber(
   return policy;
 }
 
-const hasNotLeft = (table: Member, day: CalendarDate | Placeholder) =>
-  or(isNull(table.removedOn), gt(table.removedOn, day));
-
-/** The condition that a vehicle or driver is on its policy on a day. */
-export function isOnPolicy(table: Member, day: CalendarDate) {
-  return and(or(isNull(table.addedOn), lte(table.addedOn, day)), hasNotLeft(table, day));
-}
-
 function withBalance<Policy>(policy: Policy, { amountDue, minimumDue }: Balance) {
   return { ...policy, amountDue: toDecimal(amountDue), minimumDue: toDecimal(minimumDue) };
 }
@@ -89,15 +81,18 @@ export async function describePolicy(db: Database, policy: PolicyRow) {
 }
 
 const isCurrent = (table: Member) =>
-  and(isGiven(table.policyId, 'policyId'), hasNotLeft(table, sql.placeholder('today')));
+  and(
+    isGiven(table.policyId, 'policyId'),
+    or(isNull(table.removedOn), gt(table.removedOn, sql.placeholder('today'))),
+  );
 
 export const termsOf = prepared('terms_of_policy', (db) =>
   db.select().from(terms).where(isGiven(terms.policyId, 'policyId')).orderBy(terms.effective),
 );
-const currentVehicles = prepared('current_vehicles', (db) =>
+export const currentVehicles = prepared('current_vehicles', (db) =>
   db.select().from(vehicles).where(isCurrent(vehicles)).orderBy(desc(vehicles.year), vehicles.vin),
 );
-const currentDrivers = prepared('current_drivers', (db) =>
+export const currentDrivers = prepared('current_drivers', (db) =>
   db.select().from(drivers).where(isCurrent(drivers)).orderBy(drivers.dob, drivers.name),
 );
 const coveragesOf = prepared('coverages_of_policy', (db) =>
@@ -109,8 +104,8 @@ const coveragesOf = prepared('coverages_of_policy', (db) =>
 );
 
 /** With the vehicles and drivers that are on the policy today or are due to join it. */
-export async function describePolicyInFull({ db, insurer }: Context, policy: PolicyRow) {
-  const given = { policyId: policy.id, today: dateIn(insurer.timeZone) };
+export async function describePolicyInFull({ db }: Context, policy: PolicyRow) {
+  const given = { policyId: policy.id, today: todayIn(policy.state) };
   const [summary, termRows, vehicleRows, driverRows, coverageRows] = await Promise.all([
     describePolicy(db, policy),
     termsOf(db, given),

@@ -35,11 +35,14 @@ function factsOf(
   policy: Schemas['PolicyDetail'],
 ) {
   if (kind === 'address') {
+    const leavesState = payload.state !== policy.state;
     return {
       'New address': addressLine(payload),
-      'New state': payload.state !== policy.state && (
-        <Caution>{`Moves out of ${policy.state}`}</Caution>
-      ),
+      'New state': leavesState && <Caution>{`Moves out of ${policy.state}`}</Caution>,
+      'ID cards':
+        leavesState &&
+        policy.type === 'auto' &&
+        `Eligibility and any state form stay as they are. Supply ${payload.state}'s by the day of the move.`,
     };
   }
   if (kind === 'addDriver' || kind === 'removeDriver') {

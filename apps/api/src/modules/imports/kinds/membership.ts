@@ -27,10 +27,12 @@ const comesBack = 'given.added_on > stored.removed_on';
 /**
  * These files have no `as_of`, so a blank `removed_on` cannot be told from a stale one. Whatever
  * was removed comes back only with a later `added_on`, and a removal made here is never moved.
+ * Nor does the `added_on` of an earlier stay backdate a return that was made here.
  */
 export const stayRules = {
   revisions: {
-    added_on: 'coalesce(given.added_on, stored.added_on)',
+    added_on: `case when stored.added_here then greatest(given.added_on, stored.added_on)
+      else coalesce(given.added_on, stored.added_on) end`,
     removed_on: `case when ${comesBack} then given.removed_on
       else coalesce(given.removed_on, stored.removed_on) end`,
     removed_here: 'false',

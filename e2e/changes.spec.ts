@@ -2,6 +2,7 @@ import { addDays } from '@insurance/domain/dates';
 import { todayIn } from '@insurance/domain/local-day';
 import type { Page } from '@playwright/test';
 import { oldBookOf } from '../apps/api/src/modules/changes/testing/old-book';
+import { vehicles } from '../apps/api/src/db/schema/policies';
 import { desk, expect, look, test } from './support';
 import { button, field, signIn } from './support/app';
 import { signInToConsole } from './support/console';
@@ -44,6 +45,10 @@ test('a car is replaced: request, quote, accept, new card, new amount due', asyn
   await button(page, 'Request a quote').click();
   await expect(shown(page, 'We work out the price')).toBeVisible();
   await look(page, 'change-waiting');
+
+  // Its card sorts first, yet acceptance must lead to the new car's.
+  const newer = { vin: '4T1BF1FK5RU000003', year: 2024, make: 'Toyota', model: 'Camry' };
+  await server.context.db.insert(vehicles).values({ policyId: policy.id, ...newer });
 
   const staff = await newDevice(desk);
   await signInToConsole(staff, `/underwriting?policy=${policy.number}`);

@@ -20,17 +20,18 @@ export function AcceptedRequest({ request }: { request: ChangeRequest }) {
   const t = useT();
   const format = useFormat();
   const { navigate } = useAppNavigation();
-  const { policyId, kind, effectiveDate, confirmationId: documentId } = request;
+  const { policyId, kind, payload, effectiveDate, confirmationId: documentId } = request;
   const { data: policy } = usePolicy(policyId);
   const isAhead = policy !== undefined && effectiveDate > todayIn(policy.state);
   const changesCards = kind !== 'addDriver' && kind !== 'removeDriver';
   const hasCards = policy?.type === 'auto' && policy.idCardEligible;
+  const vehicleId = policy?.vehicles.find(({ vin }) => 'vin' in payload && vin === payload.vin)?.id;
 
   const footer = changesCards && hasCards && (
     <Button
       icon={IdCard}
       label={t('request.idCard')}
-      onPress={() => navigate('IdCard', { policyId })}
+      onPress={() => navigate('IdCard', { policyId, ...(vehicleId && { vehicleId }) })}
     />
   );
 

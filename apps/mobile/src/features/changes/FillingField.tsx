@@ -1,4 +1,4 @@
-import type { ComponentProps } from 'react';
+import { useRef, type ComponentProps } from 'react';
 import { TextField } from '../../ui';
 import { useField } from '../../ui/form';
 import type { ChangeForm, Typed } from './form';
@@ -11,11 +11,20 @@ interface FillingFieldProps extends ComponentProps<typeof TextField> {
   lookUp: (value: string) => Promise<Partial<Record<keyof Typed, string | number | null>>>;
 }
 
-/** A field that fills in others once it is complete, but never over what was typed meanwhile. */
+/**
+ * A field that fills in others once it is complete, but never over what was typed meanwhile. What
+ * it filled in for an earlier value goes, so that one car's model never stays under another's VIN.
+ */
 export function FillingField({ form, name, parse, lookUp, ...props }: FillingFieldProps) {
   const { value, onChange, focusOnError, ...field } = useField({ control: form.control, name });
+  const filled = useRef(new Map<keyof Typed, string>());
 
   async function fill(complete: string) {
+    for (const [other, filling] of filled.current) {
+      if (form.getValues(other) === filling) form.setValue(other, '');
+    }
+    filled.current.clear();
+
     const before = form.getValues();
     // Without an answer the fields are simply left to be typed.
     const found = await lookUp(complete).catch(() => ({}));
@@ -25,6 +34,7 @@ export function FillingField({ form, name, parse, lookUp, ...props }: FillingFie
       const other = key as keyof Typed;
       if (filling && form.getValues(other) === before[other]) {
         form.setValue(other, String(filling), { shouldValidate: true });
+        filled.current.set(other, String(filling));
       }
     }
   }

@@ -86,6 +86,20 @@ test('a slow decode leaves a correction alone, a bad check digit only warns, and
   });
 });
 
+test('a corrected VIN takes away what the first one filled in, and not what was typed', async () => {
+  server.use(http.get(apiUrl('/vehicles/decode'), () => json(accord)));
+  await addVehicle();
+  await type('VIN', accord.vin);
+  await screen.findByDisplayValue('Accord');
+  await type('Year', '2020');
+
+  server.use(http.get(apiUrl('/vehicles/decode'), () => json({ make: 'Ford', model: null })));
+  await type('VIN', '1FTFW1E50NF000001');
+  await screen.findByDisplayValue('Ford');
+  expect(screen.getByLabelText('Model')).toHaveDisplayValue('');
+  expect(screen.getByLabelText('Year')).toHaveDisplayValue('2020');
+});
+
 test('a VIN that is on the policy is refused with a number to call', async () => {
   server.use(http.get(apiUrl('/vehicles/decode'), () => json(accord)));
   await addVehicle();

@@ -17,12 +17,12 @@ export function IdCardScreen({ route, navigation }: ScreenProps<'IdCard'>) {
   const t = useT();
   const policies = usePolicies();
   const [firstSaved] = useSavedPolicies();
-  const wantedId = route.params?.policyId;
+  const { policyId: wantedId, vehicleId } = route.params ?? {};
 
   if (!policies.data) {
     // A saved card waits neither for the network nor for the cache.
     const policyId = wantedId ?? firstSaved?.policyId;
-    if (policyId) return <Cards policyId={policyId} picker={null} />;
+    if (policyId) return <Cards policyId={policyId} vehicleId={vehicleId} picker={null} />;
     return (
       <Screen>
         <QueryView query={policies}>{() => null}</QueryView>
@@ -42,7 +42,9 @@ export function IdCardScreen({ route, navigation }: ScreenProps<'IdCard'>) {
     />
   );
 
-  if (policy && hasDigitalCards(policy)) return <Cards policyId={policy.id} picker={picker} />;
+  if (policy && hasDigitalCards(policy)) {
+    return <Cards policyId={policy.id} vehicleId={vehicleId} picker={picker} />;
+  }
   return (
     <Screen>
       {picker}
@@ -51,7 +53,13 @@ export function IdCardScreen({ route, navigation }: ScreenProps<'IdCard'>) {
   );
 }
 
-function Cards({ policyId, picker }: { policyId: string; picker: ReactNode }) {
+interface CardsProps {
+  policyId: string;
+  vehicleId: string | undefined;
+  picker: ReactNode;
+}
+
+function Cards({ policyId, vehicleId, picker }: CardsProps) {
   const t = useT();
   const online = useOnline();
   const query = useQuery(idCardsQuery(policyId));
@@ -74,6 +82,7 @@ function Cards({ policyId, picker }: { policyId: string; picker: ReactNode }) {
   return (
     <CardDeck
       cards={cards}
+      vehicleId={vehicleId}
       above={
         <>
           {isCopy && <SavedCopyBanner updatedAt={updatedAt} />}

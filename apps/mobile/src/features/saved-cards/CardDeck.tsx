@@ -19,12 +19,14 @@ const STATE_FORM_HEIGHT = 440;
 interface Props {
   /** At least one. */
   cards: IdCard[];
+  /** The vehicle to show first. */
+  vehicleId?: string;
   above: ReactNode;
   below: (card: IdCard) => ReactNode;
 }
 
 /** A screen that shows one card at a time, starting with one that is in force. */
-export function CardDeck({ cards, above, below }: Props) {
+export function CardDeck({ cards, vehicleId: firstId, above, below }: Props) {
   const t = useT();
   const format = useFormat();
   const navigation = useAppNavigation();
@@ -40,7 +42,10 @@ export function CardDeck({ cards, above, below }: Props) {
   });
 
   const ordered = inShowingOrder(cards, today);
-  const card = ordered.find(({ id }) => id === chosenId) ?? ordered[0];
+  const card =
+    ordered.find(({ id }) => id === chosenId) ??
+    ordered.find(({ vehicleId }) => vehicleId === firstId) ??
+    ordered[0];
   if (!card) return null;
 
   const ofVehicle = ordered.filter(({ vehicleId }) => vehicleId === card.vehicleId);

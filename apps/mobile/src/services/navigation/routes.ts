@@ -11,7 +11,7 @@ export type Routes = {
 
   Dashboard: undefined;
   Policy: { policyId: string };
-  IdCard: { policyId?: string } | undefined;
+  IdCard: { policyId?: string; vehicleId?: string } | undefined;
   SavedCards: undefined;
   FullScreenCard: undefined;
 

@@ -12,6 +12,22 @@ import { button, fillSignIn, goOffline, goOnline, signIn, title } from './suppor
 const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 const SAVED_COPY = /^Saved copy, last updated \w+ \d+, \d{4}$/;
 
+/** Runs in the page: the files kept so far become an older build's, and the app installs afresh. */
+async function installAsNewBuild() {
+  const has = (path: string) => caches.match(path, { ignoreVary: true });
+  const needed = ['/vendor/pdf.worker.min.mjs', '/vendor/pdfjs/wasm/jbig2.wasm'];
+  for (const path of needed) while (!(await has(path))) await new Promise(requestAnimationFrame);
+
+  const current = (await caches.keys()).filter((name) => name.startsWith('app-files-'));
+  await (await caches.open('app-files-older')).addAll(needed);
+  await Promise.all(current.map((name) => caches.delete(name)));
+  const takesOver = new Promise(
+    (resolve) => (navigator.serviceWorker.oncontrollerchange = resolve),
+  );
+  await navigator.serviceWorker.register('/service-worker.js?again');
+  await takesOver;
+}
+
 // West of UTC, where a date that passes through midnight shows as the day before.
 test.use({ timezoneId: 'America/Los_Angeles' });
 
@@ -119,7 +135,7 @@ test('5. Offline ID card', async ({ page, server }) => {
   });
 });
 
-test('a state’s own form is saved at first sign-in, and shows offline', async ({
+test('a state’s own form is saved at first sign-in, and shows offline after the app is updated', async ({
   page,
   server,
 }) => {
@@ -141,9 +157,10 @@ test('a state’s own form is saved at first sign-in, and shows offline', async 
   });
 
   await signIn(page, email);
-  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
   await button(page, 'Save to device').click();
   await expect(shown(page, 'Saved on this device')).toBeVisible();
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  await page.evaluate(installAsNewBuild);
 
   await goOffline(page);
   await page.goto('/saved-cards');

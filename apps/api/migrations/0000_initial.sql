@@ -343,6 +343,7 @@ CREATE TABLE "drivers" (
 	"licence_state" text NOT NULL,
 	"added_on" date,
 	"removed_on" date,
+	"added_here" boolean DEFAULT false NOT NULL,
 	"removed_here" boolean DEFAULT false NOT NULL
 );
 --> statement-breakpoint
@@ -390,6 +391,7 @@ CREATE TABLE "vehicles" (
 	"model" text NOT NULL,
 	"added_on" date,
 	"removed_on" date,
+	"added_here" boolean DEFAULT false NOT NULL,
 	"removed_here" boolean DEFAULT false NOT NULL,
 	CONSTRAINT "vehicles_policyId_vin_unique" UNIQUE("policy_id","vin")
 );

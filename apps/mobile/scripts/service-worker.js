@@ -6,9 +6,20 @@ const PREFIX = 'app-files-';
 const CACHE = PREFIX + BUILD.id;
 const SERVER_PAGES = /^\/(api|console|metrics|\.well-known)(\/|$)/;
 
+const PDF_WORKER = '/vendor/pdf.worker.min.mjs';
+/** What a state's own ID card needs to open offline, a scanned one included. */
+const PDF_VIEWER = [
+  PDF_WORKER,
+  ...BUILD.onFirstUse.filter((path) => /\/pdf-reader-|\/pdfjs\/.*(\.wasm|Dingbats)/.test(path)),
+];
+
 self.addEventListener('install', (event) => {
-  event.waitUntil(caches.open(CACHE).then((cache) => cache.addAll(['/', ...BUILD.atInstall])));
+  event.waitUntil(install());
   self.skipWaiting();
+});
+
+self.addEventListener('message', (event) => {
+  if (event.data === 'keep-pdf-viewer') event.waitUntil(Promise.all(PDF_VIEWER.map(keptOrFetched)));
 });
 
 self.addEventListener('activate', (event) => {
@@ -27,6 +38,13 @@ self.addEventListener('fetch', (event) => {
     event.respondWith(keptOrFetched('/'));
   }
 });
+
+/** A saved card may depend on the PDF viewer, so a new build has it if the last one did. */
+async function install() {
+  const hadViewer = await caches.match(PDF_WORKER, { ignoreVary: true });
+  const cache = await caches.open(CACHE);
+  await cache.addAll(['/', ...BUILD.atInstall, ...(hadViewer ? PDF_VIEWER : [])]);
+}
 
 /** Spares the build before this one, which an open tab may still be running. */
 async function dropOlderBuilds() {

@@ -12,6 +12,9 @@ export interface PdfPagesProps {
   onError: () => void;
 }
 
+/** Gets the viewer ready for a PDF that is about to be opened. */
+export function warmPdfViewer(): void {}
+
 /** Makes sure that PDFs open with no network. A phone has its viewer built in. */
 export async function keepPdfViewer(): Promise<void> {}
 

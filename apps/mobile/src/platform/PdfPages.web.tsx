@@ -7,10 +7,20 @@ const SHARPNESS = 2;
 const WIDEST_CANVAS = 2000;
 const LETTER_SHAPE = 8.5 / 11;
 
-/** The service worker keeps the viewer's files once they have been fetched. */
+async function startViewer() {
+  const { startWorker } = await import('./pdf-reader.web');
+  await startWorker();
+}
+
+export function warmPdfViewer(): void {
+  // Opening a PDF tries again, and says so if it fails.
+  startViewer().catch(() => {});
+}
+
 export async function keepPdfViewer(): Promise<void> {
-  const { WORKER_URL } = await import('./pdf-reader.web');
-  await fetch(WORKER_URL);
+  // On a first visit the service worker may still be installing, and would miss these fetches.
+  void navigator.serviceWorker?.ready.then(({ active }) => active?.postMessage('keep-pdf-viewer'));
+  await startViewer();
 }
 
 export function PdfPages({ bytes, title, pageLabel, onLoad, onError }: PdfPagesProps) {

@@ -1,5 +1,6 @@
 import type { Schemas } from '@insurance/api-client';
-import { useLayoutEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
+import { warmPdfViewer } from '../../platform/PdfPages';
 import type { ScreenProps } from '../../services/navigation';
 import { usePdf } from '../../services/pdf';
 import { PdfButton, PdfView, QueryView, Screen } from '../../ui';
@@ -12,6 +13,7 @@ export function DocumentScreen({ route, navigation }: ScreenProps<'Document'>) {
   const document = useDocument(route.params.documentId);
   const title = document.data?.title;
 
+  useEffect(warmPdfViewer, []);
   useLayoutEffect(() => {
     if (title && title.length <= LONGEST_HEADING) navigation.setOptions({ title });
   }, [navigation, title]);

@@ -7,7 +7,7 @@ import FileText from 'lucide-react-native/icons/file-text';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import IdCard from 'lucide-react-native/icons/id-card';
 import { useEffect } from 'react';
-import { keepPdfViewer } from '../../platform/PdfPages';
+import { warmPdfViewer } from '../../platform/PdfPages';
 import { useFormat } from '../../services/i18n';
 import { useAppNavigation } from '../../services/navigation';
 import { Button, List, Outcome, QueryView, Row, Screen, Section, type Glyph } from '../../ui';
@@ -28,8 +28,7 @@ export function DocumentsScreen() {
   const cache = useQueryClient();
   const policies = usePolicies();
 
-  // A browser fetches the viewer while the list is being read. If that fails, opening tries again.
-  useEffect(() => void keepPdfViewer().catch(() => {}), []);
+  useEffect(warmPdfViewer, []);
 
   return (
     <Screen onRefresh={() => cache.invalidateQueries({ queryKey: ['policies'] })}>

@@ -1,6 +1,8 @@
-import type { ComponentType } from 'react';
+import { useEffect, type ComponentType } from 'react';
+import { catchLostFocus } from '../platform/screen-focus';
 import { createStack } from '../platform/stack';
 import { routeNames, type RouteName, type Routes, type ScreenProps } from '../services/navigation';
+import { useReducedMotion } from '../ui';
 import { ScreenFrame } from './ScreenFrame';
 
 export type Screens = { [Name in RouteName]?: ComponentType<ScreenProps<Name>> };
@@ -18,10 +20,13 @@ interface Props {
 const Stack = createStack<Routes>();
 
 export function ScreenStack({ screens, Otherwise, SignIn }: Props) {
+  const animation = useReducedMotion() ? 'none' : 'default';
+  useEffect(() => catchLostFocus(), []);
+
   return (
     <Stack.Navigator
       // The frame draws the header, because the lock changes it.
-      screenOptions={{ header: () => null }}
+      screenOptions={{ header: () => null, animation }}
       screenLayout={({ route, options, children }) => (
         <ScreenFrame name={route.name} options={options} SignIn={SignIn}>
           {children}

@@ -23,7 +23,7 @@ interface FrameProps extends Partial<FieldProps> {
 export function Field({ label, hint, error, children }: FrameProps) {
   const id = useId();
   const describedBy = [error && `${id}error`, hint && `${id}hint`].filter(Boolean).join(' ');
-  useAnnouncement(error);
+  useAnnouncement(error, 'alert');
 
   return (
     <Stack gap="xs">

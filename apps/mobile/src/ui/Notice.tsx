@@ -25,7 +25,7 @@ export function Notice({ tone = 'info', title, message, icon, quiet, children }:
   const styles = useStyles();
   const { colors } = useTheme();
   const role = tone === 'danger' ? 'alert' : 'status';
-  useAnnouncement(quiet ? undefined : [title, message].filter(Boolean).join('. '));
+  useAnnouncement(quiet ? undefined : [title, message].filter(Boolean).join('. '), role);
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[`${tone}Soft`] }]}>

@@ -38,7 +38,8 @@ export function Outcome({ icon, title, message, tone = 'neutral', children }: Ou
   const styles = useStyles();
   const { colors } = useTheme();
   const { fill, ink } = MARKERS[tone];
-  useAnnouncement(title);
+  const role = tone === 'danger' ? 'alert' : 'status';
+  useAnnouncement([title, message].filter(Boolean).join('. '), role);
 
   return (
     <Stack gap="lg" style={styles.state}>
@@ -46,7 +47,7 @@ export function Outcome({ icon, title, message, tone = 'neutral', children }: Ou
         <Keyline color={ink} />
         <Icon as={icon} size={32} color={ink} />
       </View>
-      <Stack role={tone === 'danger' ? 'alert' : 'status'} gap="xs">
+      <Stack role={role} gap="xs">
         <Text variant={tone === 'neutral' ? 'heading' : 'title'} center>
           {title}
         </Text>
@@ -65,11 +66,17 @@ export function Loading({ label }: { label?: string }) {
   const { t } = useWording();
   const styles = useStyles();
   const { colors } = useTheme();
+  useAnnouncement(label);
   return (
     <Stack align="center" style={styles.state}>
-      <ActivityIndicator size="large" color={colors.accent} aria-label={label ?? t('loading')} />
+      <ActivityIndicator
+        accessible
+        size="large"
+        color={colors.accent}
+        aria-label={label ?? t('loading')}
+      />
       {label ? (
-        <Text role="status" color="inkMuted" center>
+        <Text color="inkMuted" center>
           {label}
         </Text>
       ) : null}

@@ -26,7 +26,7 @@ export function Steps({ current, total, title }: StepsProps) {
           <View key={index} style={[styles.dash, index < current && styles.passed]} />
         ))}
       </Inline>
-      <Stack role="status" gap="none">
+      <Stack gap="none">
         <Text variant="label" color="inkMuted">
           {position}
         </Text>

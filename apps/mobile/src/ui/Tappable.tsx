@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet, type PressableProps, type ViewProps } from 'react-native';
 import { pressOnSpace } from '../platform/keyboard';
 import { TOUCH_TARGET } from './tokens';
+import { useSpokenLocale } from './wording';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: () => void;
@@ -10,8 +11,10 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'>
 /** The root of every control: big enough for a thumb, and dimmed while it is pressed. */
 export function Tappable({ role = 'button', style, onPress, disabled, ...props }: TappableProps) {
   const isChoice = role === 'checkbox' || role === 'radio' || role === 'switch';
+  const locale = useSpokenLocale();
   return (
     <Pressable
+      accessibilityLanguage={locale}
       {...props}
       {...(isChoice && !disabled && pressOnSpace(onPress))}
       role={role}

@@ -1,6 +1,7 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme, type Color } from './theme';
 import { typeScale } from './tokens';
+import { useSpokenLocale } from './wording';
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
@@ -10,8 +11,10 @@ export interface TextProps extends NativeTextProps {
 
 export function Text({ variant = 'body', color = 'ink', center, style, ...props }: TextProps) {
   const { colors } = useTheme();
+  const locale = useSpokenLocale();
   return (
     <NativeText
+      accessibilityLanguage={locale}
       {...props}
       style={[variants[variant], { color: colors[color] }, center && styles.center, style]}
     />

@@ -7,7 +7,7 @@ import { Field, useInputStyles, type FieldProps } from './Field';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { space, TOUCH_TARGET } from './tokens';
-import { useWording } from './wording';
+import { useSpokenLocale, useWording } from './wording';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
 
@@ -35,6 +35,7 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'style'
 
 export function TextField({ label, hint, error, kind = 'text', ...props }: TextFieldProps) {
   const { t } = useWording();
+  const locale = useSpokenLocale();
   const { colors } = useTheme();
   const { box, text } = useInputStyles(error);
   const [revealed, setRevealed] = useState(false);
@@ -62,6 +63,7 @@ export function TextField({ label, hint, error, kind = 'text', ...props }: TextF
             aria-invalid={Boolean(error)}
             aria-describedby={describedBy}
             accessibilityHint={error ?? hint}
+            accessibilityLanguage={locale}
             secureTextEntry={isPassword && !revealed}
             placeholderTextColor={colors.inkMuted}
             {...input}

@@ -1,9 +1,12 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { use, useEffect } from 'react';
+import { announce, type Urgency } from '../platform/announcer';
+import { ConcealedContext } from './Sheet';
 
-/** Has a phone's screen reader say a text when it appears. A browser goes by the element's role. */
-export function useAnnouncement(text: string | undefined) {
+/** Has a screen reader say a text when it appears. Give `alert` for an element that has that role. */
+export function useAnnouncement(text: string | undefined, urgency: Urgency = 'status') {
+  // What the lock hides from the eye must not be spoken either.
+  const concealed = use(ConcealedContext);
   useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
-  }, [text]);
+    if (text && !concealed) announce(text, urgency);
+  }, [text, urgency, concealed]);
 }

@@ -69,8 +69,9 @@ test('fields word and announce their errors, and a picked day is the day that wa
   fireEvent.changeText(screen.getByLabelText('ZIP'), '061');
   fireEvent.press(screen.getByRole('button', { name: 'Save' }));
   await screen.findByText('Enter a 5-digit ZIP code.');
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
     'Enter a 5-digit ZIP code.',
+    { queue: true },
   );
 
   fireEvent.changeText(screen.getByLabelText('ZIP'), '06103');

@@ -1,4 +1,4 @@
-import type { Language } from '@insurance/domain/language';
+import { localeOf, type Language } from '@insurance/domain/language';
 import { createContext, use } from 'react';
 import type { en } from './locales/en';
 
@@ -23,4 +23,10 @@ export function useWording(): Wording {
   const wording = use(WordingContext);
   if (!wording) throw new Error('useWording needs a WordingContext above it');
   return wording;
+}
+
+/** VoiceOver reads in the phone's language unless told that the app is in another. */
+export function useSpokenLocale(): string | undefined {
+  const wording = use(WordingContext);
+  return wording ? localeOf[wording.language] : undefined;
 }

@@ -37,6 +37,7 @@ export function Select<Value extends string>(props: SelectProps<Value>) {
             aria-label={label}
             aria-valuetext={shown}
             aria-expanded={open}
+            accessibilityHint={error ?? hint}
             onPress={() => setOpen(true)}
             style={[box, { flexDirection: 'row', alignItems: 'center' }]}
           >

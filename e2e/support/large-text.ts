@@ -1,0 +1,78 @@
+import { expect, type Page } from '@playwright/test';
+
+/** A phone tells the app its text scale, where react-native-web always says 1. Needs no service worker. */
+export async function reportDoubleFontScale(page: Page) {
+  const scripts = new Map<string, string>();
+  await page.route('**/*.js', async (route) => {
+    const url = route.request().url();
+    const script = scripts.get(url) ?? (await (await route.fetch()).text());
+    scripts.set(url, script);
+    const body = script.replaceAll('fontScale:1,', 'fontScale:2,');
+    await route.fulfill({ contentType: 'text/javascript', body });
+  });
+  return () => expect([...scripts.values()].join()).toContain('fontScale:1,');
+}
+
+/** As a phone does it: the text grows, and boxes, icons and spacing do not. */
+export function doubleText(page: Page) {
+  return page.evaluate(() => {
+    const texts = [...document.querySelectorAll<HTMLElement>('[dir], input, select')];
+    const sizes = texts
+      .filter((text) => text !== document.documentElement && !text.dataset.doubled)
+      .map((text) => {
+        const { fontSize, lineHeight } = getComputedStyle(text);
+        return { text, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
+      });
+
+    for (const { text, fontSize, lineHeight } of sizes) {
+      // The two that set `maxFontSizeMultiplier`: a screen's title, and the sign in a money field.
+      const cap = text.tagName === 'H1' ? 1.6 : text.textContent === '$' ? 1.4 : 2;
+      text.dataset.doubled = 'yes';
+      text.style.fontSize = `${fontSize * cap}px`;
+      if (lineHeight) text.style.lineHeight = `${lineHeight * cap}px`;
+    }
+  });
+}
+
+/** Every text that sticks out of a box around it, or is squeezed to a few letters a line. */
+export function lostText(page: Page) {
+  return page.evaluate(() => {
+    function fault(node: Text, parent: HTMLElement) {
+      const range = document.createRange();
+      range.selectNodeContents(node);
+      const ink = range.getBoundingClientRect();
+      const lines = range.getClientRects().length;
+      if (lines > 2 && node.length / lines < 4) return 'squeezed';
+      // Letters may be taller than their line.
+      const slack = parseFloat(getComputedStyle(parent).fontSize) / 2;
+
+      let isScrolled = false;
+      for (let box: HTMLElement | null = parent; box; box = box.parentElement) {
+        const { display, overflowY, clipPath } = getComputedStyle(box);
+        if (clipPath !== 'none') return null;
+        if (display === 'inline' || display === 'contents') continue;
+        const edge = box.getBoundingClientRect();
+        if (ink.left < edge.left - 2 || ink.right > edge.right + 2) return 'too wide';
+        isScrolled ||= overflowY === 'auto' || box === document.body;
+        const isOver = ink.top < edge.top - slack || ink.bottom > edge.bottom + slack;
+        if (isOver && !isScrolled) return 'too tall';
+        // What floats is held by the window, and not by the elements around it.
+        if (getComputedStyle(box).position === 'fixed') break;
+      }
+      return null;
+    }
+
+    const faults: string[] = [];
+    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+    while (walker.nextNode()) {
+      const node = walker.currentNode as Text;
+      const parent = node.parentElement as HTMLElement;
+      // Tables, maps and a PDF's pages have two dimensions, so WCAG lets them scroll both ways.
+      const isExempt = parent.closest('table, .maplibregl-map, .textLayer, [role=document]');
+      if (!node.data.trim() || isExempt || !parent.checkVisibility()) continue;
+      const found = fault(node, parent);
+      if (found) faults.push(`${found}: ${node.data}`);
+    }
+    return faults;
+  });
+}

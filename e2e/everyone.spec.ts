@@ -166,7 +166,11 @@ test('every screen keeps its text in Spanish, at 200% and 320 wide', async ({ pa
   }
 
   async function visit(name: Navigation.RouteName) {
-    await page.goto(pathOf(name));
+    // As the browser's Back does it, which is much quicker than loading the app again.
+    await page.evaluate((path) => {
+      history.pushState(null, '', path);
+      dispatchEvent(new PopStateEvent('popstate'));
+    }, pathOf(name));
     await check(name);
   }
 
@@ -177,7 +181,8 @@ test('every screen keeps its text in Spanish, at 200% and 320 wide', async ({ pa
   await page.goto('/');
   await button(page, 'Español').click();
   await expect(page.locator('html')).toHaveAttribute('lang', 'es');
-  const forGuests = ['Home', 'SignIn', 'Activate', 'ResetPassword'] as const;
+  const forGuests = ['SignIn', 'Activate', 'ResetPassword'] as const;
+  await check('Home');
   for (const name of forGuests) await visit(name);
 
   await page.goto('/dashboard');
@@ -186,20 +191,20 @@ test('every screen keeps its text in Spanish, at 200% and 320 wide', async ({ pa
   await button(page, 'Iniciar sesión').click();
   await button(page, 'Guardar en el dispositivo').click();
   await expect(page.getByText('Guardada en este dispositivo')).toBeVisible();
-  const visited: string[] = [...forGuests, 'FullScreenCard'];
+  const visited: string[] = [...forGuests, 'Home', 'FullScreenCard'];
   for (const name of routeNames) if (!visited.includes(name)) await visit(name);
-
-  await visit('SavedCards');
-  await button(page, 'Pantalla completa').click();
-  await expect(button(page, 'Cerrar pantalla completa')).toBeVisible();
-  await doubleText(page);
-  await expectNothingLost(page, 'FullScreenCard');
 
   await visit('PayBill');
   await button(page, 'Revisar el pago').click();
   await expect(page.getByRole('dialog')).toBeVisible();
   await doubleText(page);
   await expectNothingLost(page, 'Confirmation');
+
+  await visit('SavedCards');
+  await button(page, 'Pantalla completa').click();
+  await expect(button(page, 'Cerrar pantalla completa')).toBeVisible();
+  await doubleText(page);
+  await expectNothingLost(page, 'FullScreenCard');
 });
 
 test('every desk of the console reflows at 320 wide', async ({ newDevice, server }) => {

@@ -2,6 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import { View } from 'react-native';
 import { Field } from './Field';
 import { Icon } from './Icon';
+import { useCramped } from './large-text';
 import { Stack } from './Stack';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -59,6 +60,7 @@ export function Checkbox({ value, onChange, error, ...words }: OnOffProps) {
 /** For a setting that takes effect at once. The whole row is the switch. */
 export function Toggle({ value, onChange, error, ...words }: OnOffProps) {
   const styles = useStyles();
+  const cramped = useCramped();
   return (
     <Field error={error}>
       {(describedBy) => (
@@ -68,9 +70,11 @@ export function Toggle({ value, onChange, error, ...words }: OnOffProps) {
           aria-describedby={describedBy}
           disabled={words.disabled}
           onPress={() => onChange(!value)}
-          style={styles.row}
+          style={[styles.row, cramped && styles.wrapped]}
         >
-          <ChoiceWords {...words} />
+          <View style={cramped ? styles.ownLine : styles.sharedLine}>
+            <ChoiceWords {...words} />
+          </View>
           <View style={[styles.track, value && styles.on, value && styles.trackOn]}>
             <View style={[styles.thumb, value && styles.thumbOn]}>
               {value && <Icon as={Check} size={16} color="accent" />}
@@ -86,6 +90,9 @@ const centred = { alignItems: 'center', justifyContent: 'center' } as const;
 
 const useStyles = makeStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingVertical: space.xs },
+  wrapped: { flexWrap: 'wrap' },
+  ownLine: { flexDirection: 'row', width: '100%' },
+  sharedLine: { flexDirection: 'row', flex: 1 },
   box: {
     ...centred,
     width: 28,

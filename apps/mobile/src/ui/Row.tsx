@@ -2,6 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './Icon';
+import { useCramped } from './large-text';
 import { Stack } from './Stack';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -26,9 +27,10 @@ interface RowProps {
 
 /** One line of a `List`. */
 export function Row({ title, detail, icon, value, trailing, onPress, danger, ...props }: RowProps) {
+  const cramped = useCramped();
   const content = (
     <>
-      {icon && <Icon as={icon} color={danger ? 'danger' : 'accent'} />}
+      {icon && !cramped && <Icon as={icon} color={danger ? 'danger' : 'accent'} />}
       <Stack grow gap="none">
         <View style={styles.words}>
           <View style={styles.wraps}>
@@ -43,9 +45,10 @@ export function Row({ title, detail, icon, value, trailing, onPress, danger, ...
           </View>
           {props.badge ? <View style={styles.wraps}>{props.badge}</View> : null}
         </View>
+        {value && cramped ? <Text>{value}</Text> : null}
         {props.children ? <View style={styles.under}>{props.children}</View> : null}
       </Stack>
-      {value ? <Text style={styles.value}>{value}</Text> : null}
+      {value && !cramped ? <Text style={styles.value}>{value}</Text> : null}
       {trailing ?? (onPress && <Icon as={ChevronRight} size={20} color="inkMuted" />)}
     </>
   );

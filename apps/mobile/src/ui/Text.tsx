@@ -3,6 +3,9 @@ import { useTheme, type Color } from './theme';
 import { typeScale } from './tokens';
 import { useSpokenLocale } from './wording';
 
+/** An amount is large already, and one that breaks over two lines is misread. */
+const LARGEST_DISPLAY_SCALE = 1.25;
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
   color?: Color;
@@ -15,8 +18,15 @@ export function Text({ variant = 'body', color = 'ink', center, style, ...props 
   return (
     <NativeText
       accessibilityLanguage={locale}
+      maxFontSizeMultiplier={variant === 'display' ? LARGEST_DISPLAY_SCALE : undefined}
       {...props}
-      style={[variants[variant], { color: colors[color] }, center && styles.center, style]}
+      style={[
+        styles.text,
+        variants[variant],
+        { color: colors[color] },
+        center && styles.center,
+        style,
+      ]}
     />
   );
 }
@@ -27,4 +37,8 @@ export function Heading({ level = 2, ...props }: TextProps & { level?: 1 | 2 | 3
 }
 
 const variants = StyleSheet.create(typeScale);
-const styles = StyleSheet.create({ center: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  // In a row, a browser would otherwise let a long word run out of its box.
+  text: { minWidth: 0 },
+  center: { textAlign: 'center' },
+});

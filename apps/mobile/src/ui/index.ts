@@ -11,6 +11,7 @@ export { Header } from './Header';
 export { Icon, type Glyph } from './Icon';
 export { useReducedMotion } from './motion';
 export { DemoHint, Notice } from './Notice';
+export { useCramped } from './large-text';
 export { PdfButton } from './PdfButton';
 export { PdfView } from './PdfView';
 export { QueryView } from './QueryView';

@@ -24,6 +24,7 @@ import {
   Stack,
   Text,
   Timeline,
+  useAnnouncement,
 } from '../../ui';
 import type { ChangeRequest } from './queries';
 import { StageBadge } from './RequestRows';
@@ -63,10 +64,11 @@ export function Price({ quote }: { quote: Schemas['Quote'] }) {
   const t = useT();
   const format = useFormat();
   const language = useLanguage();
+  useAnnouncement(`${t('request.delta')}: ${formatDelta(quote.premiumDelta)}`);
 
   return (
     <>
-      <Sign role="status">
+      <Sign>
         <Stack gap="none">
           <Text variant="label" color="onSign">
             {t('request.delta')}

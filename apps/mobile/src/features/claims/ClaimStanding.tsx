@@ -13,6 +13,7 @@ import {
   Sign,
   Stack,
   Text,
+  useAnnouncement,
 } from '../../ui';
 import { useDayOf, useLossName } from './naming';
 import type { ClaimDetail } from './queries';
@@ -46,6 +47,7 @@ export function NextStep({ claim }: { claim: ClaimDetail }) {
   const { status, outcome, amountPaid, nextStep, expectedOn } = claim;
   const today = dateIn(useInsurer().timeZone);
   const reason = status === 'closed' ? claim.events.at(-1)?.note : undefined;
+  useAnnouncement(t(`statuses.${status}`));
 
   return (
     <Card role="status">

@@ -21,7 +21,7 @@ export function AmountDue({ policy }: { policy: Policy }) {
 
   return (
     <Inline spread wrap>
-      <Stack accessible gap="none">
+      <Stack accessible gap="none" style={{ flexShrink: 1 }}>
         <Text variant="title">{formatMoney(due)}</Text>
         {dueDate && dueDate < dateIn() ? (
           <Badge tone="warning" label={t('pastDue', { date: format.date(dueDate) })} />

@@ -13,7 +13,17 @@ import { apiOrigin } from '../../platform/installation';
 import { useDeployment } from '../../services/deployment';
 import { useSubmit } from '../../services/forms';
 import { useAppNavigation } from '../../services/navigation';
-import { Button, DemoHint, ErrorNotice, Heading, Notice, Screen, Stack, Text } from '../../ui';
+import {
+  Button,
+  DemoHint,
+  ErrorNotice,
+  Heading,
+  Notice,
+  Screen,
+  Stack,
+  Text,
+  useAnnouncement,
+} from '../../ui';
 import { FormText } from '../../ui/form';
 import { enter } from './sign-in';
 import { useT } from './strings';
@@ -45,10 +55,11 @@ export function CodeForm({ sent, finishLabel, sendAgain, finish, onCorrect }: Pr
     await enter(await finish(typed));
     navigation.reset({ routes: [{ name: 'Dashboard' }] });
   });
+  useAnnouncement(`${t('code.check')}. ${sent}`);
 
   return (
     <Screen footer={<Button label={finishLabel} busy={busy} onPress={submit} />}>
-      <Stack role="status" gap="xs">
+      <Stack gap="xs">
         <Heading variant="title">{t('code.check')}</Heading>
         <Text>{sent}</Text>
       </Stack>

@@ -22,7 +22,7 @@ export const es: typeof en = {
   notRefreshed: 'No se pudo actualizar',
   stale: 'Esto es lo último que se guardó en este dispositivo.',
   pdf: {
-    printOrShare: 'Imprimir/Compartir PDF',
+    printOrShare: 'Imprimir o compartir PDF',
     ready: 'Su PDF está listo',
     print: 'Imprimir',
     share: 'Compartir',

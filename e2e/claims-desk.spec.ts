@@ -31,6 +31,7 @@ test('a handler works an unmatched report to the end', async ({ page, server }) 
   await page.getByRole('button', { name: 'Link to a policy' }).click();
   await page.getByRole('button', { name: 'Link', exact: true }).click();
   await expect(page.getByLabel('Policy number')).toHaveAccessibleDescription(/No policy has that/);
+  await look(page, 'console-link');
   await page.getByLabel('Policy number').fill(policy.number.toLowerCase());
   await page.keyboard.press('Enter');
   await expect(page.getByRole('region', { name: 'Policy' })).toContainText('Test Holder');
@@ -57,6 +58,7 @@ test('a handler works an unmatched report to the end', async ({ page, server }) 
 
   await page.getByRole('button', { name: 'Verify reporter' }).click();
   await page.getByLabel('How you verified them').fill('Called the number on file');
+  await look(page, 'console-verify');
   await page.keyboard.press('Enter');
   await expect(page.getByRole('region', { name: 'Reporter' })).toContainText('Policyholder');
 

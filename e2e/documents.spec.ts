@@ -57,6 +57,9 @@ test('staff upload and mail a document; the customer reads it and makes a letter
   await upload(pdf);
   await expect(button(staff, 'Mark mailed: Renewal offer')).toBeVisible();
   await look(staff, 'documents-desk');
+  await button(staff, 'Remove Renewal offer').click();
+  await look(staff, 'documents-desk-remove');
+  await button(staff, 'Cancel').click();
   await button(staff, 'Mark mailed: Renewal offer').click();
   await expect(staff.getByRole('cell', { name: 'Mailed', exact: true })).toBeVisible();
 

@@ -81,6 +81,11 @@ body:has(.entrance) [data-portal] {
   border-collapse: collapse;
   font-variant-numeric: tabular-nums;
 
+  /* It scrolls sideways there anyway, so its text need not be squeezed. */
+  @media (width < 48em) {
+    min-width: 48em;
+  }
+
   th,
   td {
     padding: 7px 12px;

@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
+import { useCramped } from './large-text';
 import { useReducedMotion } from './motion';
 import { Heading } from './Text';
 import { makeStyles } from './theme';
@@ -42,6 +43,8 @@ function OpenSheet({ title, onClose, children, footer, fill }: Omit<SheetProps, 
   const insets = useSafeAreaInsets();
   const reducedMotion = useReducedMotion();
   const wide = useWindowDimensions().width > column.maxWidth;
+  // Under a long title, fixed buttons in large text would leave no room to read the question.
+  const footerScrolls = useCramped() && !fill;
 
   return (
     <Modal
@@ -85,9 +88,10 @@ function OpenSheet({ title, onClose, children, footer, fill }: Omit<SheetProps, 
               contentContainerStyle={styles.content}
             >
               {children}
+              {footer && footerScrolls && <View style={styles.actions}>{footer}</View>}
             </ScrollView>
           )}
-          {footer && <View style={styles.footer}>{footer}</View>}
+          {footer && !footerScrolls && <View style={styles.footer}>{footer}</View>}
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -109,5 +113,6 @@ const useStyles = makeStyles(({ colors }) => ({
   top: { flexDirection: 'row', alignItems: 'center', padding: space.sm, paddingLeft: space.lg },
   title: { flex: 1, paddingTop: 3 },
   content: { padding: space.lg, paddingTop: space.xs, gap: space.lg },
+  actions: { gap: space.sm },
   footer: { padding: space.lg, paddingTop: 0, gap: space.sm },
 }));

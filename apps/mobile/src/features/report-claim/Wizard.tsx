@@ -15,6 +15,7 @@ import {
   Steps,
   Text,
   useConfirm,
+  useCramped,
 } from '../../ui';
 import { clearScene } from '../accident-help';
 import { useLocalityNear } from '../location';
@@ -62,6 +63,7 @@ export function Wizard({ accountId, refused, onStartOver }: Props) {
   const t = useT();
   const navigation = useAppNavigation();
   const confirm = useConfirm();
+  const cramped = useCramped();
   const scroll = useRef<ScrollView>(null);
   const isGuest = accountId === null;
   const saved = savedDraft(accountId, refused?.id);
@@ -104,6 +106,7 @@ export function Wizard({ accountId, refused, onStartOver }: Props) {
     onStartOver();
   }
 
+  const Actions = cramped ? Stack : Inline;
   const footer = (
     <>
       {/* The answer at fault may be scrolled out of sight. */}
@@ -113,7 +116,7 @@ export function Wizard({ accountId, refused, onStartOver }: Props) {
         </Text>
       )}
       <ErrorNotice error={error} />
-      <Inline gap="sm">
+      <Actions gap="sm">
         {position > 0 && (
           <Button
             kind="secondary"
@@ -122,14 +125,14 @@ export function Wizard({ accountId, refused, onStartOver }: Props) {
             onPress={() => move(-1)}
           />
         )}
-        <Stack grow>
+        <Stack grow={!cramped}>
           {step === 'review' ? (
             <Button label={t('submit')} busy={busy} onPress={submit} />
           ) : (
             <Button label={t('next')} onPress={() => form.handleSubmit(() => move(1))()} />
           )}
         </Stack>
-      </Inline>
+      </Actions>
     </>
   );
 

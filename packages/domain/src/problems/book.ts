@@ -14,6 +14,6 @@ export const bookProblems = {
   import_too_large: {
     status: 413,
     en: 'A file may have up to {{limit}}. Split it, and import each part.',
-    es: 'Un archivo puede tener hasta {{limit}}. Divídalo e importe cada parte.',
+    es: 'Un archivo puede tener hasta {{limit}}. Divídalo y cargue cada parte.',
   },
 } as const satisfies Catalogue;

@@ -1,5 +1,6 @@
 import { MOST_PLACES, type PlaceKind } from '@insurance/domain/place';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import Pencil from 'lucide-react-native/icons/pencil';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,6 +11,7 @@ import {
   Choice,
   DemoHint,
   Icon,
+  IconButton,
   Inline,
   makeStyles,
   Notice,
@@ -20,6 +22,7 @@ import {
   space,
   Text,
   useAnnouncement,
+  useCramped,
 } from '../../ui';
 import type { Origin } from './origin';
 import { PlaceCard } from './PlaceCard';
@@ -50,6 +53,7 @@ export function Results(props: ResultsProps) {
   const online = useOnline();
   const { demo } = useDeployment();
   const { bottom } = useSafeAreaInsets();
+  const cramped = useCramped();
   const { height, fontScale } = useWindowDimensions();
   const query = usePlaces(kind, origin, radiusMi);
   const { chosenId, list, scrollTo, toggle, pick, reset } = useChosenPlace();
@@ -81,17 +85,21 @@ export function Results(props: ResultsProps) {
   return (
     <Screen fill>
       <Inline gap="sm" style={styles.bar}>
-        <Icon as={MapPin} size={20} color="accent" />
+        {!cramped && <Icon as={MapPin} size={20} color="accent" />}
         <Text variant="strong" style={styles.grow}>
           {near}
         </Text>
-        <Button
-          compact
-          kind="plain"
-          label={t('change')}
-          aria-label={t('changeLocation')}
-          onPress={props.onChangeOrigin}
-        />
+        {cramped ? (
+          <IconButton icon={Pencil} label={t('changeLocation')} onPress={props.onChangeOrigin} />
+        ) : (
+          <Button
+            compact
+            kind="plain"
+            label={t('change')}
+            aria-label={t('changeLocation')}
+            onPress={props.onChangeOrigin}
+          />
+        )}
       </Inline>
       {isMapFixed && map}
       <ScrollView

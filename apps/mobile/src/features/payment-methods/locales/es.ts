@@ -43,7 +43,7 @@ export const es: typeof en = {
   name: 'Apodo (opcional)',
   nameHint: 'Por ejemplo, “Cuenta conjunta”',
   saveName: 'Guardar apodo',
-  makeDefault: 'Usar como predeterminado',
+  makeDefault: 'Usar como principal',
   remove: 'Eliminar',
   removeQuestion: '¿Eliminar este método de pago? Los pagos ya hechos con él no cambian.',
   removeYes: 'Sí, eliminarlo',
@@ -55,7 +55,7 @@ export const es: typeof en = {
     expired: 'Venció en {{month}}',
   },
   badges: {
-    default: 'Predeterminado',
+    default: 'Principal',
     verify: 'Verificar',
     expiring: 'Vence pronto',
     expired: 'Vencida',

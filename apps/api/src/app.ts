@@ -66,7 +66,10 @@ async function serveApi(api: Api, context: Context) {
   api.addHook('onRequest', (request, reply, done) => {
     reply.headers(API_HEADERS).header('X-Request-Id', request.id);
     const isOverloaded = context.connection.waiting() > MOST_WAITING_QUERIES;
-    done(isOverloaded ? new Problem('unavailable', { retryAfterSeconds: 2 }) : undefined);
+    // A process that failed its liveness check would be killed, just when it is needed most.
+    const isLivenessCheck = request.routeOptions.url === `${API_PREFIX}/health`;
+    if (!isOverloaded || isLivenessCheck) return done();
+    done(new Problem('unavailable', { retryAfterSeconds: 2 }));
   });
   guardRoutes(api, callerIdentifier(context));
   api.addHook('preValidation', refuseUnstorableInput);

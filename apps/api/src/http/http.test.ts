@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
 import Fastify from 'fastify';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { buildApp } from '../app';
 import { startApi, testPassword, travel } from '../testing';
 import { guardRoutes } from './access';
@@ -40,8 +40,11 @@ describe('refusals', () => {
     expect((await signIn(payload)).body.code).toBe(code);
   });
 
-  test('an overloaded server says so at once', async () => {
-    vi.spyOn(api.context.connection, 'waiting').mockReturnValueOnce(10_000);
+  test('an overloaded server says so at once, and still counts as alive', async () => {
+    const waiting = vi.spyOn(api.context.connection, 'waiting').mockReturnValue(10_000);
+    onTestFinished(() => waiting.mockRestore());
+    expect((await api.visitor().get('/health')).status).toBe(200);
+    expect((await api.visitor().get('/health/ready')).status).toBe(503);
     expect(await api.visitor().get('/policies')).toMatchObject({
       status: 503,
       headers: { 'retry-after': '2' },

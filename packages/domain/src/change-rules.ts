@@ -5,7 +5,7 @@ import { addDays, type CalendarDate } from './dates';
 import type { PolicyStatus, PolicyType } from './policy';
 import type { ProblemCode } from './problems';
 
-export const FURTHEST_DAYS_AHEAD = 365;
+const FURTHEST_DAYS_AHEAD = 365;
 
 /** On the policy from `addedOn` up to, and not on, `removedOn`. */
 interface Member {

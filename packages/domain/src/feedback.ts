@@ -15,4 +15,3 @@ export const feedbackFields = z.object({
   topic: text(100),
   comment: optionalText(LONGEST_COMMENT).default(''),
 });
-export type FeedbackFields = z.output<typeof feedbackFields>;

@@ -1,7 +1,5 @@
 import { numberKey } from './policy';
 
-export const VIN_LENGTH = 17;
-
 /** A VIN as people type or paste it, in its one spelling. It never has an I, an O or a Q. */
 export function parseVin(typed: string): string | null {
   const vin = numberKey(typed);

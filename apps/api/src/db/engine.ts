@@ -35,12 +35,6 @@ export function driverOf(transaction: Transaction): Driver {
   return (transaction._.session as unknown as { client: Driver }).client;
 }
 
-/** Whether a query broke the unique index of this name. */
-export function violates(error: unknown, constraint: string): boolean {
-  const cause = error instanceof DrizzleQueryError ? error.cause : undefined;
-  return cause !== undefined && 'constraint' in cause && cause.constraint === constraint;
-}
-
 /** Whether a query gave up on a lock, or was ended to break a deadlock. It may well work later. */
 export function lostToContention(error: unknown): boolean {
   const cause = error instanceof DrizzleQueryError ? error.cause : undefined;

@@ -4,7 +4,7 @@ import { Problem } from './problem';
 const DEEPEST_NESTING = 8;
 
 /** PostgreSQL has no place for a NUL, or for half of a surrogate pair. */
-export function isStorable(text: string): boolean {
+function isStorable(text: string): boolean {
   return !/[\0\p{Surrogate}]/u.test(text);
 }
 

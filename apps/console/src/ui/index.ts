@@ -7,5 +7,5 @@ export { Page, Panel } from './Page';
 export { PrivateImage } from './PrivateImage';
 export { useShortcuts, useShortcutsOn } from './shortcuts';
 export { Empty, Loaded, Loading, ProblemAlert } from './states';
-export { Status, toned, type Tone } from './Status';
+export { Status, type Tone } from './Status';
 export { DataTable, PagedTable, type Column } from './tables';

@@ -3,7 +3,7 @@ import type { Settings } from '../../settings';
 import type { Processor } from './processor';
 import { testGateway } from './test-gateway';
 
-export type { Charge, Mandate, Processor, Setup } from './processor';
+export type { Charge, Processor, Setup } from './processor';
 
 /** Production does not start without Stripe's keys, so it never has the test gateway. */
 export async function openProcessor(settings: Settings, db: Database): Promise<Processor> {

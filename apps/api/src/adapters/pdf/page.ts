@@ -3,8 +3,8 @@ import type { Style } from './typesetting';
 /** US Letter, in points. */
 export const page = { left: 60, top: 54, width: 492, bottom: 712 };
 
-export const INK = '#14191b';
-export const MUTED = '#505a5e';
+const INK = '#14191b';
+const MUTED = '#505a5e';
 export const RULE = '#d5d9d5';
 
 export const styles = {

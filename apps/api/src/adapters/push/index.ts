@@ -2,9 +2,9 @@ import type { Database } from '../../db/connection';
 import type { Settings } from '../../settings';
 import { expoPusher } from './expo';
 import { localPusher } from './local';
-import type { Delivery, Push, Pusher } from './pusher';
+import type { Delivery, Pusher } from './pusher';
 
-export type { Delivery, Push, Pusher };
+export type { Delivery, Pusher };
 
 export async function openPusher(settings: Settings, db: Database): Promise<Pusher> {
   const { mode, EXPO_ACCESS_TOKEN } = settings;

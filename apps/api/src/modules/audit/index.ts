@@ -1,6 +1,6 @@
 import type { Module } from '../../module';
 import { auditRoutes } from './routes';
 
-export { audit, type Actor } from './record';
+export { audit } from './record';
 
 export const auditModule: Module = { name: 'audit', routes: auditRoutes };

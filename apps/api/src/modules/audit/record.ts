@@ -3,7 +3,7 @@ import { auditEntries } from '../../db/schema/audit';
 import type { Caller } from '../../http/caller';
 
 /** `command line` is whoever runs a command on the server. */
-export type Actor = Caller | { userId: string; name: string } | { kind: 'command line' };
+type Actor = Caller | { userId: string; name: string } | { kind: 'command line' };
 
 type Detail = (typeof auditEntries.$inferInsert)['detail'];
 

@@ -84,7 +84,7 @@ async function takeStep(
   return id;
 }
 
-export async function runAutopay(context: Context, policyId: string) {
+async function runAutopay(context: Context, policyId: string) {
   const today = billingDay(context.insurer);
   const paymentId = await context.db.transaction((transaction) =>
     takeStep(context, transaction, policyId, today),

@@ -10,7 +10,7 @@ import { guestHolds, type Caller } from '../../http/caller';
 import { found } from '../../http/problem';
 
 export type ClaimRow = typeof claims.$inferSelect;
-export type PhotoRow = typeof claimPhotos.$inferSelect;
+type PhotoRow = typeof claimPhotos.$inferSelect;
 
 function maySee(caller: Caller, claim: ClaimRow): boolean {
   switch (caller.kind) {

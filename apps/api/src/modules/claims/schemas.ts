@@ -39,7 +39,7 @@ export const claimSchema = z
   })
   .meta({ id: 'Claim' });
 
-export const claimEventSchema = z
+const claimEventSchema = z
   .object({
     id: z.string(),
     claimId: z.string(),

@@ -1,7 +1,7 @@
 import type { Module } from '../../module';
 import { geocodingRoutes } from './routes';
 
-export { geocode, isMilitaryZip, localityNear, type Locality } from './geocode';
+export { geocode, isMilitaryZip, localityNear } from './geocode';
 export { townKey } from './spelling';
 export { townTable, type Town } from './towns';
 

@@ -11,7 +11,7 @@ import type { Job } from '../../module';
 
 export type SavedMethod = typeof savedMethods.$inferSelect;
 
-export const MOST_METHODS = 10;
+const MOST_METHODS = 10;
 
 /** The default first. One that still waits for 3-D Secure is not the customer's yet. */
 export function methodsOf(db: Database, customerId: string) {

@@ -26,7 +26,7 @@ const present = (user: User, session: Session) => ({
 });
 
 /** Whether a session can still be refreshed. */
-export function isAlive(): SQL {
+function isAlive(): SQL {
   const now = new Date();
   const idleSince = new Date(now.getTime() - IDLE_LIMIT_MS);
   return sql`(${gt(sessions.lastActiveAt, idleSince)} or coalesce(${gt(sessions.rememberedUntil, now)}, false))`;

@@ -1,3 +1,3 @@
 export { useFormat } from './format';
 export { chooseLanguage, currentLanguage, useChosenLanguage, useLanguage } from './language';
-export { defineStrings, type Translate } from './strings';
+export { defineStrings } from './strings';

@@ -1,3 +1,3 @@
 export { DatabaseInUseError } from '../../platform/database';
 export { query, transaction, type Query } from './tables';
-export { forgetValuesOf, stored, storedFor, useStored, type Stored } from './values';
+export { forgetValuesOf, stored, storedFor, useStored } from './values';

@@ -1,5 +1,4 @@
 /** Apart from the rest of `ui`, so that the first screen loads no form library or picker. */
 export { FormCheckbox, FormChoice, FormDate, FormSelect, FormText, useField } from './bound';
-export { DateField } from './DateField';
 export { Select } from './Select';
 export { stateOptions } from './state-options';

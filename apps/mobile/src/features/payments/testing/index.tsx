@@ -17,7 +17,7 @@ export const bill = {
   pendingPaymentId: null,
 };
 
-export const savedVisa = {
+const savedVisa = {
   id: 'method-1',
   method: 'card',
   brand: 'Visa',

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { newMethod } from './methods';
 
-export const newId = (prefix: string) => `${prefix}_${randomUUID().replaceAll('-', '')}`;
+const newId = (prefix: string) => `${prefix}_${randomUUID().replaceAll('-', '')}`;
 
 /** Thrown by a handler to answer with one of Stripe's errors. */
 export class Rejection {

@@ -19,7 +19,7 @@ export type JobQueue = Awaited<ReturnType<typeof openJobQueue>>;
 
 const POLL_MS = 1000;
 const BATCH_SIZE = 4;
-/** Waits that double from two seconds: the last try comes about three days after the first. */
+/** Waits that double from two seconds: the last try comes about two days after the first. */
 const RETRIES = { retryLimit: 16, retryDelay: 2, retryBackoff: true };
 
 export async function openJobQueue(connection: Connection, log: Logger) {

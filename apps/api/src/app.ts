@@ -16,6 +16,8 @@ import { describeDeployment } from './modules/deployment';
 import { callerIdentifier } from './modules/sessions';
 
 const LARGEST_JSON_BYTES = 100_000;
+/** Room for the largest import on a slow link. Fastify's default is no limit. */
+const LONGEST_UPLOAD_MS = 30 * 60_000;
 /** About a second's work. Past it, a quick 503 serves callers better than a longer queue. */
 const MOST_WAITING_QUERIES = 500;
 
@@ -36,6 +38,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     genReqId: () => randomUUID(),
     trustProxy: context.settings.TRUST_PROXY ?? false,
     bodyLimit: LARGEST_JSON_BYTES,
+    requestTimeout: LONGEST_UPLOAD_MS,
     frameworkErrors: replyWithProblem,
   });
   app.setValidatorCompiler(validatorCompiler);

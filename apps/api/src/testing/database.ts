@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { cp, mkdtemp } from 'node:fs/promises';
 import { join } from 'node:path';
+import { PGlite } from '@electric-sql/pglite';
 import pg from 'pg';
 import { inject } from 'vitest';
 
@@ -9,8 +10,8 @@ const serverUrl = process.env.TEST_DATABASE_URL;
 /** Races show only on a real server: PGlite has one connection. */
 export const isOnServer = Boolean(serverUrl);
 
-async function onServer(statement: string) {
-  const client = new pg.Client(serverUrl);
+async function onServer(statement: string, url = serverUrl) {
+  const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
@@ -29,4 +30,10 @@ export async function emptyDatabase() {
     environment: { DATA_DIR, DEMO: '1', DATABASE_URL: new URL(`/${name}`, serverUrl).href },
     drop: () => onServer(`drop database ${name} with (force)`),
   };
+}
+
+export async function restore({ DATABASE_URL, DATA_DIR }, dump: string) {
+  if (DATABASE_URL) return onServer(dump, DATABASE_URL);
+  const pglite = await PGlite.create(join(DATA_DIR, 'database'));
+  await pglite.exec(dump).finally(() => pglite.close());
 }

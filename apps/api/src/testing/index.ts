@@ -13,7 +13,7 @@ import { readSettings } from '../settings';
 import { declareJobs, seedDemo } from '../setup';
 import { addPolicy } from './book';
 import { createClient } from './client';
-import { emptyDatabase } from './database';
+import { emptyDatabase, restore } from './database';
 
 export { isOnServer } from './database';
 export type { TestClient } from './client';
@@ -30,8 +30,9 @@ export function travel({ days = 0, minutes = 0, seconds = 0 }) {
 }
 
 /** The real API on a database of its own. Await it once, at the top of a test file. */
-export async function startApi({ demo = false, environment = {}, adapters = {} } = {}) {
+export async function startApi({ demo = false, environment = {}, adapters = {}, dump = '' } = {}) {
   const database = await emptyDatabase();
+  if (dump) await restore(database.environment, dump);
   const settings = readSettings({ ...database.environment, LOG_LEVEL: 'info', ...environment });
   const logLines: string[] = [];
   const log = createLog(settings, {

@@ -35,10 +35,20 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-// Real SQLite, in memory. op-sqlite's Node build has no SQLCipher.
+// Real SQLite, in memory. op-sqlite's Node build has no SQLCipher. `x.test.tsx` starts from
+// the dump `x.sql`, if there is one beside it.
 jest.mock('@op-engineering/op-sqlite', () => {
   const { open } = jest.requireActual('@op-engineering/op-sqlite');
-  return { open: jest.fn(({ name }) => open({ name, location: ':memory:' })) };
+  const { existsSync, readFileSync } = jest.requireActual('node:fs');
+  return {
+    open: jest.fn(({ name }) => {
+      const database = open({ name, location: ':memory:' });
+      const dump = expect.getState().testPath.replace(/test\.tsx?$/, 'sql');
+      const statements = existsSync(dump) ? readFileSync(dump, 'utf8').trim().split(';\n') : [];
+      for (const statement of statements) database.executeSync(statement);
+      return database;
+    }),
+  };
 });
 
 jest.mock('@react-native-community/netinfo', () =>

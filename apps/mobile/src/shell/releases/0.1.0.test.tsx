@@ -1,21 +1,7 @@
+/** Starts from the database that this release left on a phone: a saved card and an unsent claim. */
 import { fireEvent, screen } from '@testing-library/react-native';
 import { http } from 'msw';
-import { apiUrl, json, renderApp, server } from '../testing';
-
-// The database that release 0.1.0 left on a phone: a saved card, and a guest's unsent claim.
-jest.mock('@op-engineering/op-sqlite', () => ({
-  open({ name }) {
-    const database = jest
-      .requireActual('@op-engineering/op-sqlite')
-      .open({ name, location: ':memory:' });
-    const dump = require('node:fs').readFileSync(
-      require.resolve('../testing/releases/0.1.0.sql'),
-      'utf8',
-    );
-    for (const statement of dump.trim().split(/;\n/)) database.executeSync(statement);
-    return database;
-  },
-}));
+import { apiUrl, json, renderApp, server } from '../../testing';
 
 test('a phone updated from 0.1.0 still shows its card, and sends its claim under the same key', async () => {
   const reported = new Promise((resolve) => {
@@ -46,7 +32,7 @@ test('a phone updated from 0.1.0 still shows its card, and sends its claim under
   });
 
   await renderApp();
-  fireEvent.press(await screen.findByRole('button', { name: /ID Card/i }));
+  fireEvent.press(await screen.findByRole('button', { name: 'Show saved ID card' }));
   expect(await screen.findByText(/Saved copy, last updated/)).toBeOnTheScreen();
   expect(screen.getByText(/1HGCV1F30KA000001/)).toBeOnTheScreen();
 

@@ -9,7 +9,7 @@ jest.mock('@stripe/stripe-js/pure', () => ({ loadStripe: jest.fn() }));
 
 const element = { mount: jest.fn(), update: jest.fn(), destroy: jest.fn() };
 const stripeJs = {
-  elements: () => ({ create: () => element }),
+  elements: jest.fn(() => ({ create: () => element })),
   createPaymentMethod: jest.fn(),
   collectBankAccountForSetup: jest.fn(),
   handleNextAction: jest.fn(),
@@ -73,6 +73,7 @@ test.each([
 });
 
 test("a browser's card field is mounted, tokenised and destroyed", async () => {
+  globalThis.document = { documentElement: { lang: 'es' } };
   const ref = createRef();
   const holder = {};
   const colors = { text: '#000', placeholder: '#555', error: '#b00', background: '#fff' };
@@ -87,6 +88,7 @@ test("a browser's card field is mounted, tokenised and destroyed", async () => {
     { createNodeMock: () => holder },
   );
   await waitFor(() => expect(element.mount).toHaveBeenCalledWith(holder));
+  expect(stripeJs.elements).toHaveBeenCalledWith({ locale: 'es-419' });
 
   stripeJs.createPaymentMethod.mockResolvedValue({
     paymentMethod: { id: 'pm_3', card: { last4: '4242' } },
@@ -95,4 +97,5 @@ test("a browser's card field is mounted, tokenised and destroyed", async () => {
   expect(stripeJs.createPaymentMethod).toHaveBeenLastCalledWith({ type: 'card', card: element });
   unmount();
   expect(element.destroy).toHaveBeenCalled();
+  delete globalThis.document;
 });

@@ -25,12 +25,12 @@ function wrapParagraph(pdf: PDFKit.PDFDocument, paragraph: string, style: Style,
   const lines: string[] = [];
   let line = '';
   let used = 0;
+  const measure = (piece: string) => ({ piece, needed: widthOf(pdf, piece, style) });
 
-  for (const word of paragraph.split(/(?<= )/)) {
-    const fits = widthOf(pdf, word, style) <= width;
-    const pieces = fits ? [word] : graphemesOf(word).map(({ segment }) => segment);
-    for (const piece of pieces) {
-      const needed = widthOf(pdf, piece, style);
+  for (const word of paragraph.split(/(?<= )/).map(measure)) {
+    const fits = word.needed <= width;
+    const pieces = fits ? [word] : graphemesOf(word.piece).map(({ segment }) => measure(segment));
+    for (const { piece, needed } of pieces) {
       if (line && used + needed > width) {
         lines.push(line.trimEnd());
         line = '';

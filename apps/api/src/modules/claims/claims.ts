@@ -1,5 +1,5 @@
 import { toDecimal } from '@insurance/domain/money';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { only, type Database, type Transaction } from '../../db/engine';
 import { isGiven, prepared } from '../../db/prepared';
@@ -7,6 +7,7 @@ import { claimEvents, claimMessages, claimPhotos, claims } from '../../db/schema
 import { policies } from '../../db/schema/policies';
 import { API_PREFIX } from '../../http/api';
 import { guestHolds, type Caller } from '../../http/caller';
+import { newestFirstGiven, preparedPages } from '../../http/paging';
 import { found } from '../../http/problem';
 
 export type ClaimRow = typeof claims.$inferSelect;
@@ -36,6 +37,16 @@ export async function getClaim(db: Database, id: string): Promise<ClaimRow> {
   const [claim] = await claimById(db, { id });
   return found(claim);
 }
+
+export const claimsOf = preparedPages('claims_of_customer', (db) => {
+  const page = newestFirstGiven(claims);
+  return db
+    .select()
+    .from(claims)
+    .where(and(isGiven(claims.customerId, 'customerId'), page.where))
+    .orderBy(...page.orderBy)
+    .limit(page.limit);
+});
 
 /** A claim that this caller may see, or a 404. */
 export async function claimFor(db: Database, caller: Caller, id: string): Promise<ClaimRow> {

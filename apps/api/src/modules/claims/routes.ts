@@ -1,16 +1,21 @@
 import { claimReportFields } from '@insurance/domain/claim-fields';
-import { and, eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import { claims } from '../../db/schema/claims';
 import type { Api } from '../../http/api';
 import { customerOf, deviceIfAny, deviceOf } from '../../http/caller';
 import { attemptOf, createOnce, madeEarlier } from '../../http/idempotency';
-import { newestFirst, pageOf, pageQuery } from '../../http/paging';
+import { pageOf, pageQuery } from '../../http/paging';
 import { found } from '../../http/problem';
 import { idParams } from '../../http/wire';
 import { issueGuestToken } from '../sessions';
-import { claimFor, describeClaim, describeClaimInFull, getClaim, lockClaim } from './claims';
+import {
+  claimFor,
+  claimsOf,
+  describeClaim,
+  describeClaimInFull,
+  getClaim,
+  lockClaim,
+} from './claims';
 import { joinableClaims, joinAccount } from './joining';
 import { spendTry } from './limits';
 import { fileReport } from './report';
@@ -66,14 +71,9 @@ export function claimRoutes(api: Api, { db, insurer }: Context) {
       },
     },
     async (request) => {
-      const page = newestFirst(claims, request.query);
-      const rows = await db
-        .select()
-        .from(claims)
-        .where(and(eq(claims.customerId, customerOf(request).customerId), page.where))
-        .orderBy(...page.orderBy)
-        .limit(page.limit);
-      return page.toPage(rows.map(describeClaim));
+      const { customerId } = customerOf(request);
+      const page = await claimsOf(db, { customerId }, request.query);
+      return { ...page, items: page.items.map(describeClaim) };
     },
   );
 

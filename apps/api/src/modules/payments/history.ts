@@ -4,17 +4,19 @@ import { toDecimal, type Cents } from '@insurance/domain/money';
 import { and, eq, isNotNull, ne, sql } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context';
+import type { Database } from '../../db/connection';
+import { isGiven } from '../../db/prepared';
 import { ledgerEntries } from '../../db/schema/ledger';
 import { payments } from '../../db/schema/payments';
 import { terms } from '../../db/schema/policies';
-import { newestFirst, type PageQuery } from '../../http/paging';
+import { newestFirstGiven, preparedPages, type PageQuery } from '../../http/paging';
 import type { PolicyRow } from '../policies';
 import { presentPayment } from './payments';
 
 type Kind = (typeof ledgerEntries.$inferSelect)['kind'] | 'premium';
 
 /** Every payment that was tried, the ledger's other entries, and the premium of each term. */
-function entriesOf({ db, insurer }: Context, policyId: string) {
+function entriesOf(db: Database) {
   const { id, at, kind, amount, sourceId } = ledgerEntries;
   return unionAll(
     db
@@ -26,7 +28,7 @@ function entriesOf({ db, insurer }: Context, policyId: string) {
         sourceId,
       })
       .from(ledgerEntries)
-      .where(and(eq(ledgerEntries.policyId, policyId), ne(kind, 'payment'))),
+      .where(and(isGiven(ledgerEntries.policyId, 'policyId'), ne(kind, 'payment'))),
     db
       .select({
         id: payments.id,
@@ -36,43 +38,45 @@ function entriesOf({ db, insurer }: Context, policyId: string) {
         sourceId: payments.id,
       })
       .from(payments)
-      .where(eq(payments.policyId, policyId)),
+      .where(isGiven(payments.policyId, 'policyId')),
     db
       .select({
         id: sql<string>`overlay(${terms.policyId}::text placing to_char(${terms.effective}, 'YYYYMMDD') from 1)::uuid`,
-        createdAt: sql<Date>`${terms.effective}::timestamp at time zone ${insurer.timeZone}`,
+        createdAt: sql<Date>`${terms.effective}::timestamp at time zone ${sql.placeholder('timeZone')}`,
         kind: sql<Kind>`'premium'`.as('entry_kind'),
         amount: sql<Cents>`${terms.premium}`.as('entry_amount'),
         sourceId: terms.policyId,
       })
       .from(terms)
-      .where(and(eq(terms.policyId, policyId), isNotNull(terms.premium))),
+      .where(and(isGiven(terms.policyId, 'policyId'), isNotNull(terms.premium))),
   ).as('entries');
 }
 
-export async function billingHistory(
-  context: Context,
-  policy: PolicyRow,
-  query: PageQuery,
-  language: Language,
-) {
-  const entries = entriesOf(context, policy.id);
-  const page = newestFirst(entries, query);
+const historyOf = preparedPages('billing_history_of_policy', (db) => {
+  const entries = entriesOf(db);
+  const page = newestFirstGiven(entries);
   const { id, createdAt, kind, amount } = entries;
-  const rows = await context.db
+  return db
     .select({ id, createdAt, kind, amount, payment: payments })
     .from(entries)
     .leftJoin(payments, eq(payments.id, entries.sourceId))
     .where(page.where)
     .orderBy(...page.orderBy)
     .limit(page.limit);
+});
 
-  const { items, nextCursor } = page.toPage(rows);
+export async function billingHistory(
+  { db, insurer: { timeZone } }: Context,
+  policy: PolicyRow,
+  query: PageQuery,
+  language: Language,
+) {
+  const { items, nextCursor } = await historyOf(db, { policyId: policy.id, timeZone }, query);
   return {
     nextCursor,
     items: items.map(({ payment, ...entry }) => ({
       ...entry,
-      date: dateIn(context.insurer.timeZone, entry.createdAt),
+      date: dateIn(timeZone, entry.createdAt),
       amount: toDecimal(entry.amount),
       payment: payment && presentPayment({ payment, policy }, { language }),
     })),

@@ -29,6 +29,20 @@ test('a customer sees their own policies and no others', async () => {
   expect((await customer.get('/policies/no-such-id')).status).toBe(404);
 });
 
+test('in a crowd, each caller gets their own policies, and a dead token spoils no other', async () => {
+  const customers = [await api.customer(), await api.customer(), await api.customer()];
+  const crowd = Array.from({ length: 45 }, (_, turn) => customers[turn % customers.length]);
+  const stranger = api.visitor().withToken('access_unknown');
+
+  const [refusal, ...replies] = await Promise.all(
+    [stranger, ...crowd].map((caller) => caller.get('/policies')),
+  );
+  expect(refusal.status).toBe(401);
+  expect(replies.map(({ body }) => body)).toMatchObject(
+    crowd.map(({ policy }) => [{ id: policy.id }]),
+  );
+});
+
 test('the detail masks licence numbers', async () => {
   const customer = await api.customer();
   const { body } = await customer.get(`/policies/${customer.policy.id}`);

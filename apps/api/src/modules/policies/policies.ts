@@ -3,8 +3,9 @@ import { toDecimal } from '@insurance/domain/money';
 import { numberKey } from '@insurance/domain/policy';
 import { and, desc, eq, gt, isNull, or, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
+import { batched } from '../../db/batched';
 import type { Database, Transaction } from '../../db/connection';
-import { isGiven, prepared } from '../../db/prepared';
+import { isAmongGiven, isGiven, prepared } from '../../db/prepared';
 import { coverages, drivers, policies, terms, vehicles } from '../../db/schema/policies';
 import type { Customer } from '../../http/caller';
 import { found } from '../../http/problem';
@@ -60,20 +61,25 @@ function withBalance<Policy>(policy: Policy, { amountDue, minimumDue }: Balance)
   return { ...policy, amountDue: toDecimal(amountDue), minimumDue: toDecimal(minimumDue) };
 }
 
-const policiesOfCustomer = prepared('policies_of_customer', (db) => {
+const policiesOfCustomers = prepared('policies_of_customers', (db) => {
   const { id, number, type, status, state, idCardEligible, dueDate, paperless, deliveryEmail } =
     policies;
+  const { customerId } = policies;
   const standing = { status, idCardEligible, dueDate, ...balanceColumns };
   return db
-    .select({ id, number, type, state, paperless, deliveryEmail, ...standing })
+    .select({ id, customerId, number, type, state, paperless, deliveryEmail, ...standing })
     .from(policies)
-    .where(isGiven(policies.customerId, 'customerId'))
+    .where(isAmongGiven(customerId, 'customerIds'))
     .orderBy(status, type, number);
 });
 
-export async function listPolicies(db: Database, { customerId }: Customer) {
-  const rows = await policiesOfCustomer(db, { customerId });
-  return rows.map((row) => withBalance(row, toBalance(row)));
+/** Lists a customer's policies, by the customer's id. */
+export function policyLister(db: Database) {
+  return batched(async (customerIds: readonly string[]) => {
+    const rows = await policiesOfCustomers(db, { customerIds });
+    const described = rows.map((row) => withBalance(row, toBalance(row)));
+    return customerIds.map((id) => described.filter((policy) => policy.customerId === id));
+  });
 }
 
 export async function describePolicy(db: Database, policy: PolicyRow) {

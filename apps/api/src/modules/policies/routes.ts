@@ -3,10 +3,12 @@ import type { Context } from '../../context';
 import type { Api } from '../../http/api';
 import { customerOf } from '../../http/caller';
 import { idParams } from '../../http/wire';
-import { describePolicyInFull, listPolicies, ownPolicy } from './policies';
+import { describePolicyInFull, ownPolicy, policyLister } from './policies';
 import { policyDetailSchema, policySchema } from './schemas';
 
 export function policyRoutes(api: Api, context: Context) {
+  const listPolicies = policyLister(context.db);
+
   api.get(
     '/policies',
     {
@@ -16,7 +18,7 @@ export function policyRoutes(api: Api, context: Context) {
         response: { 200: z.array(policySchema) },
       },
     },
-    (request) => listPolicies(context.db, customerOf(request)),
+    (request) => listPolicies(customerOf(request).customerId),
   );
 
   api.get(

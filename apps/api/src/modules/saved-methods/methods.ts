@@ -5,6 +5,7 @@ import { refusals, type Refusal } from '@insurance/domain/refusals';
 import { and, eq, inArray, ne, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { only, type Database, type Transaction } from '../../db/engine';
+import { isGiven, prepared } from '../../db/prepared';
 import { autopays, processorCustomers, savedMethods } from '../../db/schema/payments';
 import { found, Problem } from '../../http/problem';
 import type { Job } from '../../module';
@@ -13,14 +14,20 @@ export type SavedMethod = typeof savedMethods.$inferSelect;
 
 const MOST_METHODS = 10;
 
-/** The default first. One that still waits for 3-D Secure is not the customer's yet. */
-export function methodsOf(db: Database, customerId: string) {
+const methodsOfCustomer = prepared('methods_of_customer', (db) => {
   const { status, chosenAt, createdAt, id } = savedMethods;
   return db
     .select()
     .from(savedMethods)
-    .where(and(eq(savedMethods.customerId, customerId), inArray(status, ['ready', 'verifying'])))
+    .where(
+      and(isGiven(savedMethods.customerId, 'customerId'), inArray(status, ['ready', 'verifying'])),
+    )
     .orderBy(sql`${status} <> 'ready'`, sql`${chosenAt} desc nulls last`, createdAt, id);
+});
+
+/** The default first. One that still waits for 3-D Secure is not the customer's yet. */
+export function methodsOf(db: Database, customerId: string) {
+  return methodsOfCustomer(db, { customerId });
 }
 
 /** One of the customer's own, or a 404. In a transaction it cannot be removed meanwhile. */

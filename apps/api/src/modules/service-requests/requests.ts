@@ -1,8 +1,10 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import type { Database, Transaction } from '../../db/engine';
+import { isGiven } from '../../db/prepared';
 import { policies } from '../../db/schema/policies';
 import { serviceRequests } from '../../db/schema/service-requests';
 import { guestHolds, type Caller } from '../../http/caller';
+import { newestFirstGiven, preparedPages } from '../../http/paging';
 import { found } from '../../http/problem';
 import { publish } from '../feed';
 import { staffServiceRequestSchema } from './schemas';
@@ -14,6 +16,16 @@ const prefixes = { roadside: 'R', glass: 'G' };
 export function describeRequest(row: RequestRow) {
   return { ...row, reference: `${prefixes[row.kind]}-${row.number}` };
 }
+
+export const requestsOf = preparedPages('service_requests_of_customer', (db) => {
+  const page = newestFirstGiven(serviceRequests);
+  return db
+    .select()
+    .from(serviceRequests)
+    .where(and(isGiven(serviceRequests.customerId, 'customerId'), page.where))
+    .orderBy(...page.orderBy)
+    .limit(page.limit);
+});
 
 /** A request that this customer made, or that this guest holds the token of. Else a 404. */
 export async function ownRequest(db: Database, caller: Caller, id: string) {

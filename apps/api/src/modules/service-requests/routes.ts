@@ -1,5 +1,5 @@
 import { newServiceRequest } from '@insurance/domain/service-request';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { only } from '../../db/engine';
@@ -8,12 +8,12 @@ import type { Api } from '../../http/api';
 import { customerOf, deviceIfAny } from '../../http/caller';
 import { attemptOf, createOnce, madeEarlier } from '../../http/idempotency';
 import { addressOf, spend, type Limit } from '../../http/limits';
-import { newestFirst, pageOf, pageQuery } from '../../http/paging';
+import { pageOf, pageQuery } from '../../http/paging';
 import { idParams } from '../../http/wire';
 import { issueGuestToken } from '../sessions';
 import { areaOf, createRequest } from './create';
 import { cancel } from './progress';
-import { describeRequest, ownRequest } from './requests';
+import { describeRequest, ownRequest, requestsOf } from './requests';
 import { serviceRequestSchema } from './schemas';
 
 const perRequester: Limit = { name: 'service-requests', tries: 10, minutes: 60 };
@@ -69,14 +69,9 @@ export function serviceRequestRoutes(api: Api, context: Context) {
       },
     },
     async (request) => {
-      const page = newestFirst(serviceRequests, request.query);
-      const rows = await db
-        .select()
-        .from(serviceRequests)
-        .where(and(eq(serviceRequests.customerId, customerOf(request).customerId), page.where))
-        .orderBy(...page.orderBy)
-        .limit(page.limit);
-      return page.toPage(rows.map(describeRequest));
+      const { customerId } = customerOf(request);
+      const page = await requestsOf(db, { customerId }, request.query);
+      return { ...page, items: page.items.map(describeRequest) };
     },
   );
 

@@ -172,6 +172,21 @@ test('a repeat gives the same request with a working token, even past the rate l
   expect((await send({ ...tow, subtype: 'fuel' })).body.code).toBe('idempotency_key_reused');
 });
 
+test("a customer's own requests come newest first, across pages", async () => {
+  const customer = await api.customer();
+  await ask();
+  const made = [];
+  for (const subtype of ['tow', 'fuel', 'lockout']) {
+    travel({ minutes: 1 });
+    made.unshift((await customer.post('/service-requests', { ...tow, subtype })).body.id);
+  }
+
+  const first = (await customer.get('/service-requests?limit=2')).body;
+  const second = (await customer.get(`/service-requests?limit=2&cursor=${first.nextCursor}`)).body;
+  expect([...first.items, ...second.items].map(({ id }) => id)).toEqual(made);
+  expect(second.nextCursor).toBeNull();
+});
+
 test('the queue has roadside before glass and the oldest first, across pages', async () => {
   await api.db.delete(serviceRequests);
   const references = [];

@@ -17,7 +17,7 @@ export function callerIdentifier({ db, integrationKey, settings }: Context) {
   const findSession = liveSessionFinder(db);
 
   async function findUser(hash: string, isActivity: boolean): Promise<Caller | undefined> {
-    const session = await findSession(hash, isActivity);
+    const session = await findSession({ hash, isActivity });
     if (!session) return;
 
     const { sessionId, userId, name, role, customerId } = session;

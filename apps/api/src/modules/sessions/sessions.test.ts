@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { pushTokens } from '../../db/schema/notices';
 import { sessions } from '../../db/schema/users';
 import { hashOf } from '../../http/caller';
-import { startApi, testPassword, travel, type TestClient } from '../../testing';
+import { isOnServer, startApi, testPassword, travel, type TestClient } from '../../testing';
 import { checkPassword, startPasswordSession } from './sign-in';
 import { sweepJob } from './sweep';
 
@@ -89,6 +89,29 @@ describe('lifetimes', () => {
 
     expect((await poll()).status).toBe(401);
     expect((await refresh(customer.refreshToken)).status).toBe(401);
+  });
+
+  test('a poll gains nothing from the use that it is looked up with', async () => {
+    const [user, poller] = [await api.customer(), await api.customer()];
+    const poll = () => poller.get('/me', { headers: { 'x-background': '1' } });
+    travel({ minutes: 12 });
+    await Promise.all([user.get('/me'), poll()]);
+    travel({ minutes: 12 });
+
+    expect(await Promise.all([user.get('/me'), poll()])).toMatchObject([
+      { status: 200 },
+      { status: 401 },
+    ]);
+  });
+
+  // PGlite has one connection, so nothing can run beside a transaction.
+  test.runIf(isOnServer)('a locked session holds up no request', async () => {
+    const customer = await api.customer();
+    travel({ minutes: 1 });
+    await api.db.transaction(async (transaction) => {
+      await transaction.select().from(sessions).for('update');
+      expect((await customer.get('/me')).status).toBe(200);
+    });
   });
 
   test('a refresh rotates both tokens, and tolerates one lost reply', async () => {

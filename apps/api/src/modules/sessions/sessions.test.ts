@@ -105,14 +105,16 @@ describe('lifetimes', () => {
   });
 
   // PGlite has one connection, so nothing can run beside a transaction.
-  test.runIf(isOnServer)('a locked session holds up no request', async () => {
-    const customer = await api.customer();
-    travel({ minutes: 1 });
-    await api.db.transaction(async (transaction) => {
-      await transaction.select().from(sessions).for('update');
-      expect((await customer.get('/me')).status).toBe(200);
+  if (isOnServer) {
+    test('a locked session holds up no request', async () => {
+      const customer = await api.customer();
+      travel({ minutes: 1 });
+      await api.db.transaction(async (transaction) => {
+        await transaction.select().from(sessions).for('update');
+        expect((await customer.get('/me')).status).toBe(200);
+      });
     });
-  });
+  }
 
   test('a refresh rotates both tokens, and tolerates one lost reply', async () => {
     const customer = await api.customer();

@@ -12,17 +12,31 @@ export async function serve() {
   const server = await startServer(readSettings(process.env));
   const { context } = server;
 
-  closeWithGrace({ delay: SHUTDOWN_MS, logger: context.log }, async ({ err, signal }) => {
-    if (err) context.log.fatal({ err }, 'stopping after an error');
-    else context.log.info({ signal }, 'stopping');
-    await server.close();
-  });
+  const shutdown = closeWithGrace(
+    { delay: SHUTDOWN_MS, logger: context.log },
+    async ({ err, signal }) => {
+      if (err) context.log.fatal({ err }, 'stopping after an error');
+      else context.log.info({ signal }, 'stopping');
+      await server.close();
+    },
+  );
+  // npm passes a signal on to its shell, which may die without passing it on to us.
+  if (process.env.npm_lifecycle_event === 'start') whenOrphaned(shutdown.close);
 
   const { mode, DATA_DIR, INTEGRATION_API_KEY } = context.settings;
   if (mode !== 'demo') return;
   const key = INTEGRATION_API_KEY ? undefined : context.integrationKey;
   await saveDemoAccess(DATA_DIR, { url: context.publicUrl, key });
   console.log(demoWelcome(context));
+}
+
+function whenOrphaned(act: () => void) {
+  const parent = process.ppid;
+  const watch = setInterval(() => {
+    if (process.ppid === parent) return;
+    clearInterval(watch);
+    act();
+  }, 200).unref();
 }
 
 function demoWelcome({ insurer, publicUrl, integrationKey, settings }: Context): string {

@@ -1,10 +1,25 @@
 import type { AddressInfo } from 'node:net';
+import type { FastifyInstance } from 'fastify';
 import { buildApp } from './app';
 import { closeContext, openContext } from './context';
 import { createLog } from './log';
 import type { Settings } from './settings';
 import { declareJobs, seedDemo } from './setup';
 import { StartupError } from './startup-error';
+
+const LONGEST_DRAIN_MS = 12_000;
+
+/**
+ * Lets requests finish. Left alone, Node would also wait for a connection that fell idle after the
+ * close began, or that a browser opened and never used.
+ */
+async function drain(app: FastifyInstance) {
+  const sweep = setInterval(() => app.server.closeIdleConnections(), 100);
+  const cutOff = setTimeout(() => app.server.closeAllConnections(), LONGEST_DRAIN_MS);
+  await app.close();
+  clearInterval(sweep);
+  clearTimeout(cutOff);
+}
 
 /** Opens everything, listens, and works the job queue until it is closed. */
 export async function startServer(settings: Settings) {
@@ -23,7 +38,7 @@ export async function startServer(settings: Settings) {
     return {
       context,
       async close() {
-        await app.close();
+        await drain(app);
         await closeContext(context);
       },
     };

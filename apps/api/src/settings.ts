@@ -98,7 +98,7 @@ function demoFaults(given: Environment): string[] {
 
 function productionFaults(given: Environment): string[] {
   const faults = NEEDED_IN_PRODUCTION.filter((name) => !given[name]).map(
-    (name) => `${name}: needed in production (set DEMO=1 to run the demo on PostgreSQL)`,
+    (name) => `${name}: needed in production`,
   );
   if (!given.S3_BUCKET === !given.FILES_DIR) {
     faults.push('S3_BUCKET or FILES_DIR: exactly one is needed in production');

@@ -11,7 +11,7 @@ import { lockPolicy, ownPolicy } from '../policies';
 import { consentOf, readyMethod, recordAuthorisation, refuseIfFull } from '../saved-methods';
 import { openPayment, paidWith } from './open';
 
-type Request = FastifyRequest<{ Body: PaymentRequest }>;
+type Request = FastifyRequest & { body: PaymentRequest };
 
 /** Who pays and with what, once they are known to have a right to both. */
 async function payerOf(transaction: Transaction, request: Request) {

@@ -10,6 +10,8 @@ RUN --mount=from=build,source=/source,target=/source \
     && install --directory --owner=node /data
 USER node
 ENV HOST=0.0.0.0 DATA_DIR=/data
+# Otherwise glibc keeps the large blocks that password checks and photos have freed.
+ENV MALLOC_MMAP_THRESHOLD_=1048576
 EXPOSE 3000
 HEALTHCHECK CMD ["node", "-e", "fetch('http://127.0.0.1:3000/api/v1/health').then((reply) => process.exit(reply.ok ? 0 : 1))"]
 ENTRYPOINT ["car-insurance-account"]

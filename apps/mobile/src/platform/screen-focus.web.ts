@@ -1,4 +1,6 @@
-const isShown = (element: Element) => element.getClientRects().length > 0;
+/** A screen behind another keeps its boxes (see stack.web.tsx). */
+const isShown = (element: Element) =>
+  !element.closest('[data-behind=true]') && element.getClientRects().length > 0;
 
 /** For an element that is no control, so it draws no ring and does not stay focusable. */
 function restFocusOn(element: HTMLElement) {

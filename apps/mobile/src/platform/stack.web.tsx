@@ -8,20 +8,34 @@ import {
   useNavigationBuilder,
 } from '@react-navigation/native';
 import type { NativeStackNavigatorProps } from '@react-navigation/native-stack';
-import { StyleSheet, View } from 'react-native';
+import type { CSSProperties } from 'react';
+
+const IN_FRONT: CSSProperties = {
+  position: 'absolute',
+  inset: 0,
+  display: 'flex',
+  flexDirection: 'column',
+};
+
+/** Unlike `display: none`, this keeps a screen's styles and layout, so Back has only to paint it. */
+const BEHIND: CSSProperties = CSS.supports('content-visibility', 'hidden')
+  ? { ...IN_FRONT, contentVisibility: 'hidden' }
+  : { display: 'none' };
 
 function StackNavigator(props: NativeStackNavigatorProps) {
   const { state, descriptors, render } = useNavigationBuilder(StackRouter, props as never);
 
   return render(
     state.routes.map(({ key }, index) => (
-      <View key={key} style={index === state.index ? styles.inFront : styles.behind}>
+      <div
+        key={key}
+        data-behind={index !== state.index}
+        style={index === state.index ? IN_FRONT : BEHIND}
+      >
         {descriptors[key]?.render()}
-      </View>
+      </div>
     )),
   );
 }
 
 export const createStack = createNavigatorFactory(StackNavigator);
-
-const styles = StyleSheet.create({ inFront: { flex: 1 }, behind: { display: 'none' } });

@@ -18,6 +18,9 @@ for (const { url, unicodeRange } of FILES) {
   document.fonts.add(new FontFace('Overpass', `url(${url})`, descriptors));
 }
 
+// Fetched while the app starts, so that the first screen is not laid out again for its lettering.
+document.fonts.load('700 1em Overpass').catch(() => {});
+
 /** The lettering of signs. Text shows in the browser's own face until the font has arrived. */
 export const signFace: TextStyle = {
   fontFamily: 'Overpass, system-ui, sans-serif',

@@ -3,14 +3,19 @@ import { HomeScreen } from '../features/home';
 import { FullScreenCardScreen, SavedCardsScreen } from '../features/saved-cards';
 import { useUpdateNeeded } from '../services/deployment';
 import type { RouteName, ScreenProps } from '../services/navigation';
-import { Arriving } from '../ui';
+import { Arriving, useArrived } from '../ui';
 import { NotFoundScreen, NotLoaded, StillLoading, UpdateNeeded } from './Fallbacks';
 import type { AnyScreen, Screens } from './ScreenStack';
 import { loadDeferred, useDeferred } from './use-deferred';
 
+/** Its footer is the way to a saved card, which does not wait for the tiles. */
 function Home(props: ScreenProps<'Home'>) {
   const parts = useDeferred((loading) => loading.parts);
-  return <HomeScreen {...props} claims={parts && <parts.GuestClaims />} />;
+  return (
+    <Arriving first="header and footer">
+      <HomeScreen {...props} claims={parts && <parts.GuestClaims />} />
+    </Arriving>
+  );
 }
 
 /** The only screens in the entry script. All others are listed in `deferred.ts`. */
@@ -26,7 +31,11 @@ const BUNDLED: RouteName[] = ['AccidentHelp', 'ExchangeDetails', 'Guide'];
 
 function WaitingForDeferred() {
   const failed = useDeferred((loading) => loading.failed);
-  useEffect(() => void loadDeferred(), []);
+  // Running the script cannot be interrupted, so the way to a saved card is drawn first.
+  const arrived = useArrived();
+  useEffect(() => {
+    if (arrived) void loadDeferred();
+  }, [arrived]);
   return failed ? <NotLoaded retry={loadDeferred} /> : <StillLoading />;
 }
 

@@ -1,13 +1,4 @@
-import {
-  createContext,
-  startTransition,
-  use,
-  useEffect,
-  useRef,
-  useState,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { createContext, use, useRef, useState, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
@@ -16,6 +7,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useArrived } from './arrival';
 import { makeStyles } from './theme';
 import { column, space } from './tokens';
 
@@ -33,26 +25,30 @@ interface ScreenProps {
   scrollRef?: Ref<ScrollView>;
 }
 
-const ArrivedContext = createContext(true);
+/** How much of a screen is drawn so far. */
+type Drawn = 'header' | 'header and footer' | 'all';
+
+const DrawnContext = createContext<Drawn>('all');
+
+interface ArrivingProps {
+  first?: Exclude<Drawn, 'all'>;
+  children: ReactNode;
+}
 
 /**
  * Answers the tap that opens a screen with its header at once, however much the screen holds.
  * Its queries start in that first frame too, and what is in its `Screen` follows in the next.
  */
-export function Arriving({ children }: { children: ReactNode }) {
-  const [arrived, setArrived] = useState(false);
-  useEffect(() => startTransition(() => setArrived(true)), []);
-  return <ArrivedContext value={arrived}>{children}</ArrivedContext>;
+export function Arriving({ first = 'header', children }: ArrivingProps) {
+  return <DrawnContext value={useArrived() ? 'all' : first}>{children}</DrawnContext>;
 }
 
 /** Everything under the header: it scrolls, and keeps clear of the keyboard and the home bar. */
-export function Screen(props: ScreenProps) {
+export function Screen({ children, ...props }: ScreenProps) {
   const styles = useStyles();
-  return use(ArrivedContext) ? (
-    <Body {...props} />
-  ) : (
-    <View role="main" aria-busy style={styles.screen} />
-  );
+  const drawn = use(DrawnContext);
+  if (drawn === 'header') return <View role="main" aria-busy style={styles.screen} />;
+  return <Body {...props}>{drawn === 'all' && children}</Body>;
 }
 
 function Body({ children, footer, fill, onRefresh, scrollRef }: ScreenProps) {

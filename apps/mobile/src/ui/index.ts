@@ -1,4 +1,5 @@
 export { useAnnouncement } from './announcement';
+export { useArrived } from './arrival';
 export { Badge } from './Badge';
 export { Button, IconButton } from './Button';
 export { CallButton, useCall } from './CallButton';

@@ -12,9 +12,12 @@ export async function startMailServer() {
     closeTimeout: 100,
     onConnect: (_session, done) =>
       done(mail.isAway ? Object.assign(new Error('Away'), { responseCode: 421 }) : undefined),
-    async onData(stream, { envelope }, done) {
-      inbox.push({ ...(await simpleParser(stream)), recipient: envelope.rcptTo[0].address });
-      done();
+    onData(stream, { envelope }, done) {
+      // A sender that is killed may leave a mail half sent.
+      simpleParser(stream).then((message) => {
+        inbox.push({ ...message, recipient: envelope.rcptTo[0].address });
+        done();
+      }, done);
     },
   });
   // A sender that is killed resets its connection.

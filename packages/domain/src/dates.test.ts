@@ -11,6 +11,9 @@ test.each(['Pacific/Pago_Pago', 'America/Los_Angeles', 'America/New_York', 'Paci
   (timeZone) => {
     vi.stubEnv('TZ', timeZone);
     expect(formatDate('2027-03-01', 'en')).toBe('Mar 1, 2027');
+    expect(formatDate('2027-03-01', 'es')).toBe('1 mar 2027');
+    const night = new Date('2027-03-01T04:30:00Z');
+    expect(dateIn(undefined, night)).toBe(dateIn(timeZone, night));
     expect(addDays('2027-03-13', 2)).toBe('2027-03-15');
     expect(addWeekdays('2027-03-11', 2)).toBe('2027-03-15');
     expect(addWeekdays('2027-03-13', 1)).toBe('2027-03-15');

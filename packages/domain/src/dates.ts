@@ -44,6 +44,7 @@ function formatter(locale: string, options: Intl.DateTimeFormatOptions) {
 
 /** The day that it is in a time zone at an instant. With no zone, the device's own. */
 export function dateIn(timeZone?: string, instant = new Date()): CalendarDate {
+  if (!timeZone) return fromDayStart(instant.getTime() - instant.getTimezoneOffset() * 60_000);
   const [month, day, year] = formatter('en-US', {
     timeZone,
     year: 'numeric',
@@ -57,9 +58,16 @@ export function dateIn(timeZone?: string, instant = new Date()): CalendarDate {
 
 const DAY_PARTS = { year: 'numeric', month: 'short', day: 'numeric' } as const;
 
-/** `Mar 1, 2027` */
+const MONTHS = {
+  en: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' '),
+  es: 'ene feb mar abr may jun jul ago sept oct nov dic'.split(' '),
+};
+
+/** `Mar 1, 2027`. Not by `Intl`, whose first use would cost the saved card a tenth of its second. */
 export function formatDate(date: CalendarDate, language: Language): string {
-  return formatter(localeOf[language], { ...DAY_PARTS, timeZone: 'UTC' }).format(toDayStart(date));
+  const [year, month = 1, day] = date.split('-').map(Number);
+  const name = MONTHS[language][month - 1];
+  return language === 'es' ? `${day} ${name} ${year}` : `${name} ${day}, ${year}`;
 }
 
 /** `Mar 1, 2027, 4:05 PM`. With no zone, in the device's own. */

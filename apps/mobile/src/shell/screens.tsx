@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { HomeScreen } from '../features/home';
-import { FullScreenCardScreen, SavedCardsScreen } from '../features/saved-cards';
+import { FullScreenCardScreen, SavedCardsScreen, useSavedCards } from '../features/saved-cards';
 import { useUpdateNeeded } from '../services/deployment';
 import type { RouteName, ScreenProps } from '../services/navigation';
 import { Arriving, useArrived } from '../ui';
@@ -11,8 +11,9 @@ import { loadDeferred, useDeferred } from './use-deferred';
 /** Its footer is the way to a saved card, which does not wait for the tiles. */
 function Home(props: ScreenProps<'Home'>) {
   const parts = useDeferred((loading) => loading.parts);
+  const hasSavedCard = useSavedCards().length > 0;
   return (
-    <Arriving first="header and footer">
+    <Arriving first={hasSavedCard ? 'header and footer' : 'all'}>
       <HomeScreen {...props} claims={parts && <parts.GuestClaims />} />
     </Arriving>
   );

@@ -31,7 +31,7 @@ type Drawn = 'header' | 'header and footer' | 'all';
 const DrawnContext = createContext<Drawn>('all');
 
 interface ArrivingProps {
-  first?: Exclude<Drawn, 'all'>;
+  first?: Drawn;
   children: ReactNode;
 }
 

@@ -1,5 +1,6 @@
 import { subtle } from 'node:crypto';
-import multipart from '@fastify/multipart';
+import { setImmediate } from 'node:timers/promises';
+import multipart, { type MultipartFile } from '@fastify/multipart';
 import { LARGEST_PHOTO_BYTES } from '@insurance/domain/claim';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
@@ -13,14 +14,26 @@ import { spendTry } from './limits';
 import { addPhoto, getPhoto } from './photos';
 import { claimPhotoSchema } from './schemas';
 
+/** Left alone, Node parses megabytes of each upload before it turns to anyone else's request. */
+async function readInTurns({ file }: MultipartFile): Promise<Buffer> {
+  const chunks: Buffer[] = [];
+  for await (const chunk of file) {
+    chunks.push(chunk as Buffer);
+    await setImmediate();
+  }
+  if (file.truncated) throw new Problem('photo_too_large');
+  return Buffer.concat(chunks);
+}
+
 /** The name and type that come with the file are ignored: only its bytes say what it is. */
 async function readPhoto(request: FastifyRequest): Promise<Buffer> {
   if (!request.isMultipart()) throw new Problem('unsupported_media_type');
   let bytes: Buffer | undefined;
   try {
     const part = await request.file();
-    if (part?.fieldname === 'photo') bytes = await part.toBuffer();
+    if (part?.fieldname === 'photo') bytes = await readInTurns(part);
   } catch (error) {
+    if (error instanceof Problem) throw error;
     const isTooLarge = error instanceof request.server.multipartErrors.RequestFileTooLargeError;
     throw new Problem(isTooLarge ? 'photo_too_large' : 'bad_request');
   }

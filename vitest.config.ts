@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -7,6 +8,8 @@ export default defineConfig({
     setupFiles: 'apps/api/src/testing/seed.ts',
     // Files share a worker's loaded modules and compiled PGlite, though never a database.
     isolate: false,
+    // By default a machine with two cores would use one.
+    maxWorkers: Math.max(2, availableParallelism() - 1),
     testTimeout: process.env.FULL_SIZE ? 2_400_000 : 120_000,
     hookTimeout: 120_000,
   },

@@ -5,6 +5,7 @@ export { showAge, showCount, showDate, showInstant, showMoney, showName } from '
 export { FormDialog } from './FormDialog';
 export { Page, Panel } from './Page';
 export { PrivateImage } from './PrivateImage';
+export { ReasonDialog } from './ReasonDialog';
 export { useShortcuts, useShortcutsOn } from './shortcuts';
 export { Empty, Loaded, Loading, ProblemAlert } from './states';
 export { Status, type Tone } from './Status';

@@ -25,7 +25,7 @@ import {
   showMoney,
   type Column,
 } from '../../ui';
-import { CancelAutopayDialog } from './CancelAutopayDialog';
+import { CancelAutopayDialog } from './dialogs';
 import { PaymentStatus, sourceNames, type StaffPayment } from './naming';
 
 const columns: Column<StaffPayment>[] = [

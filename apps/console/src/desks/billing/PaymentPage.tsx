@@ -6,8 +6,8 @@ import { useState } from 'react';
 import { Link, useParams } from 'react-router';
 import { api, unwrap, useAction, useUser } from '../../services';
 import { Facts, Loaded, Page, Panel, ProblemAlert, showInstant, showMoney } from '../../ui';
+import { RefundDialog, ReviewDialog } from './dialogs';
 import { PaymentStatus, sourceNames, stuckReasons } from './naming';
-import { ReasonDialog, type Decision } from './ReasonDialog';
 
 type Detail = Schemas['StaffPaymentDetail'];
 
@@ -24,7 +24,8 @@ function Details({ payment }: { payment: Detail }) {
   const { id, stuckReason, authorisation } = payment;
   const isAdmin = useUser().role === 'admin';
   const isRefundable = payment.status === 'authorised' && payment.outcome === null;
-  const [decision, setDecision] = useState<Decision>();
+  const [dialog, setDialog] = useState<'refund' | 'review'>();
+  const close = () => setDialog(undefined);
   const check = useAction(
     () => unwrap(api.POST('/staff/payments/{id}/check', { params: { path: { id } } })),
     { done: 'Checked with the processor' },
@@ -36,10 +37,10 @@ function Details({ payment }: { payment: Detail }) {
         Ask the processor
       </Button>
       {isAdmin && stuckReason === 'differs' && (
-        <Button onClick={() => setDecision('review')}>Mark reviewed</Button>
+        <Button onClick={() => setDialog('review')}>Mark reviewed</Button>
       )}
       {isAdmin && isRefundable && (
-        <Button color="red" onClick={() => setDecision('refund')}>
+        <Button color="red" onClick={() => setDialog('refund')}>
           Refund
         </Button>
       )}
@@ -77,13 +78,8 @@ function Details({ payment }: { payment: Detail }) {
           </Panel>
         )}
       </SimpleGrid>
-      {decision && (
-        <ReasonDialog
-          decision={decision}
-          payment={payment}
-          onClose={() => setDecision(undefined)}
-        />
-      )}
+      {dialog === 'refund' && <RefundDialog payment={payment} onClose={close} />}
+      {dialog === 'review' && <ReviewDialog payment={payment} onClose={close} />}
     </Page>
   );
 }

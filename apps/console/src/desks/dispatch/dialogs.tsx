@@ -1,8 +1,8 @@
 import { cancellation, dispatchOrder, type DispatchOrder } from '@insurance/domain/service-request';
-import { Textarea, TextInput } from '@mantine/core';
+import { TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { api, unwrap, useAction, validateWith } from '../../services';
-import { FormDialog } from '../../ui';
+import { FormDialog, ReasonDialog } from '../../ui';
 import type { ServiceRequest } from './naming';
 
 interface DialogProps {
@@ -84,33 +84,17 @@ export function DispatchDialog({ request, onClose }: DialogProps) {
 }
 
 export function CancelDialog({ request, onClose }: DialogProps) {
-  const form = useForm({ initialValues: { reason: '' }, validate: validateWith(cancellation) });
-  const action = useAction(
-    (body: { reason: string }) =>
-      unwrap(
-        api.POST('/staff/service-requests/{id}/cancel', {
-          params: { path: { id: request.id } },
-          body,
-        }),
-      ),
-    { done: 'Canceled', form, onSuccess: onClose },
-  );
-
+  const params = { path: { id: request.id } };
   return (
-    <FormDialog
+    <ReasonDialog
       isGrave
       title={`Cancel ${request.reference}`}
+      hint="The caller reads it"
       submitLabel="End the request"
-      action={action}
-      onSubmit={form.onSubmit((values) => action.mutate(values))}
+      done="Canceled"
+      schema={cancellation}
+      send={(body) => unwrap(api.POST('/staff/service-requests/{id}/cancel', { params, body }))}
       onClose={onClose}
-    >
-      <Textarea
-        data-autofocus
-        label="Reason"
-        description="The caller reads it"
-        {...form.getInputProps('reason')}
-      />
-    </FormDialog>
+    />
   );
 }

@@ -3,7 +3,7 @@ import { parseMoney, toDecimal } from '@insurance/domain/money';
 import { NativeSelect, SimpleGrid, Textarea, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { api, unwrap, useAction, validateWith, type Schemas } from '../../services';
-import { FormDialog, showDate } from '../../ui';
+import { FormDialog, ReasonDialog, showDate } from '../../ui';
 import type { ChangeRequest } from './Stage';
 
 interface DialogProps {
@@ -91,29 +91,18 @@ export function QuoteDialog({
   );
 }
 
-export function RejectDialog({ request: { id }, onClose }: DialogProps) {
-  const form = useForm({ initialValues: { reason: '' }, validate: validateWith(rejectionFields) });
-  const action = useAction(
-    (body: { reason: string }) =>
-      unwrap(api.POST('/staff/change-requests/{id}/reject', { params: { path: { id } }, body })),
-    { done: 'Request rejected', form, onSuccess: onClose },
-  );
-
+export function RejectDialog({ request, onClose }: DialogProps) {
+  const params = { path: { id: request.id } };
   return (
-    <FormDialog
+    <ReasonDialog
       isGrave
       title="Reject this change"
+      hint="The customer reads it"
       submitLabel="Reject request"
-      action={action}
-      onSubmit={form.onSubmit((values) => action.mutate(values))}
+      done="Request rejected"
+      schema={rejectionFields}
+      send={(body) => unwrap(api.POST('/staff/change-requests/{id}/reject', { params, body }))}
       onClose={onClose}
-    >
-      <Textarea
-        data-autofocus
-        label="Reason"
-        description="The customer reads it"
-        {...form.getInputProps('reason')}
-      />
-    </FormDialog>
+    />
   );
 }

@@ -2,8 +2,6 @@ import type { Logger } from 'pino';
 import type { Settings } from '../settings';
 import type { Connection } from './engine';
 
-export type { Connection, Database, Transaction } from './engine';
-
 /** Opens the database and brings its tables up to date. */
 export async function connect(settings: Settings, log: Logger): Promise<Connection> {
   if (settings.DATABASE_URL) {

@@ -6,7 +6,7 @@ import { buildApp } from '../app';
 import { startApi, testPassword, travel } from '../testing';
 import { guardRoutes } from './access';
 import { createOnce } from './idempotency';
-import { addressOf, refund, spend } from './limits';
+import { addressOf, giveBack, spend } from './limits';
 
 const api = await startApi();
 
@@ -102,12 +102,15 @@ test("a caller's address comes from a header only behind the configured proxy", 
   expect(await addressSeen('127.0.0.2', '127.0.0.2')).toBe('127.5.5.5');
   expect(await addressSeen('127.0.0.2', '127.0.0.3')).toBe('127.0.0.3');
   expect(addressOf({ ip: '2001:db8::1:2:3:4' })).toBe(addressOf({ ip: '2001:db8:0:0:9:9:9:9' }));
+  const spellings = ['::ffff:127.0.0.2', '2001:0DB8::1', 'fe80::1%eth0', 'unknown'];
+  const subjects = spellings.map((ip) => addressOf({ ip }));
+  expect(subjects).toEqual(['127.0.0.2', '2001:db8::', 'fe80::', 'unknown']);
 });
 
 test('a limit counts simultaneous tries, and locks for its full time from the last', async () => {
   const limit = { name: 'test', tries: 5, minutes: 15 };
   await spend(api.db, limit, 'someone');
-  await refund(api.db, limit, 'someone');
+  await giveBack(api.db, limit, 'someone');
   travel({ minutes: 10 });
   const tries = await Promise.allSettled(
     Array.from({ length: 20 }, () => spend(api.db, limit, 'someone')),

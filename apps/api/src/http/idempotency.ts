@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { and, eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
-import type { Database, Transaction } from '../db/connection';
+import type { Database, Transaction } from '../db/engine';
 import { idempotencyKeys } from '../db/schema/requests';
 import { deviceOf, hashOf } from './caller';
 import { found, Problem } from './problem';

@@ -1,7 +1,7 @@
-import { isIPv6 } from 'node:net';
 import type { ProblemCode } from '@insurance/domain/problems';
 import { eq, lt, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
+import ipaddr from 'ipaddr.js';
 import { only, type Database } from '../db/engine';
 import { rateLimits } from '../db/schema/requests';
 import { hashOf } from './caller';
@@ -48,7 +48,7 @@ export async function spend(db: Database, limit: Limit, subject: string): Promis
 }
 
 /** Gives back a try that succeeded, for a limit that counts failures. */
-export async function refund(db: Database, limit: Limit, subject: string): Promise<void> {
+export async function giveBack(db: Database, limit: Limit, subject: string): Promise<void> {
   await db
     .update(rateLimits)
     .set({ spent: sql`greatest(least(${rateLimits.spent}, ${limit.tries}) - 1, 0)` })
@@ -61,8 +61,9 @@ export async function forgetOldLimits(db: Database): Promise<void> {
 
 /** The caller's network address as a subject. One IPv6 subscriber has a whole /64 to pick from. */
 export function addressOf({ ip }: FastifyRequest): string {
-  if (!isIPv6(ip) || ip.includes('.')) return ip.replace(/^::ffff:/, '');
-  const [head = [], tail = []] = ip.split('::').map((half) => half.split(':').filter(Boolean));
-  const zeros = Array<string>(8 - head.length - tail.length).fill('0');
-  return [...head, ...zeros, ...tail].slice(0, 4).join(':');
+  // A proxy that is trusted may pass on any text.
+  if (!ipaddr.isValid(ip)) return ip;
+  const address = ipaddr.process(ip);
+  if (address.kind() === 'ipv4') return address.toString();
+  return ipaddr.IPv6.networkAddressFromCIDR(`${address.toString()}/64`).toString();
 }

@@ -1,4 +1,4 @@
-import type { Database } from '../../db/connection';
+import type { Database } from '../../db/engine';
 import type { Settings } from '../../settings';
 import { localMailer } from './local';
 import type { Mailer } from './mailer';

@@ -1,4 +1,4 @@
-import type { Database } from '../../db/connection';
+import type { Database } from '../../db/engine';
 import { demoNotices } from '../../db/schema/notices';
 import type { Pusher } from './pusher';
 

@@ -1,7 +1,7 @@
 import type { Language } from '@insurance/domain/language';
 import { and, eq, isNull, ne, notExists } from 'drizzle-orm';
 import type { Context } from '../../context';
-import type { Database, Transaction } from '../../db/connection';
+import type { Database, Transaction } from '../../db/engine';
 import { policies } from '../../db/schema/policies';
 import { sessions, users } from '../../db/schema/users';
 import { found, Problem } from '../../http/problem';

@@ -2,7 +2,7 @@ import { randomInt } from 'node:crypto';
 import { CODE_DIGITS, CODE_MINUTES } from '@insurance/domain/credentials';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
-import type { Transaction } from '../../db/connection';
+import type { Transaction } from '../../db/engine';
 import { emailedCodes } from '../../db/schema/accounts';
 import { Problem } from '../../http/problem';
 import type { Job } from '../../module';

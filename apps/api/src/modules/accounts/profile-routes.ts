@@ -8,7 +8,7 @@ import { isGiven, prepared } from '../../db/prepared';
 import { users } from '../../db/schema/users';
 import type { Api } from '../../http/api';
 import { customerOf } from '../../http/caller';
-import { refund, spend, type Limit } from '../../http/limits';
+import { giveBack, spend, type Limit } from '../../http/limits';
 import { found, Problem } from '../../http/problem';
 import { noContent } from '../../http/wire';
 import { hashNewPassword, passwordMatches } from '../sessions';
@@ -45,7 +45,7 @@ export function profileRoutes(api: Api, context: Context) {
     if (!(await passwordMatches(user.passwordHash, password))) {
       throw new Problem('password_wrong', { field: 'currentPassword' });
     }
-    await refund(db, wrongPasswords, user.id);
+    await giveBack(db, wrongPasswords, user.id);
     return user;
   }
 

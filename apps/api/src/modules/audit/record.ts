@@ -1,4 +1,4 @@
-import type { Database } from '../../db/connection';
+import type { Database } from '../../db/engine';
 import { auditEntries } from '../../db/schema/audit';
 import type { Caller } from '../../http/caller';
 

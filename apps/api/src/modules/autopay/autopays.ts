@@ -3,7 +3,7 @@ import { dateIn } from '@insurance/domain/dates';
 import { toDecimal } from '@insurance/domain/money';
 import { and, eq, not } from 'drizzle-orm';
 import type { Context } from '../../context';
-import type { Database, Transaction } from '../../db/connection';
+import type { Database, Transaction } from '../../db/engine';
 import {
   authorisations,
   autopayRuns,

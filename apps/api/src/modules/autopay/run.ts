@@ -7,7 +7,7 @@ import { addDays, type CalendarDate } from '@insurance/domain/dates';
 import { cents } from '@insurance/domain/money';
 import { and, between, eq, gt, gte, isNull, lte, ne, not, or } from 'drizzle-orm';
 import type { Context } from '../../context';
-import type { Transaction } from '../../db/connection';
+import type { Transaction } from '../../db/engine';
 import { autopayRuns, autopays, payments, savedMethods } from '../../db/schema/payments';
 import { policies } from '../../db/schema/policies';
 import type { Job } from '../../module';

@@ -12,7 +12,7 @@ import { advancePayment, loadPayment, paymentFields } from '../payments';
 import { findAuthorisation, orUnavailable } from '../saved-methods';
 import { paymentsCsv } from './export';
 import { refundPayment } from './refund';
-import { findPayments, paymentSearch, presentToStaff } from './search';
+import { findPayments, paymentSearch, describeForStaff } from './search';
 
 const summaryFields = paymentFields.omit({ pdfUrl: true }).extend({
   holderName: z.string(),
@@ -43,7 +43,7 @@ export function billingDeskRoutes(api: Api, context: Context) {
   async function describe(id: string) {
     const row = await loadPayment(db, id);
     const authorisation = await findAuthorisation(db, row.payment.authorisationId);
-    return { ...presentToStaff(row), authorisation: authorisation ?? null };
+    return { ...describeForStaff(row), authorisation: authorisation ?? null };
   }
 
   api.get(

@@ -9,7 +9,7 @@ import type { Context } from '../../context';
 import { payments } from '../../db/schema/payments';
 import { policies } from '../../db/schema/policies';
 import { newestFirst, pageQuery } from '../../http/paging';
-import { presentPayment, selectPayments, type PaymentOnPolicy } from '../payments';
+import { describePayment, selectPayments, type PaymentOnPolicy } from '../payments';
 
 export const paymentSearch = pageQuery.extend({
   q: optionalText(100)
@@ -59,9 +59,9 @@ function stuckReason({ payment }: PaymentOnPolicy) {
   return payment.challenge ? 'payer' : 'processor';
 }
 
-export function presentToStaff(row: PaymentOnPolicy) {
+export function describeForStaff(row: PaymentOnPolicy) {
   return {
-    ...presentPayment(row),
+    ...describePayment(row),
     holderName: row.policy.holderName,
     processorId: row.payment.chargeId,
     stuckReason: stuckReason(row),
@@ -84,5 +84,5 @@ export async function findPayments(context: Context, query: z.infer<typeof payme
     )
     .orderBy(...page.orderBy)
     .limit(page.limit);
-  return page.toPage(rows.map(presentToStaff));
+  return page.toPage(rows.map(describeForStaff));
 }

@@ -4,7 +4,7 @@ import type { CalendarDate } from '@insurance/domain/dates';
 import { todayIn } from '@insurance/domain/local-day';
 import type { ProblemCode } from '@insurance/domain/problems';
 import type { Context } from '../../context';
-import type { Transaction } from '../../db/connection';
+import type { Transaction } from '../../db/engine';
 import { Problem } from '../../http/problem';
 import { currentDrivers, currentVehicles, type PolicyRow } from '../policies';
 

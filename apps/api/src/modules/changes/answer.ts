@@ -4,7 +4,7 @@ import { hasEndedBy, standingAfter } from '@insurance/domain/change-flow';
 import type { Language } from '@insurance/domain/language';
 import { cents, fromDecimal } from '@insurance/domain/money';
 import type { Context } from '../../context';
-import type { Transaction } from '../../db/connection';
+import type { Transaction } from '../../db/engine';
 import type { Customer } from '../../http/caller';
 import { found, Problem } from '../../http/problem';
 import { addDocument, withStoredPdf } from '../documents';
@@ -18,7 +18,7 @@ import {
   findRequest,
   lockRequest,
   requireStep,
-  update,
+  updateRequest,
   type RequestRecord,
 } from './requests';
 import { reviewPolicy } from './review';
@@ -35,7 +35,7 @@ export function turnDown(
     const request = describeRequest(record);
     if (hasEndedBy(request, step)) return request;
     requireStep(record, step);
-    return update(transaction, id, standingAfter[step].outcome, columnsAfter(step));
+    return updateRequest(transaction, id, standingAfter[step].outcome, columnsAfter(step));
   });
 }
 
@@ -82,7 +82,7 @@ export async function acceptQuote(
       await applyChange(context, transaction, request, row.licenceSealed);
       await addDocument(context, transaction, policy, confirmation);
       await bill(transaction, request, quote.dueNow);
-      await update(transaction, id, 'accepted', {
+      await updateRequest(transaction, id, 'accepted', {
         ...columnsAfter('accept'),
         effectiveDate,
         confirmationId: confirmation.id,

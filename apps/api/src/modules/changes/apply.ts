@@ -4,7 +4,7 @@ import { isSamePerson } from '@insurance/domain/change-rules';
 import type { CalendarDate } from '@insurance/domain/dates';
 import { and, eq } from 'drizzle-orm';
 import type { Context } from '../../context';
-import type { Transaction } from '../../db/connection';
+import type { Transaction } from '../../db/engine';
 import { coverages, drivers, policies, vehicles } from '../../db/schema/policies';
 import { bookTime } from '../feed';
 import { sealLicence } from '../policies';

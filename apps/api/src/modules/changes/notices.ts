@@ -1,5 +1,5 @@
 import type { Context } from '../../context';
-import type { Transaction } from '../../db/connection';
+import type { Transaction } from '../../db/engine';
 import { languageOfCustomer, sendMail, sendPush } from '../notices';
 import type { RequestRecord } from './requests';
 

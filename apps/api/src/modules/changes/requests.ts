@@ -10,7 +10,7 @@ import {
 import { todayIn } from '@insurance/domain/local-day';
 import { toDecimal } from '@insurance/domain/money';
 import { and, eq, sql, type SQL } from 'drizzle-orm';
-import type { Database, Transaction } from '../../db/connection';
+import type { Database, Transaction } from '../../db/engine';
 import { changeRequests, quotes } from '../../db/schema/changes';
 import { policies } from '../../db/schema/policies';
 import type { Customer } from '../../http/caller';
@@ -101,18 +101,18 @@ export function columnsAfter(step: ChangeStep): Columns {
 }
 
 /** Tells the insurer's systems how the request now stands, and returns that. */
-export async function announce(transaction: Transaction, id: string, event: string) {
+export async function publishRequest(transaction: Transaction, id: string, event: string) {
   const request = changeRequestSchema.parse(describeRequest(await findRequest(transaction, id)));
   await publish(transaction, `change_request.${event}`, request);
   return request;
 }
 
-export async function update(
+export async function updateRequest(
   transaction: Transaction,
   id: string,
   event: string,
   columns: Columns,
 ) {
   await transaction.update(changeRequests).set(columns).where(eq(changeRequests.id, id));
-  return announce(transaction, id, event);
+  return publishRequest(transaction, id, event);
 }

@@ -2,7 +2,7 @@
 import { addDays, dateIn } from '@insurance/domain/dates';
 import { todayIn } from '@insurance/domain/local-day';
 import { and, eq, lte, not, or } from 'drizzle-orm';
-import type { Transaction } from '../../db/connection';
+import type { Transaction } from '../../db/engine';
 import { changeRequests, quotes } from '../../db/schema/changes';
 import type { Job } from '../../module';
 import { lockPolicy } from '../policies';
@@ -13,7 +13,7 @@ import {
   quoteIsStale,
   selectRequests,
   standingOf,
-  update,
+  updateRequest,
   type RequestRecord,
 } from './requests';
 
@@ -32,14 +32,15 @@ export async function reviewPolicy(transaction: Transaction, policyId: string) {
     .orderBy(changeRequests.effectiveDate, changeRequests.endedAt);
   for (const { id, kind, payload } of moves.filter(isMovingDay).map(describeRequest)) {
     if (kind === 'address') await moveHouse(transaction, policyId, payload);
-    await update(transaction, id, 'moved', { movePending: false });
+    await updateRequest(transaction, id, 'moved', { movePending: false });
   }
 
   for (const record of await selectRequests(transaction).where(and(ofPolicy, awaitsCustomer))) {
     const { id } = record.row;
     const { isStale, outcome } = standingOf(record);
-    if (isStale) await update(transaction, id, 'stale', { needsQuote: true });
-    if (outcome === 'expired') await update(transaction, id, 'expired', columnsAfter('expire'));
+    if (isStale) await updateRequest(transaction, id, 'stale', { needsQuote: true });
+    if (outcome === 'expired')
+      await updateRequest(transaction, id, 'expired', columnsAfter('expire'));
   }
 }
 

@@ -4,12 +4,12 @@ import { maskLicence } from '@insurance/domain/licence';
 import { todayIn } from '@insurance/domain/local-day';
 import { numberKey } from '@insurance/domain/policy';
 import type { Context } from '../../context';
-import type { Transaction } from '../../db/connection';
+import type { Transaction } from '../../db/engine';
 import { changeRequests } from '../../db/schema/changes';
 import { Problem } from '../../http/problem';
 import { lockPolicy } from '../policies';
 import { refusal, requireAllowed, withMembers, type PolicyWithMembers } from './allowed';
-import { announce } from './requests';
+import { publishRequest } from './requests';
 import type { AskedChange } from './schemas';
 
 /** Spells out what a request merely points to, and masks a licence number. */
@@ -72,5 +72,5 @@ export async function submitChange(
   await transaction
     .insert(changeRequests)
     .values({ ...change, id, policyId: policy.id, effectiveDate, licenceSealed });
-  await announce(transaction, id, 'submitted');
+  await publishRequest(transaction, id, 'submitted');
 }

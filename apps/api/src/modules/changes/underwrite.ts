@@ -14,7 +14,7 @@ import { audit } from '../audit';
 import { requireAllowed, withMembers } from './allowed';
 import { basisOfPolicy } from './basis';
 import { notifyCustomer } from './notices';
-import { columnsAfter, describeRequest, lockRequest, requireStep, update } from './requests';
+import { columnsAfter, describeRequest, lockRequest, requireStep, updateRequest } from './requests';
 
 async function endOfTermOn(transaction: Transaction, policyId: string, day: CalendarDate) {
   const [term] = await transaction
@@ -77,7 +77,10 @@ export async function quoteRequest(
   const detail = { policyNumber: policy.number, premiumDelta, dueNow };
   await audit(transaction, underwriter, 'change_request.quoted', requestId, detail);
   await notifyCustomer(context, transaction, record, 'quoted');
-  await update(transaction, requestId, 'quoted', { ...columnsAfter('quote'), effectiveDate });
+  await updateRequest(transaction, requestId, 'quoted', {
+    ...columnsAfter('quote'),
+    effectiveDate,
+  });
 }
 
 export function rejectRequest(context: Context, underwriter: Caller, id: string, reason: string) {
@@ -90,6 +93,6 @@ export function rejectRequest(context: Context, underwriter: Caller, id: string,
     const detail = { policyNumber: request.policyNumber, reason };
     await audit(transaction, underwriter, 'change_request.rejected', id, detail);
     await notifyCustomer(context, transaction, record, 'rejected');
-    return update(transaction, id, 'rejected', { ...columnsAfter('reject'), reason });
+    return updateRequest(transaction, id, 'rejected', { ...columnsAfter('reject'), reason });
   });
 }

@@ -1,8 +1,8 @@
 /** How the insurer's systems and the customer learn of a change to a claim. */
 import type { Context } from '../../context';
-import type { Transaction } from '../../db/connection';
+import type { Transaction } from '../../db/engine';
 import { publish } from '../feed';
-import { sendPush } from '../notices';
+import { pushToReporter } from '../notices';
 import { describeClaim, matchedPolicy, type ClaimRow } from './claims';
 import { claimSchema } from './schemas';
 
@@ -33,10 +33,9 @@ const titles = {
 export async function notifyReporter(
   context: Context,
   transaction: Transaction,
-  { id, customerId, device }: ClaimRow,
+  claim: ClaimRow,
   type: keyof typeof titles,
 ) {
-  const to = customerId ? { customerId } : device && { device };
-  if (!to) return;
-  await sendPush(context, transaction, { to, title: titles[type], data: { claimId: id, type } });
+  const data = { claimId: claim.id, type };
+  await pushToReporter(context, transaction, claim, { title: titles[type], data });
 }

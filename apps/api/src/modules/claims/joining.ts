@@ -1,6 +1,6 @@
 /** How a guest's report finds its policy, and moves into the policyholder's account. */
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import type { Database, Transaction } from '../../db/connection';
+import type { Database, Transaction } from '../../db/engine';
 import { claims } from '../../db/schema/claims';
 import { policies } from '../../db/schema/policies';
 import { Problem } from '../../http/problem';

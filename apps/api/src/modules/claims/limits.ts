@@ -1,5 +1,5 @@
 import type { FastifyRequest } from 'fastify';
-import type { Database } from '../../db/connection';
+import type { Database } from '../../db/engine';
 import { deviceIfAny } from '../../http/caller';
 import { addressOf, spend } from '../../http/limits';
 

@@ -3,7 +3,7 @@ import { moveFault, type ClaimOutcome } from '@insurance/domain/claim';
 import type { ClaimUpdate } from '@insurance/domain/claim-fields';
 import { dateIn } from '@insurance/domain/dates';
 import type { Context } from '../../context';
-import type { Transaction } from '../../db/connection';
+import type { Transaction } from '../../db/engine';
 import { claimEvents } from '../../db/schema/claims';
 import { Problem } from '../../http/problem';
 import { getMember } from '../staff';

@@ -3,7 +3,7 @@ import { instant, optionalText } from '@insurance/domain/fields';
 import { and, desc, eq, ne, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import type { Database } from '../../db/connection';
+import type { Database } from '../../db/engine';
 import { claimNotes, claims, needsWork } from '../../db/schema/claims';
 import type { Caller } from '../../http/caller';
 import { newestFirst, pageQuery, readCursor, toPage } from '../../http/paging';

@@ -4,7 +4,7 @@ import type { ClaimReport } from '@insurance/domain/claim-fields';
 import { addWeekdays, dateIn } from '@insurance/domain/dates';
 import type { Insurer } from '@insurance/domain/insurer';
 import { and, eq } from 'drizzle-orm';
-import type { Transaction } from '../../db/connection';
+import type { Transaction } from '../../db/engine';
 import { claimEvents, claims } from '../../db/schema/claims';
 import { vehicles } from '../../db/schema/policies';
 import { Problem } from '../../http/problem';

@@ -3,7 +3,7 @@
  * would read the dash of a policy number as a minus sign and would keep accents.
  */
 import { inArray, sql } from 'drizzle-orm';
-import type { Database } from '../../db/connection';
+import type { Database } from '../../db/engine';
 import { claims } from '../../db/schema/claims';
 
 const LONGEST_WORD = 60;

@@ -3,7 +3,7 @@ import { addressLine } from '@insurance/domain/change';
 import { todayIn } from '@insurance/domain/local-day';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
-import type { Database, Transaction } from '../../db/connection';
+import type { Database, Transaction } from '../../db/engine';
 import { documents } from '../../db/schema/documents';
 import { policies } from '../../db/schema/policies';
 import { API_PREFIX } from '../../http/api';

@@ -1,8 +1,8 @@
 import { accountKey, numberKey, parseZip } from '@insurance/domain/policy';
 import { eq, or, sql } from 'drizzle-orm';
-import type { Database } from '../../db/connection';
+import type { Database } from '../../db/engine';
 import { policies } from '../../db/schema/policies';
-import { refund, spend, type Limit } from '../../http/limits';
+import { giveBack, spend, type Limit } from '../../http/limits';
 import { Problem } from '../../http/problem';
 
 const MOST_BILLS = 50;
@@ -49,6 +49,6 @@ export async function lookUpPolicies(
   const [first, ...others] = await matchPolicies(db, policyNumber, zip);
   if (!first) throw new Problem('bill_not_found', { values: { triesLeft: Math.min(...left) } });
 
-  for (const [limit, subject] of limits) await refund(db, limit, subject);
+  for (const [limit, subject] of limits) await giveBack(db, limit, subject);
   return [first, ...others] as const;
 }

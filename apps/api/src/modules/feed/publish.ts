@@ -1,4 +1,4 @@
-import type { Transaction } from '../../db/connection';
+import type { Transaction } from '../../db/engine';
 import { feedEvents } from '../../db/schema/feed';
 import { bookTime } from './cut-off';
 

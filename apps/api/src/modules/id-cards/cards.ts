@@ -1,4 +1,5 @@
 /** Cards are not stored. They follow from the policy as it stands, so none outlives its cover. */
+import { nameOfVehicle } from '@insurance/domain/change';
 import { cardPeriod, inShowingOrder, termsWithCards } from '@insurance/domain/id-card';
 import type { Insurer } from '@insurance/domain/insurer';
 import { todayIn } from '@insurance/domain/local-day';
@@ -9,6 +10,7 @@ import type { Context } from '../../context';
 import { isGiven, prepared } from '../../db/prepared';
 import { documents } from '../../db/schema/documents';
 import { vehicles } from '../../db/schema/policies';
+import { API_PREFIX } from '../../http/api';
 import { hashOf } from '../../http/caller';
 import { termsOf, type PolicyRow } from '../policies';
 import type { IdCard } from './schemas';
@@ -45,7 +47,7 @@ function factsOf(insurer: Insurer, policy: PolicyRow, vehicle: typeof vehicles.$
       claimsPhone: insurer.phones.claims,
     },
     insured: { name: policy.holderName, address: `${street}\n${city}, ${state} ${zip}` },
-    vehicle: { name: `${vehicle.year} ${vehicle.make} ${vehicle.model}`, vin: vehicle.vin },
+    vehicle: { name: nameOfVehicle(vehicle), vin: vehicle.vin },
     notice: {
       en: wordingFor(insurer.idCardNotice, state, 'en'),
       es: wordingFor(insurer.idCardNotice, state, 'es'),
@@ -79,7 +81,7 @@ export async function cardsOf({ db, insurer }: Context, policy: PolicyRow): Prom
         {
           ...card,
           form: storageKey ? 'state' : 'standard',
-          pdfUrl: `/api/v1/policies/${policy.id}/idcards/${id}/pdf`,
+          pdfUrl: `${API_PREFIX}/policies/${policy.id}/idcards/${id}/pdf`,
           version: hashOf(JSON.stringify(card)).slice(0, 16),
         },
       ];

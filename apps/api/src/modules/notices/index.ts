@@ -5,7 +5,7 @@ import { sentRoutes } from './sent-routes';
 import { pushTokenRoutes } from './token-routes';
 
 export { languageOfCustomer, sendMail, type Letter } from './mail';
-export { sendPush } from './push';
+export { pushToReporter, sendPush } from './push';
 
 export const noticesModule: Module = {
   name: 'notices',

@@ -3,7 +3,7 @@ import { buffer } from 'node:stream/consumers';
 import type { Language, Translated } from '@insurance/domain/language';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
-import type { Database, Transaction } from '../../db/connection';
+import type { Database, Transaction } from '../../db/engine';
 import { users } from '../../db/schema/users';
 import type { Job } from '../../module';
 

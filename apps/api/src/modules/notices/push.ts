@@ -2,7 +2,7 @@ import type { Translated } from '@insurance/domain/language';
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Delivery } from '../../adapters/push';
 import type { Context } from '../../context';
-import type { Database, Transaction } from '../../db/connection';
+import type { Database, Transaction } from '../../db/engine';
 import { pushTokens } from '../../db/schema/notices';
 import { users } from '../../db/schema/users';
 import type { Job } from '../../module';
@@ -94,4 +94,15 @@ export const receiptsJob: Job<Round & { tokens: string[]; receiptIds: string[] }
 /** Sends a push notification once the transaction commits. */
 export function sendPush({ jobs }: Context, transaction: Transaction, notice: Notice) {
   return jobs.enqueue(transaction, pushJob, { notice, round: 0 });
+}
+
+/** To whoever made a claim or request: their account, or the device on which a guest made it. */
+export async function pushToReporter(
+  context: Context,
+  transaction: Transaction,
+  { customerId, device }: { customerId: string | null; device: string | null },
+  news: Omit<Notice, 'to'>,
+) {
+  if (customerId) await sendPush(context, transaction, { ...news, to: { customerId } });
+  else if (device) await sendPush(context, transaction, { ...news, to: { device } });
 }

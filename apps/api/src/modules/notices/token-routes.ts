@@ -1,7 +1,7 @@
 import { and, eq, ne, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import type { Transaction } from '../../db/connection';
+import type { Transaction } from '../../db/engine';
 import { pushTokens } from '../../db/schema/notices';
 import { sessions } from '../../db/schema/users';
 import type { Api } from '../../http/api';

@@ -1,6 +1,6 @@
 import { maskPolicyNumber } from '@insurance/domain/bill';
 import type { FastifyRequest } from 'fastify';
-import type { Database } from '../../db/connection';
+import type { Database } from '../../db/engine';
 import { deviceIfAny } from '../../http/caller';
 import { describePolicy, type PolicyRow } from '../policies';
 import { pendingPaymentOn } from './payments';

@@ -1,6 +1,6 @@
 /** Keeps Express Pay from being a place to try stolen cards. Every payment counts until it is authorised. */
-import type { Transaction } from '../../db/connection';
-import { refund, spend, type Limit } from '../../http/limits';
+import type { Transaction } from '../../db/engine';
+import { giveBack, spend, type Limit } from '../../http/limits';
 import type { PaymentRow } from './payments';
 
 const limit = (name: string, tries: number): Limit => ({
@@ -32,5 +32,5 @@ export async function countTry(transaction: Transaction, payment: PaymentRow) {
 }
 
 export async function forgiveTry(transaction: Transaction, payment: PaymentRow) {
-  for (const [rule, subject] of limitsOn(payment)) await refund(transaction, rule, subject);
+  for (const [rule, subject] of limitsOn(payment)) await giveBack(transaction, rule, subject);
 }

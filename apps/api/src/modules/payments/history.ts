@@ -4,14 +4,14 @@ import { toDecimal, type Cents } from '@insurance/domain/money';
 import { and, eq, isNotNull, ne, sql } from 'drizzle-orm';
 import { unionAll } from 'drizzle-orm/pg-core';
 import type { Context } from '../../context';
-import type { Database } from '../../db/connection';
+import type { Database } from '../../db/engine';
 import { isGiven } from '../../db/prepared';
 import { ledgerEntries } from '../../db/schema/ledger';
 import { payments } from '../../db/schema/payments';
 import { terms } from '../../db/schema/policies';
 import { newestFirstGiven, preparedPages, type PageQuery } from '../../http/paging';
 import type { PolicyRow } from '../policies';
-import { presentPayment } from './payments';
+import { describePayment } from './payments';
 
 type Kind = (typeof ledgerEntries.$inferSelect)['kind'] | 'premium';
 
@@ -78,7 +78,7 @@ export async function billingHistory(
       ...entry,
       date: dateIn(timeZone, entry.createdAt),
       amount: toDecimal(entry.amount),
-      payment: payment && presentPayment({ payment, policy }, { language }),
+      payment: payment && describePayment({ payment, policy }, { language }),
     })),
   };
 }

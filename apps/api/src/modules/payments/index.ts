@@ -13,7 +13,7 @@ export { obstacleTo, openPayment, paidWith } from './open';
 export {
   loadPayment,
   pendingPaymentOn,
-  presentPayment,
+  describePayment,
   selectPayments,
   type PaymentOnPolicy,
 } from './payments';

@@ -1,7 +1,7 @@
 import type { Translated } from '@insurance/domain/language';
 import { POLLING_MS } from '@insurance/domain/payment';
 import type { Context } from '../../context';
-import type { Transaction } from '../../db/connection';
+import type { Transaction } from '../../db/engine';
 import { languageOfCustomer, sendMail, sendPush, type Letter } from '../notices';
 import type { PolicyRow } from '../policies';
 import { failureLetter, refundLetter, returnLetter } from './letters';

@@ -11,7 +11,7 @@ import { balanceOf } from '../ledger';
 import type { PolicyRow } from '../policies';
 import type { SavedMethod } from '../saved-methods';
 import { countTry } from './declines';
-import { pendingPaymentOn, presentPayment, type PaymentRow } from './payments';
+import { pendingPaymentOn, describePayment, type PaymentRow } from './payments';
 
 type NewPayment = Omit<typeof payments.$inferInsert, 'reference' | 'policyId'>;
 
@@ -65,6 +65,6 @@ export async function openPayment(
   const values = { ...wanted, policyId: policy.id, reference: newReference(), checkAt };
   const payment = only(await transaction.insert(payments).values(values).returning());
   await countTry(transaction, payment);
-  await publish(transaction, 'payment.pending', presentPayment({ payment, policy }));
+  await publish(transaction, 'payment.pending', describePayment({ payment, policy }));
   return payment;
 }

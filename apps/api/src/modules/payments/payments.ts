@@ -5,7 +5,7 @@ import { outcomeAt, statusAt, wasAuthorised } from '@insurance/domain/payment';
 import { refusals } from '@insurance/domain/refusals';
 import { and, eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
-import type { Database } from '../../db/connection';
+import type { Database } from '../../db/engine';
 import { isGiven, prepared } from '../../db/prepared';
 import { payments } from '../../db/schema/payments';
 import { policies } from '../../db/schema/policies';
@@ -64,7 +64,7 @@ export async function visiblePayment(db: Database, request: FastifyRequest, id: 
   return found(isHolder || isPayer(request, row.payment) ? row : undefined);
 }
 
-export function presentPayment(
+export function describePayment(
   { payment, policy }: PaymentOnPolicy,
   { language = 'en', isMasked = false }: { language?: Language; isMasked?: boolean } = {},
 ) {

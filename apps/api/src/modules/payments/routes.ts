@@ -9,7 +9,7 @@ import { fileOut, idParams, sendFile } from '../../http/wire';
 import { orUnavailable } from '../saved-methods';
 import { issueGuestToken } from '../sessions';
 import { cancelPayment } from './advance';
-import { isPayer, loadPayment, presentPayment, visiblePayment } from './payments';
+import { isPayer, loadPayment, describePayment, visiblePayment } from './payments';
 import { renderReceipt } from './receipt-pdf';
 import { advanceIfDue, briefly, tryToAdvance } from './resolver';
 import { paymentSchema } from './schemas';
@@ -27,11 +27,11 @@ export function paymentRoutes(api: Api, context: Context) {
   const { db, cipher } = context;
   const config = { access: ['customer' as const, 'guest' as const] };
 
-  async function present(request: FastifyRequest, id: string, showsChallenge: boolean) {
+  async function describe(request: FastifyRequest, id: string, showsChallenge: boolean) {
     const row = await loadPayment(db, id);
     const { challenge } = row.payment;
     const clientSecret = challenge && showsChallenge ? cipher.open(challenge) : undefined;
-    return { ...presentPayment(row, readerOf(request)), clientSecret };
+    return { ...describePayment(row, readerOf(request)), clientSecret };
   }
 
   api.post(
@@ -57,7 +57,7 @@ export function paymentRoutes(api: Api, context: Context) {
         request.caller.kind === 'customer'
           ? undefined
           : await issueGuestToken(db, 'bills', [id], new Date(Date.now() + GUEST_TOKEN_MS));
-      return reply.status(201).send({ ...(await present(request, id, true)), token });
+      return reply.status(201).send({ ...(await describe(request, id, true)), token });
     },
   );
 
@@ -74,7 +74,7 @@ export function paymentRoutes(api: Api, context: Context) {
     async (request) => {
       const { payment } = await visiblePayment(db, request, request.params.id);
       if (payment.checkAt) await briefly(advanceIfDue(context, payment));
-      return present(request, payment.id, isPayer(request, payment));
+      return describe(request, payment.id, isPayer(request, payment));
     },
   );
 
@@ -94,7 +94,7 @@ export function paymentRoutes(api: Api, context: Context) {
       // The holder may also clear the way of a payment that a guest left waiting.
       if (payment.source !== 'autopay')
         await orUnavailable(context, cancelPayment(context, payment));
-      return present(request, payment.id, false);
+      return describe(request, payment.id, false);
     },
   );
 

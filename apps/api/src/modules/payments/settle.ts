@@ -14,7 +14,7 @@ import { lockPolicy } from '../policies';
 import { keepMethod, retireMethod } from '../saved-methods';
 import { forgiveTry } from './declines';
 import { tellOfEnding } from './notices';
-import { presentPayment, type PaymentOnPolicy, type PaymentRow } from './payments';
+import { describePayment, type PaymentOnPolicy, type PaymentRow } from './payments';
 import { receiptJob } from './receipt';
 
 const SHORTEST_WAIT_MS = 1000;
@@ -60,7 +60,7 @@ async function enterStage(context: Context, transaction: Transaction, row: Payme
       minimum: amount,
     });
   }
-  await publish(transaction, `payment.${stage}`, presentPayment(row));
+  await publish(transaction, `payment.${stage}`, describePayment(row));
 }
 
 /** When the processor has to be asked again, if ever. */

@@ -2,7 +2,7 @@ import { fromDecimal, MAX_CENTS } from '@insurance/domain/money';
 import type { PaymentRequest } from '@insurance/domain/payment-forms';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../../context';
-import type { Transaction } from '../../db/connection';
+import type { Transaction } from '../../db/engine';
 import { deviceOf, guestHolds, languageOf } from '../../http/caller';
 import { attemptOf, createOnce } from '../../http/idempotency';
 import { addressOf } from '../../http/limits';

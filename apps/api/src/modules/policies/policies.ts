@@ -4,7 +4,7 @@ import { numberKey } from '@insurance/domain/policy';
 import { and, desc, eq, gt, isNull, or, sql } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { batched } from '../../db/batched';
-import type { Database, Transaction } from '../../db/connection';
+import type { Database, Transaction } from '../../db/engine';
 import { isAmongGiven, isGiven, prepared } from '../../db/prepared';
 import { coverages, drivers, policies, terms, vehicles } from '../../db/schema/policies';
 import type { Customer } from '../../http/caller';

@@ -2,7 +2,7 @@ import { describeInstrument, formatExpiry } from '@insurance/domain/instrument';
 import type { Translated } from '@insurance/domain/language';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
-import type { Transaction } from '../../db/connection';
+import type { Transaction } from '../../db/engine';
 import { users } from '../../db/schema/users';
 import { sendMail, type Letter } from '../notices';
 import type { SavedMethod } from './methods';

@@ -108,7 +108,7 @@ export async function processorCustomer({ db, processor }: Context, customerId: 
   return only(await db.select().from(processorCustomers).where(isTheirs)).reference;
 }
 
-export function presentMethod(
+export function describeMethod(
   { insurer }: Context,
   method: SavedMethod & { clientSecret?: string },
   all: SavedMethod[],

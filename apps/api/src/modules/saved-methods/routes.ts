@@ -17,7 +17,7 @@ import { consentOf, recordAuthorisation } from './authorisations';
 import {
   methodsOf,
   ownMethod,
-  presentMethod,
+  describeMethod,
   refuseIfFull,
   removeMethod,
   type SavedMethod,
@@ -36,8 +36,8 @@ export function savedMethodRoutes(api: Api, context: Context) {
   const own = (request: FastifyRequest, id: string) =>
     ownMethod(db, customerOf(request).customerId, id);
 
-  async function present(request: FastifyRequest, method: SavedMethod) {
-    return presentMethod(
+  async function describe(request: FastifyRequest, method: SavedMethod) {
+    return describeMethod(
       context,
       method,
       await methodsOf(db, method.customerId),
@@ -56,7 +56,7 @@ export function savedMethodRoutes(api: Api, context: Context) {
     },
     async (request) => {
       const all = await methodsOf(db, customerOf(request).customerId);
-      return all.map((method) => presentMethod(context, method, all, languageOf(request)));
+      return all.map((method) => describeMethod(context, method, all, languageOf(request)));
     },
   );
 
@@ -89,7 +89,7 @@ export function savedMethodRoutes(api: Api, context: Context) {
           .values({ ...saved, name: name || null, status: 'pending' });
       });
       const saved = await advanceSetup(context, await own(request, id), returnUrl);
-      return reply.status(201).send(await present(request, saved));
+      return reply.status(201).send(await describe(request, saved));
     },
   );
 
@@ -104,7 +104,7 @@ export function savedMethodRoutes(api: Api, context: Context) {
       },
     },
     async (request) =>
-      present(request, await advanceSetup(context, await own(request, request.params.id))),
+      describe(request, await advanceSetup(context, await own(request, request.params.id))),
   );
 
   api.post(
@@ -120,7 +120,7 @@ export function savedMethodRoutes(api: Api, context: Context) {
     },
     async (request) => {
       const method = await own(request, request.params.id);
-      return present(request, await verifyMethod(context, method, request.body.proof));
+      return describe(request, await verifyMethod(context, method, request.body.proof));
     },
   );
 
@@ -142,7 +142,7 @@ export function savedMethodRoutes(api: Api, context: Context) {
         .update(savedMethods)
         .set({ name: name || null, chosenAt: isDefault && new Date() })
         .where(eq(savedMethods.id, method.id));
-      return present(request, await own(request, method.id));
+      return describe(request, await own(request, method.id));
     },
   );
 

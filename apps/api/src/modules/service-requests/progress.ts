@@ -7,7 +7,7 @@ import { serviceRequests } from '../../db/schema/service-requests';
 import type { Caller } from '../../http/caller';
 import { found, Problem } from '../../http/problem';
 import { audit } from '../audit';
-import { sendPush } from '../notices';
+import { pushToReporter } from '../notices';
 import { publishRequest, type RequestRow } from './requests';
 
 const news: Record<ServiceStep, Translated> = {
@@ -53,7 +53,8 @@ function advance(
       .from(serviceRequests)
       .where(isThisOne)
       .for('update');
-    const { status, outcome, customerId, device } = found(locked);
+    const request = found(locked);
+    const { status, outcome } = request;
     // The reply to the first try may have been lost.
     if (outcome === step) return;
     if (!canBe(step, status)) {
@@ -64,8 +65,7 @@ function advance(
     if (caller.kind === 'customer' || caller.kind === 'guest') return;
 
     await audit(transaction, caller, `service_request.${step}`, id);
-    const to = customerId ? { customerId } : device && { device };
     const data = { type: 'service_request', requestId: id };
-    if (to) await sendPush(context, transaction, { to, title: news[step], data });
+    await pushToReporter(context, transaction, request, { title: news[step], data });
   });
 }

@@ -3,7 +3,7 @@ import { and, eq, lt } from 'drizzle-orm';
 import { Secret, TOTP } from 'otpauth';
 import type { Context } from '../../context';
 import { staffProfiles } from '../../db/schema/staff';
-import { refund, spend, type Limit } from '../../http/limits';
+import { giveBack, spend, type Limit } from '../../http/limits';
 import { Problem } from '../../http/problem';
 
 /** Only someone who has the password or the invitation gets as far as using these up. */
@@ -41,7 +41,7 @@ export async function spendCode(context: Context, profile: Profile, code: string
     .where(and(eq(staffProfiles.userId, profile.userId), lt(staffProfiles.lastCodeStep, step)))
     .returning({ userId: staffProfiles.userId });
   if (spent.length === 0) throw wrong;
-  await refund(db, wrongCodes, profile.userId);
+  await giveBack(db, wrongCodes, profile.userId);
 }
 
 /** For a member of staff whose password was right. Only the demo's own staff get in without. */

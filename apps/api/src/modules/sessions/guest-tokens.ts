@@ -1,5 +1,5 @@
 import { and, arrayContains, eq, gt, isNull, or } from 'drizzle-orm';
-import type { Database } from '../../db/connection';
+import type { Database } from '../../db/engine';
 import { guestTokens } from '../../db/schema/users';
 import { hashOf, type Guest, type GuestScope } from '../../http/caller';
 import { newToken } from './tokens';

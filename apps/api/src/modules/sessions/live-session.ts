@@ -1,7 +1,7 @@
 import { IDLE_LIMIT_MS } from '@insurance/domain/session';
 import { and, eq, gt, isNull, lte, sql } from 'drizzle-orm';
 import { batched } from '../../db/batched';
-import type { Database } from '../../db/connection';
+import type { Database } from '../../db/engine';
 import { isAmongGiven } from '../../db/prepared';
 import { sessions, users } from '../../db/schema/users';
 

@@ -1,7 +1,6 @@
 import { IDLE_LIMIT_MS, REMEMBERED_MS } from '@insurance/domain/session';
 import { and, eq, gt, isNull, ne, sql, type SQL } from 'drizzle-orm';
-import type { Database } from '../../db/connection';
-import { only } from '../../db/engine';
+import { only, type Database } from '../../db/engine';
 import { pushTokens } from '../../db/schema/notices';
 import { sessions, users } from '../../db/schema/users';
 import { hashOf } from '../../http/caller';

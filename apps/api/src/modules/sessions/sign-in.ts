@@ -1,7 +1,7 @@
 import { and, eq } from 'drizzle-orm';
-import type { Database } from '../../db/connection';
+import type { Database } from '../../db/engine';
 import { sessions, users } from '../../db/schema/users';
-import { refund, spend, type Limit } from '../../http/limits';
+import { giveBack, spend, type Limit } from '../../http/limits';
 import { Problem } from '../../http/problem';
 import { passwordMatches } from './passwords';
 import { startSession } from './sessions';
@@ -41,7 +41,7 @@ export async function checkPassword(db: Database, email: string, password: strin
   const matches = await passwordMatches(user?.passwordHash, password);
   if (!user || !matches || user.disabledAt) throw new Problem('wrong_credentials');
 
-  for (const [limit, subject] of limits) await refund(db, limit, subject);
+  for (const [limit, subject] of limits) await giveBack(db, limit, subject);
   return user;
 }
 

@@ -1,6 +1,6 @@
 import { and, eq, exists, gt, lte, notExists, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import type { Database } from '../../db/connection';
+import type { Database } from '../../db/engine';
 import { pushTokens } from '../../db/schema/notices';
 import { sessions } from '../../db/schema/users';
 

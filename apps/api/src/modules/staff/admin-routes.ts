@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../../context';
-import type { Transaction } from '../../db/connection';
+import type { Transaction } from '../../db/engine';
 import { staffProfiles } from '../../db/schema/staff';
 import { sessions, users } from '../../db/schema/users';
 import type { Api } from '../../http/api';

@@ -1,7 +1,7 @@
 import { staffRoles } from '@insurance/domain/staff';
 import { and, eq, inArray, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
-import type { Database } from '../../db/connection';
+import type { Database } from '../../db/engine';
 import { staffProfiles } from '../../db/schema/staff';
 import { users } from '../../db/schema/users';
 import { found } from '../../http/problem';

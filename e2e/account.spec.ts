@@ -81,7 +81,7 @@ test('settings are kept, and a sign-out reaches every tab', async ({ page, serve
   await page.getByRole('switch', { name: 'Payment reminders' }).click();
   await expect(page.getByRole('switch', { name: 'Use biometrics' })).toHaveCount(0);
   await page.getByRole('radio', { name: 'Español' }).click();
-  await expect(title(page)).toHaveText('Ajustes');
+  await expect(title(page)).toHaveText('Configuración');
   await expect(page.locator('html')).toHaveAttribute('lang', 'es');
   await expect
     .poll(() => server.call('GET', '/me', undefined, token))

@@ -79,6 +79,23 @@ test('staff upload and mail a document; the customer reads it and makes a letter
   await page.goBack();
   await expect(button(page, /Proof of insurance: First Test Bank/)).toBeVisible();
   await look(page, 'documents');
+
+  await test.step('the letter follows the browser into Spanish, and staff are told', async () => {
+    await page.evaluate(() => {
+      Object.defineProperty(navigator, 'languages', { value: ['es-MX'] });
+      dispatchEvent(new Event('languagechange'));
+    });
+    await expect(page).toHaveTitle(/^Documentos y preferencias/);
+    await button(page, /Comprobante de seguro: First Test Bank/).click();
+    const firstPage = page.getByRole('group', { name: 'Página 1 de 1' });
+    await expect(firstPage).toContainText('Número de póliza');
+    await look(page, 'document-spanish');
+    await button(page, 'Ver en inglés').click();
+    await expect(firstPage).toContainText('Policy number');
+
+    await staff.reload();
+    await expect(staff.getByText('Reads Spanish').first()).toBeVisible();
+  });
 });
 
 test('staff read feedback, with its ratings charted', async ({ newDevice, server }) => {

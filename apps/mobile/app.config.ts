@@ -47,7 +47,7 @@ const reasons = {
     NSPhotoLibraryUsageDescription: 'Las fotos que elija se agregan a su reclamo.',
     NSFaceIDUsageDescription: 'Face ID desbloquea su cuenta.',
     NSLocationWhenInUseUsageDescription:
-      'Su ubicación sirve para buscar lugares cercanos y, si lo elige, va en un reclamo o en un pedido de asistencia.',
+      'Su ubicación sirve para buscar lugares cercanos y, si lo elige, va en un reclamo o en una solicitud de asistencia.',
   },
 };
 

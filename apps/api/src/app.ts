@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import type { Context } from './context';
+import { translateDemoTexts } from './demo-texts';
 import { guardRoutes } from './http/access';
 import { API_PREFIX, type Api } from './http/api';
 import { serveAppLinks } from './http/app-links';
@@ -76,6 +77,7 @@ async function serveApi(api: Api, context: Context) {
   });
   guardRoutes(api, callerIdentifier(context));
   api.addHook('preValidation', refuseUnstorableInput);
+  if (context.settings.mode === 'demo') translateDemoTexts(api);
 
   for (const module of modules) {
     await api.register(async (scope: Api) => {

@@ -32,7 +32,7 @@ const labels = {
     period: 'Período',
     until: 'al',
     dueNow: 'A pagar ahora',
-    creditNow: 'Crédito inmediato',
+    creditNow: 'A su favor ahora',
     later: 'En facturas futuras',
   },
 };

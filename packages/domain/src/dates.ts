@@ -56,7 +56,13 @@ export function dateIn(timeZone?: string, instant = new Date()): CalendarDate {
   return `${year}-${month}-${day}`;
 }
 
-const DAY_PARTS = { year: 'numeric', month: 'short', day: 'numeric' } as const;
+const INSTANT_PARTS = {
+  year: 'numeric',
+  month: 'short',
+  day: 'numeric',
+  hour: 'numeric',
+  minute: '2-digit',
+} as const;
 
 const MONTHS = {
   en: 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'.split(' '),
@@ -72,8 +78,16 @@ export function formatDate(date: CalendarDate, language: Language): string {
 
 /** `Mar 1, 2027, 4:05 PM`. With no zone, in the device's own. */
 export function formatInstant(instant: string | Date, language: Language, timeZone?: string) {
-  const options = { ...DAY_PARTS, hour: 'numeric', minute: '2-digit', timeZone } as const;
-  return formatter(localeOf[language], options).format(new Date(instant));
+  return formatter(localeOf[language], { ...INSTANT_PARTS, timeZone }).format(new Date(instant));
+}
+
+/** `Mar 1, 2027, 4:05 PM EST`, for a paper that is read anywhere. */
+export function formatZonedInstant(instant: Date, language: Language, timeZone: string) {
+  return formatter(localeOf[language], {
+    ...INSTANT_PARTS,
+    timeZone,
+    timeZoneName: 'short',
+  }).format(instant);
 }
 
 /** `4:05 PM`, in the device's own zone. */

@@ -68,3 +68,13 @@ export function cardWord(word: keyof typeof CARD_WORDS, language: Language): str
   const translated = CARD_WORDS[word];
   return language === 'en' ? translated.en : `${translated.en} / ${translated[language]}`;
 }
+
+/** Each wording once: the officer's, and then the holder's. */
+export const cardLines = (wordingIn: (language: Language) => string, language: Language) => [
+  ...new Set([wordingIn('en'), wordingIn(language)]),
+];
+
+const FILE_NAMES: Translated = { en: 'ID card', es: 'Tarjeta de seguro' };
+
+export const cardFilename = (vehicleName: string, language: Language) =>
+  `${FILE_NAMES[language]} ${vehicleName}.pdf`;

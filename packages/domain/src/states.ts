@@ -1,3 +1,5 @@
+import { withoutAccents, type Language } from './language';
+
 /** The states, the District of Columbia and the territories, by postal code. */
 export const stateNames = {
   AL: 'Alabama',
@@ -61,13 +63,45 @@ export const stateNames = {
 export type StateCode = keyof typeof stateNames;
 export const stateCodes = Object.keys(stateNames) as [StateCode, ...StateCode[]];
 
-const letters = (text: string) => text.toUpperCase().replace(/[^A-Z]/g, '');
+/** The others have one name in both languages. */
+const spanishNames: Partial<Record<StateCode, string>> = {
+  AS: 'Samoa Americana',
+  DC: 'Distrito de Columbia',
+  HI: 'Hawái',
+  LA: 'Luisiana',
+  MI: 'Míchigan',
+  MS: 'Misisipi',
+  MO: 'Misuri',
+  NH: 'Nuevo Hampshire',
+  NJ: 'Nueva Jersey',
+  NM: 'Nuevo México',
+  NY: 'Nueva York',
+  NC: 'Carolina del Norte',
+  ND: 'Dakota del Norte',
+  MP: 'Islas Marianas del Norte',
+  OR: 'Oregón',
+  PA: 'Pensilvania',
+  SC: 'Carolina del Sur',
+  SD: 'Dakota del Sur',
+  VI: 'Islas Vírgenes',
+  WV: 'Virginia Occidental',
+};
+
+export const nameOfState = (code: StateCode, language: Language) =>
+  (language === 'es' && spanishNames[code]) || stateNames[code];
+
+const letters = (text: string) =>
+  withoutAccents(text)
+    .toUpperCase()
+    .replace(/[^A-Z]/g, '');
 
 const codeBySpelling = new Map(
-  stateCodes.flatMap((code) => [[code, code] as const, [letters(stateNames[code]), code] as const]),
+  stateCodes.flatMap((code) =>
+    [code, stateNames[code], nameOfState(code, 'es')].map((name) => [letters(name), code] as const),
+  ),
 );
 
-/** Reads a state from its code or its name, in any letter case. */
+/** Reads a state from its code or its name in either language, in any letter case. */
 export function parseState(text: string): StateCode | null {
   return codeBySpelling.get(letters(text)) ?? null;
 }

@@ -3,6 +3,7 @@ import { describeProblem, isProblemCode, type ProblemCode } from '@insurance/dom
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
 import { lostToContention } from '../db/engine';
+import { languageOf } from './caller';
 import { Problem, type Fault, type problemSchema } from './problem';
 
 const MOST_FAULTS = 50;
@@ -21,8 +22,9 @@ export function replyWithProblem(
   const problem = error instanceof Problem ? error : translate(error);
   if (problem.code === 'internal_error') request.log.error({ err: error }, 'request failed');
 
-  const { code, status, message } = problem;
+  const { code, status } = problem;
   const { values, field, errors, retryAfterSeconds } = problem.particulars;
+  const message = describeProblem(code, languageOf(request), values);
   const document: z.infer<typeof problemSchema> = {
     type: 'about:blank',
     title: STATUS_CODES[status] ?? 'Error',

@@ -21,7 +21,7 @@ export const problemSchema = z
     title: z.string(),
     status: z.int(),
     code: z.string().describe('Stable, unlike the wording'),
-    detail: z.string(),
+    detail: z.string().describe('In Spanish where `Accept-Language` asks for it'),
     values: z
       .record(z.string(), z.union([z.string(), z.number()]))
       .optional()

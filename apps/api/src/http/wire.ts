@@ -1,4 +1,6 @@
 /** Pieces of route schemas. In a reply, an instant is a `z.date()`. */
+import { safeFilename } from '@insurance/domain/filename';
+import { languages } from '@insurance/domain/language';
 import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 
@@ -10,6 +12,8 @@ export const idParams = z.object({ id: recordId });
 export const moneyOut = z.string().meta({ description: 'US dollars', examples: ['120.00'] });
 
 export const dateOut = z.string().meta({ format: 'date' });
+
+export const languageOut = z.enum(languages).describe('The language to write to the customer in');
 
 export const noContent = z.undefined().describe('Done');
 
@@ -26,9 +30,8 @@ export function sendFile(
   contentType: string,
   filename: string,
 ) {
-  const safeName = filename.replace(/[^\w.-]+/g, '-');
   return reply
     .type(contentType)
-    .header('Content-Disposition', `inline; filename="${safeName}"`)
+    .header('Content-Disposition', `inline; filename="${safeFilename(filename)}"`)
     .send(content);
 }

@@ -13,6 +13,8 @@ for (const type of ['keydown', 'pointerdown', 'wheel']) {
 async function sendAsStaff(request: Request, timeoutMs?: number) {
   const token = getSession()?.accessToken;
   if (token) request.headers.set('Authorization', `Bearer ${token}`);
+  // The console is in English, whatever the browser prefers.
+  request.headers.set('Accept-Language', 'en');
   // Polls keep a session alive while someone is at the desk, and not once they have left it.
   if (Date.now() - lastInputAt > AWAY_AFTER_MS) request.headers.set('X-Background', '1');
 

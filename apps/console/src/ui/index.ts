@@ -3,6 +3,7 @@ export { Facts } from './Facts';
 export { Choice, SearchBox } from './filters';
 export { showAge, showCount, showDate, showInstant, showMoney, showName } from './format';
 export { FormDialog } from './FormDialog';
+export { LanguageMark, withLanguage } from './LanguageMark';
 export { Page, Panel } from './Page';
 export { PrivateImage } from './PrivateImage';
 export { ReasonDialog } from './ReasonDialog';

@@ -1,3 +1,4 @@
+import { safeFilename } from '@insurance/domain/filename';
 import { useMutation } from '@tanstack/react-query';
 import Download from 'lucide-react-native/icons/download';
 import Printer from 'lucide-react-native/icons/printer';
@@ -18,10 +19,9 @@ interface PdfButtonProps extends Pick<ButtonProps, 'kind' | 'compact'> {
 /** Fetches a PDF and then asks what to do with it, since a browser shares only straight after a tap. */
 export function PdfButton({ filename, load, label, kind = 'secondary', compact }: PdfButtonProps) {
   const { t } = useWording();
-  const safeName = filename.replace(/[^\w.-]+/g, '-').slice(-100);
   const pdf = useMutation({ mutationFn: load });
   const handOver = useMutation({
-    mutationFn: async (to: typeof sharePdf) => pdf.data && to(pdf.data, safeName),
+    mutationFn: async (to: typeof sharePdf) => pdf.data && to(pdf.data, safeFilename(filename)),
     onSuccess: () => pdf.reset(),
   });
 

@@ -8,7 +8,7 @@ import { z } from 'zod';
 import { Button, CallButton, ConfirmProvider } from '.';
 import { Providers } from '../shell/Providers';
 import { contrast } from './contrast';
-import { FormDate, FormSelect, FormText, stateOptions } from './form';
+import { FormDate, FormSelect, FormText, stateOptionsIn } from './form';
 import { createTheme } from './theme';
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
@@ -56,7 +56,7 @@ function Address({ onSave }: { onSave: (values: object) => void }) {
   return (
     <>
       <FormText control={control} name="zip" kind="zip" label="ZIP" />
-      <FormSelect control={control} name="state" label="State" options={stateOptions} />
+      <FormSelect control={control} name="state" label="State" options={stateOptionsIn('en')} />
       <FormDate control={control} name="from" label="From" />
       <Button label="Save" onPress={handleSubmit((values) => onSave(values))} />
     </>

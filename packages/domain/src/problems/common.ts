@@ -41,7 +41,7 @@ export const commonProblems = {
   unavailable: {
     status: 503,
     en: 'We are very busy right now. Try again in a moment.',
-    es: 'Estamos muy ocupados. Vuelva a intentarlo en un momento.',
+    es: 'Hay mucha demanda ahora. Vuelva a intentarlo en un momento.',
   },
 
   device_id_required: {

@@ -34,7 +34,7 @@ export const documentProblems = {
   letter_needs_cover: {
     status: 409,
     en: 'We can only confirm a policy that is active. Call us at {{phone}}.',
-    es: 'Solo podemos certificar una póliza activa. Llámenos al {{phone}}.',
+    es: 'Solo podemos confirmar una póliza activa. Llámenos al {{phone}}.',
   },
   delivery_email_required: {
     status: 422,

@@ -39,7 +39,7 @@ export const paymentProblems = {
   processor_unavailable: {
     status: 503,
     en: 'We cannot reach our payment service. Try again in a moment.',
-    es: 'No podemos comunicarnos con el servicio de pagos. Vuelva a intentarlo en un momento.',
+    es: 'No podemos comunicarnos con nuestro servicio de pagos. Vuelva a intentarlo en un momento.',
   },
   authorisation_outdated: {
     status: 422,

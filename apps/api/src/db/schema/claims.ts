@@ -1,5 +1,6 @@
 import { claimOutcomes, claimStatuses, lossTypes, reporterRoles } from '@insurance/domain/claim';
 import type { Scene } from '@insurance/domain/claim-fields';
+import { languages } from '@insurance/domain/language';
 import { sql } from 'drizzle-orm';
 import {
   bigserial,
@@ -36,6 +37,8 @@ export const claims = pgTable(
     customerId: text(),
     /** The hash of the device id from which a guest reported. */
     device: text(),
+    /** What a guest last wrote from. An account has a language of its own. */
+    guestLanguage: text({ enum: languages }).notNull().default('en'),
     idempotencyKey: text(),
     reporterName: text().notNull(),
     reporterPhone: text(),

@@ -16,6 +16,9 @@ export const documents = pgTable(
     title: text().notNull(),
     issuedAt: date().notNull(),
     storageKey: text().notNull(),
+    /** A document that is written here is kept in both languages. An insurer's file has neither. */
+    spanishTitle: text(),
+    spanishStorageKey: text(),
     /** For a state's own form of ID card: the vehicle, and the first day of the term. */
     vehicleId: uuid().references(() => vehicles.id),
     termEffective: date(),

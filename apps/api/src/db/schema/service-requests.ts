@@ -1,3 +1,4 @@
+import { languages } from '@insurance/domain/language';
 import {
   serviceKinds,
   serviceOutcomes,
@@ -28,6 +29,8 @@ export const serviceRequests = pgTable(
     /** Who asked: a customer, or else a guest on the device with this hash. */
     customerId: text(),
     device: text(),
+    /** An account has a language of its own. */
+    guestLanguage: text({ enum: languages }).notNull().default('en'),
     reporterName: text().notNull(),
     reporterPhone: text().notNull(),
     vehicle: text(),

@@ -87,7 +87,7 @@ export function reminderLetter(
     },
     es: {
       subject: 'Su pago vence pronto',
-      text: `La póliza ${policy.number} tiene un saldo de ${due} que vence el ${formatDate(dueDate, 'es')}. El pago mínimo es de ${minimum}. Puede pagar aquí:\n${link}\n\nPuede desactivar estos recordatorios en los Ajustes de la aplicación.`,
+      text: `La póliza ${policy.number} tiene un saldo pendiente de ${due} que vence el ${formatDate(dueDate, 'es')}. El pago mínimo es de ${minimum}. Puede pagar aquí:\n${link}\n\nPuede desactivar estos recordatorios en la Configuración de la aplicación.`,
     },
   };
 }

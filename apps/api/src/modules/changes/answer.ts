@@ -1,13 +1,13 @@
 /** The customer's three answers. Each can be repeated, and then only returns the request. */
 import { randomUUID } from 'node:crypto';
 import { hasEndedBy, standingAfter } from '@insurance/domain/change-flow';
-import type { Language } from '@insurance/domain/language';
+import { inEachLanguage } from '@insurance/domain/language';
 import { cents, fromDecimal } from '@insurance/domain/money';
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/engine';
 import type { Customer } from '../../http/caller';
 import { found, Problem } from '../../http/problem';
-import { addDocument, withStoredPdf } from '../documents';
+import { addDocument, withStoredCopies } from '../documents';
 import { appendEntry } from '../ledger';
 import { requireAllowed, withMembers } from './allowed';
 import { applyChange } from './apply';
@@ -58,9 +58,8 @@ export async function acceptQuote(
   context: Context,
   customer: Customer,
   { id, quoteId }: { id: string; quoteId?: string },
-  language: Language,
 ) {
-  const { db, insurer } = context;
+  const { db } = context;
   const seen = await findRequest(db, id, customer);
   const request = describeRequest(seen);
   if (hasEndedBy(request, 'accept')) return request;
@@ -68,9 +67,11 @@ export async function acceptQuote(
 
   const { effectiveDate } = request;
   const quote = found(request.quote);
-  const { title, pdf } = await writeConfirmation(insurer, request, quote, language);
+  const copies = await inEachLanguage((language) =>
+    writeConfirmation(context, request, quote, language),
+  );
 
-  await withStoredPdf(context, pdf, (storageKey) =>
+  await withStoredCopies(context, copies, (stored) =>
     db.transaction(async (transaction) => {
       const record = await lockRequest(transaction, id);
       const { policy, row } = record;
@@ -78,7 +79,7 @@ export async function acceptQuote(
       requireAcceptable(record, quote.id);
       requireAllowed(context, request, await withMembers(transaction, policy), effectiveDate);
 
-      const confirmation = { id: randomUUID(), kind: 'confirmation', title, storageKey } as const;
+      const confirmation = { id: randomUUID(), kind: 'confirmation', ...stored } as const;
       await applyChange(context, transaction, request, row.licenceSealed);
       await addDocument(context, transaction, policy, confirmation);
       await bill(transaction, request, quote.dueNow);

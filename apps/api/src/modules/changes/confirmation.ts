@@ -1,9 +1,10 @@
 import { changeKindNames, subjectOf } from '@insurance/domain/change';
 import { detailsOf, formatDelta, priceDetailsOf } from '@insurance/domain/change-details';
-import { formatDate, formatInstant } from '@insurance/domain/dates';
-import type { Insurer } from '@insurance/domain/insurer';
+import { formatDate, formatZonedInstant } from '@insurance/domain/dates';
 import type { Language } from '@insurance/domain/language';
 import { renderPdf, type PdfBlock } from '../../adapters/pdf';
+import type { Context } from '../../context';
+import { demoTextIn } from '../../demo-texts';
 import type { ChangeRequest } from './schemas';
 
 const wording = {
@@ -28,21 +29,19 @@ const wording = {
 };
 
 export async function writeConfirmation(
-  insurer: Insurer,
+  { insurer, settings }: Context,
   request: ChangeRequest,
   quote: NonNullable<ChangeRequest['quote']>,
   language: Language,
 ) {
   const words = wording[language];
+  const note = quote.note && demoTextIn(language, quote.note, settings);
   const blocks: PdfBlock[] = [
     {
       rows: [
         [words.number, request.policyNumber],
         [words.insured, request.holderName],
-        [
-          words.accepted,
-          `${formatInstant(new Date(), language, insurer.timeZone)} (${insurer.timeZone})`,
-        ],
+        [words.accepted, formatZonedInstant(new Date(), language, insurer.timeZone)],
         [words.effective, formatDate(request.effectiveDate, language)],
       ],
     },
@@ -50,7 +49,7 @@ export async function writeConfirmation(
     { rows: detailsOf(request, language) },
     { figure: [words.delta, formatDelta(quote.premiumDelta)] },
     { rows: priceDetailsOf(quote, language) },
-    ...(quote.note ? [{ text: quote.note }] : []),
+    ...(note ? [{ text: note }] : []),
     { smallPrint: words.rest },
   ];
   return {

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Context } from '../../context';
 import { policies } from '../../db/schema/policies';
 import type { Api } from '../../http/api';
-import { customerOf, languageOf } from '../../http/caller';
+import { customerOf } from '../../http/caller';
 import { attemptOf, createOnce, madeEarlier } from '../../http/idempotency';
 import { spend, type Limit } from '../../http/limits';
 import { pageOf, pageQuery } from '../../http/paging';
@@ -96,7 +96,7 @@ export function changeRoutes(api: Api, context: Context) {
     },
     (request) => {
       const offer = { ...request.params, ...request.query };
-      return acceptQuote(context, customerOf(request), offer, languageOf(request));
+      return acceptQuote(context, customerOf(request), offer);
     },
   );
 

@@ -9,7 +9,8 @@ import { policies } from '../../db/schema/policies';
 import type { Api } from '../../http/api';
 import { attemptOf, createOnce } from '../../http/idempotency';
 import { pageOf, pageQuery } from '../../http/paging';
-import { idParams } from '../../http/wire';
+import { idParams, languageOut } from '../../http/wire';
+import { languageOfCustomer } from '../notices';
 import { describePolicyInFull, policyDetailSchema } from '../policies';
 import { describeRequest, findRequest, listRequests } from './requests';
 import { changeRequestSchema } from './schemas';
@@ -58,13 +59,20 @@ export function underwritingRoutes(api: Api, context: Context) {
       schema: {
         summary: 'A change request, beside its policy',
         params: idParams,
-        response: { 200: z.object({ request: changeRequestSchema, policy: policyDetailSchema }) },
+        response: {
+          200: z.object({
+            request: changeRequestSchema,
+            policy: policyDetailSchema,
+            language: languageOut,
+          }),
+        },
       },
     },
     async ({ params }) => {
       const record = await findRequest(db, params.id);
       const policy = await describePolicyInFull(context, record.policy);
-      return { request: describeRequest(record), policy };
+      const language = await languageOfCustomer(db, record.policy.customerId);
+      return { request: describeRequest(record), policy, language };
     },
   );
 

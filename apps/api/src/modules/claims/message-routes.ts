@@ -2,6 +2,7 @@ import { messageFields } from '@insurance/domain/claim-fields';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
+import { languageOf } from '../../http/caller';
 import { attemptOf, createOnce, madeEarlier } from '../../http/idempotency';
 import { idParams, noContent, recordId } from '../../http/wire';
 import { claimFor } from './claims';
@@ -28,7 +29,8 @@ export function messageRoutes(api: Api, context: Context) {
       const attempt = attemptOf(request);
       if (!(await madeEarlier(db, attempt))) await spendTry(db, request, 'message');
 
-      const message = { ...request.body, claimId: claim.id, fromHandler: false };
+      const guestLanguage = claim.customerId ? undefined : languageOf(request);
+      const message = { ...request.body, claimId: claim.id, fromHandler: false, guestLanguage };
       const made = await createOnce(db, attempt, (transaction, id) =>
         addMessage(context, transaction, { ...message, id, idempotencyKey: attempt?.key }),
       );

@@ -1,3 +1,4 @@
+import type { Language } from '@insurance/domain/language';
 import { and, eq, gt, lte } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { only, type Database, type Transaction } from '../../db/engine';
@@ -13,7 +14,7 @@ const MOST_MESSAGES = 250;
 type NewMessage = Pick<
   typeof claimMessages.$inferInsert,
   'id' | 'claimId' | 'fromHandler' | 'body' | 'idempotencyKey' | 'sentAt'
-> & { authorName?: string };
+> & { authorName?: string; guestLanguage?: Language };
 
 /** A closed claim takes messages too: one may have waited offline while it was being closed. */
 export async function addMessage(context: Context, transaction: Transaction, sent: NewMessage) {
@@ -36,6 +37,7 @@ export async function addMessage(context: Context, transaction: Transaction, sen
       .returning(),
   );
   const claim = await reviseClaim(transaction, claimId, {
+    guestLanguage: sent.guestLanguage,
     awaitingReply: !fromHandler,
     unreadCount: before.unreadCount + Number(fromHandler),
   });

@@ -7,6 +7,8 @@ import type { Database } from '../../db/engine';
 import { claimNotes, claims, needsWork } from '../../db/schema/claims';
 import type { Caller } from '../../http/caller';
 import { newestFirst, pageQuery, readCursor, toPage } from '../../http/paging';
+import { languageOut } from '../../http/wire';
+import { languageOfCustomer } from '../notices';
 import { describePolicyInFull, policyDetailSchema } from '../policies';
 import {
   describeClaim,
@@ -35,6 +37,7 @@ export const queuedClaimSchema = claimSchema
 export const staffClaimSchema = claimDetailSchema
   .extend({
     ...forStaff,
+    language: languageOut,
     vehicleId: z.string().nullable(),
     policy: policyDetailSchema
       .extend({
@@ -109,11 +112,12 @@ async function relatedClaims(db: Database, { id, policyId }: ClaimRow) {
 export async function describeForStaff(context: Context, id: string) {
   const { db } = context;
   const claim = await getClaim(db, id);
-  const [inFull, notes, related, policy] = await Promise.all([
+  const [inFull, notes, related, policy, language] = await Promise.all([
     describeClaimInFull(db, claim),
     db.select().from(claimNotes).where(eq(claimNotes.claimId, id)).orderBy(claimNotes.position),
     relatedClaims(db, claim),
     matchedPolicy(db, claim).then((row) => (row ? describePolicyInFull(context, row) : null)),
+    claim.customerId ? languageOfCustomer(db, claim.customerId) : claim.guestLanguage,
   ]);
-  return { ...describeQueued(claim), ...inFull, notes, related, policy };
+  return { ...describeQueued(claim), ...inFull, notes, related, policy, language };
 }

@@ -3,6 +3,7 @@ import { lossDateFault } from '@insurance/domain/claim';
 import type { ClaimReport } from '@insurance/domain/claim-fields';
 import { addWeekdays, dateIn } from '@insurance/domain/dates';
 import type { Insurer } from '@insurance/domain/insurer';
+import type { Language } from '@insurance/domain/language';
 import { and, eq } from 'drizzle-orm';
 import type { Transaction } from '../../db/engine';
 import { claimEvents, claims } from '../../db/schema/claims';
@@ -13,7 +14,8 @@ import { publishClaim } from './announce';
 import type { ClaimRow } from './claims';
 import { searchWords } from './search';
 
-export type Reporter = { customerId: string } | { device: string | undefined };
+type Guest = { device: string | undefined; guestLanguage?: Language };
+export type Reporter = { customerId: string } | Guest;
 
 interface Filing {
   id: string;
@@ -59,11 +61,11 @@ async function asCustomer(
 }
 
 /** Takes nothing from the policy, so the answer is the same whether or not there is one. */
-function asGuest(report: ClaimReport, device: string | undefined) {
+function asGuest(report: ClaimReport, guest: Guest) {
   const { policyNumber, reporterName, reporterPhone, reporterRole = 'other', vehicleText } = report;
   if (!reporterName) throw new Problem('required', { field: 'reporterName' });
   if (!reporterPhone) throw new Problem('required', { field: 'reporterPhone' });
-  return { device, policyNumber, reporterName, reporterPhone, reporterRole, vehicleText };
+  return { ...guest, policyNumber, reporterName, reporterPhone, reporterRole, vehicleText };
 }
 
 const firstContactBy = ({ claimContactDays, timeZone }: Insurer, now: Date) =>
@@ -84,7 +86,7 @@ export async function fileReport(
   const who =
     'customerId' in reporter
       ? await asCustomer(transaction, report, reporter.customerId, policy)
-      : asGuest(report, reporter.device);
+      : asGuest(report, reporter);
   const values = {
     ...who,
     ...{ id, idempotencyKey, lossType, locationText, lat, lng, description, injuries, scene },

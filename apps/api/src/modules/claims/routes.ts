@@ -2,7 +2,7 @@ import { claimReportFields } from '@insurance/domain/claim-fields';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
-import { customerOf, deviceIfAny, deviceOf } from '../../http/caller';
+import { customerOf, deviceIfAny, deviceOf, languageOf } from '../../http/caller';
 import { attemptOf, createOnce, madeEarlier } from '../../http/idempotency';
 import { pageOf, pageQuery } from '../../http/paging';
 import { found } from '../../http/problem';
@@ -41,7 +41,8 @@ export function claimRoutes(api: Api, { db, insurer }: Context) {
     },
     async (request, reply) => {
       const { caller, body: report } = request;
-      const reporter = caller.kind === 'customer' ? caller : { device: deviceIfAny(request) };
+      const guest = { device: deviceIfAny(request), guestLanguage: languageOf(request) };
+      const reporter = caller.kind === 'customer' ? caller : guest;
       const attempt = attemptOf(request);
       if (!(await madeEarlier(db, attempt))) await spendTry(db, request, 'report');
 
@@ -88,12 +89,12 @@ export function claimRoutes(api: Api, { db, insurer }: Context) {
         response: { 200: claimDetailSchema, 304: z.undefined().describe('Unchanged') },
       },
     },
-    async ({ caller, params, headers }, reply) => {
-      const claim = await claimFor(db, caller, params.id);
+    async (request, reply) => {
+      const claim = await claimFor(db, request.caller, request.params.id);
       // With the time, so that a revision number which recurs after a restore is another tag.
-      const tag = `"${claim.revision}-${claim.updatedAt.getTime()}"`;
+      const tag = `"${claim.revision}-${claim.updatedAt.getTime()}-${languageOf(request)}"`;
       reply.header('ETag', `W/${tag}`);
-      if (headers['if-none-match']?.includes(tag)) return reply.status(304).send();
+      if (request.headers['if-none-match']?.includes(tag)) return reply.status(304).send();
       return describeClaimInFull(db, claim);
     },
   );

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { addressLine } from '@insurance/domain/change';
+import type { Language, Translated } from '@insurance/domain/language';
 import { todayIn } from '@insurance/domain/local-day';
 import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
@@ -8,7 +9,7 @@ import { documents } from '../../db/schema/documents';
 import { policies } from '../../db/schema/policies';
 import { API_PREFIX } from '../../http/api';
 import { found, Problem } from '../../http/problem';
-import { languageOfCustomer, sendMail } from '../notices';
+import { languageOfCustomer, selectLanguage, sendMail } from '../notices';
 import type { PolicyRow } from '../policies';
 import { newDocumentLetter } from './notice';
 
@@ -20,25 +21,36 @@ type NewDocument = Omit<typeof documents.$inferInsert, 'policyId' | 'delivery' |
 
 export const selectDocuments = (db: Database) =>
   db
-    .select({ document: documents, policy: policies })
+    .select({
+      document: documents,
+      policy: policies,
+      language: selectLanguage(policies.customerId),
+    })
     .from(documents)
     .innerJoin(policies, eq(policies.id, documents.policyId));
+
+type DocumentRecord = Awaited<ReturnType<typeof selectDocuments>>[number];
 
 export async function findDocument(db: Database, id: string) {
   const [record] = await selectDocuments(db).where(eq(documents.id, id));
   return found(record);
 }
 
-export function describeDocument({
-  document,
-  policy,
-}: {
-  document: DocumentRow;
-  policy: PolicyRow;
-}) {
+/** With the title and the PDF that a reader of `language` gets. */
+export function describeDocument(document: DocumentRow, language: Language) {
+  const pdfUrl = `${API_PREFIX}/documents/${document.id}/pdf`;
+  const en = { title: document.title, pdfUrl };
+  if (!document.spanishTitle) return { ...document, ...en, copies: null };
+
+  const spanishUrl = document.spanishStorageKey ? `${pdfUrl}?language=es` : pdfUrl;
+  const copies = { en, es: { title: document.spanishTitle, pdfUrl: spanishUrl } };
+  return { ...document, ...copies[language], copies };
+}
+
+export function describeForStaff({ document, policy, language }: DocumentRecord) {
   return {
-    ...document,
-    pdfUrl: `${API_PREFIX}/documents/${document.id}/pdf`,
+    ...describeDocument(document, 'en'),
+    language,
     policyNumber: policy.number,
     holderName: policy.holderName,
     mailingAddress: addressLine(policy),
@@ -65,6 +77,28 @@ export async function withStoredPdf<Result extends { isRepeat: boolean }>(
     if (error instanceof Problem) await files.delete(storageKey);
     throw error;
   }
+}
+
+interface Copy {
+  title: string;
+  pdf: Uint8Array;
+}
+type StoredCopies = Pick<
+  DocumentRow,
+  'title' | 'storageKey' | 'spanishTitle' | 'spanishStorageKey'
+>;
+
+/** The same for a document that is written here, so that it follows a later change of language. */
+export function withStoredCopies<Result extends { isRepeat: boolean }>(
+  context: Context,
+  { en, es }: Translated<Copy>,
+  commit: (stored: StoredCopies) => Promise<Result>,
+): Promise<Result> {
+  return withStoredPdf(context, en.pdf, (storageKey) =>
+    withStoredPdf(context, es.pdf, (spanishStorageKey) =>
+      commit({ title: en.title, storageKey, spanishTitle: es.title, spanishStorageKey }),
+    ),
+  );
 }
 
 /** Adds a document to a policy. A paperless one gets a notice; for the others it waits to be mailed. */

@@ -5,7 +5,7 @@ import { staffDocumentRoutes } from './staff-routes';
 import { uploadRoutes } from './upload';
 import { deleteFileJob } from './withdraw';
 
-export { addDocument, withStoredPdf } from './documents';
+export { addDocument, withStoredCopies } from './documents';
 
 export const documentsModule: Module = {
   name: 'documents',

@@ -1,6 +1,6 @@
 import { formatDate } from '@insurance/domain/dates';
 import type { letterFields } from '@insurance/domain/documents';
-import type { Language } from '@insurance/domain/language';
+import { inEachLanguage } from '@insurance/domain/language';
 import { todayIn } from '@insurance/domain/local-day';
 import type { z } from 'zod';
 import { renderPdf, type Labelled } from '../../adapters/pdf';
@@ -37,7 +37,6 @@ export async function writeLetter(
   context: Context,
   policyRow: PolicyRow,
   { recipient, reference, vehicleId }: z.output<typeof letterFields>,
-  language: Language,
 ) {
   const { insurer } = context;
   const phone = insurer.phones.service;
@@ -51,18 +50,20 @@ export async function writeLetter(
   const vehicles = policy.vehicles.filter(({ id }) => !vehicleId || id === vehicleId.toLowerCase());
   if (vehicleId && vehicles.length === 0) throw new Problem('invalid', { field: 'vehicleId' });
 
-  const words = wording[language];
-  const heading: Labelled[] = [
-    [words.date, formatDate(today, language)],
-    [words.recipient, recipient],
-  ];
-  if (reference) heading.push([words.reference, reference]);
-  const blocks = [
-    { rows: heading },
-    { text: words.statement(insurer.legalName) },
-    ...policySummary({ ...policy, vehicles }, term, language),
-    { smallPrint: words.limits(phone) },
-  ];
-  const pdf = await renderPdf({ insurer, language, title: words.title, blocks });
-  return { title: `${words.title}: ${recipient}`, pdf };
+  return inEachLanguage(async (language) => {
+    const words = wording[language];
+    const heading: Labelled[] = [
+      [words.date, formatDate(today, language)],
+      [words.recipient, recipient],
+    ];
+    if (reference) heading.push([words.reference, reference]);
+    const blocks = [
+      { rows: heading },
+      { text: words.statement(insurer.legalName) },
+      ...policySummary({ ...policy, vehicles }, term, language),
+      { smallPrint: words.limits(phone) },
+    ];
+    const pdf = await renderPdf({ insurer, language, title: words.title, blocks });
+    return { title: `${words.title}: ${recipient}`, pdf };
+  });
 }

@@ -1,5 +1,6 @@
 import { letterFields } from '@insurance/domain/documents';
 import { calendarDate, instant } from '@insurance/domain/fields';
+import { languages } from '@insurance/domain/language';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Context } from '../../context';
@@ -13,7 +14,7 @@ import { Problem } from '../../http/problem';
 import { fileOut, idParams, sendFile } from '../../http/wire';
 import { audit } from '../audit';
 import { ownPolicy } from '../policies';
-import { addDocument, describeDocument, findDocument, withStoredPdf } from './documents';
+import { addDocument, describeDocument, findDocument, withStoredCopies } from './documents';
 import { writeLetter } from './letter';
 import { documentSchema } from './schemas';
 
@@ -28,7 +29,7 @@ export function documentRoutes(api: Api, context: Context) {
     if (caller.kind === 'customer' && caller.customerId !== record.policy.customerId) {
       throw new Problem('not_found');
     }
-    return describeDocument(record);
+    return record.document;
   }
 
   api.get(
@@ -54,7 +55,7 @@ export function documentRoutes(api: Api, context: Context) {
         .where(and(eq(documents.policyId, policy.id), isOlder))
         .orderBy(desc(issuedAt), desc(createdAt), desc(id))
         .limit(request.query.limit + 1);
-      const described = rows.map((document) => describeDocument({ document, policy }));
+      const described = rows.map((document) => describeDocument(document, languageOf(request)));
       return toPage(described, request.query, (row) => [row.issuedAt, row.createdAt, row.id]);
     },
   );
@@ -65,7 +66,8 @@ export function documentRoutes(api: Api, context: Context) {
       config: { access: ['customer'] },
       schema: { summary: 'A document', params: idParams, response: { 200: documentSchema } },
     },
-    ({ caller, params }) => documentFor(caller, params.id),
+    async (request) =>
+      describeDocument(await documentFor(request.caller, request.params.id), languageOf(request)),
   );
 
   api.get(
@@ -75,12 +77,15 @@ export function documentRoutes(api: Api, context: Context) {
       schema: {
         summary: "A document's PDF",
         params: idParams,
+        querystring: z.object({ language: z.enum(languages).default('en') }),
         response: { 200: fileOut('application/pdf') },
       },
     },
-    async ({ caller, params }, reply) => {
-      const { id, storageKey, title } = await documentFor(caller, params.id);
-      if (caller.kind !== 'customer') await audit(db, caller, 'document.opened', id);
+    async ({ caller, params, query: { language } }, reply) => {
+      const document = await documentFor(caller, params.id);
+      if (caller.kind !== 'customer') await audit(db, caller, 'document.opened', document.id);
+      const { title } = describeDocument(document, language);
+      const storageKey = (language === 'es' && document.spanishStorageKey) || document.storageKey;
       return sendFile(
         reply,
         await context.files.get(storageKey),
@@ -108,15 +113,10 @@ export function documentRoutes(api: Api, context: Context) {
       async function make() {
         const policy = await ownPolicy(db, customer, request.params.id);
         await spend(db, writingLetters, customer.userId);
-        const { title, pdf } = await writeLetter(
-          context,
-          policy,
-          request.body,
-          languageOf(request),
-        );
-        const made = await withStoredPdf(context, pdf, (storageKey) =>
+        const copies = await writeLetter(context, policy, request.body);
+        const made = await withStoredCopies(context, copies, (stored) =>
           createOnce(db, attempt, (transaction, id) =>
-            addDocument(context, transaction, policy, { id, kind: 'letter', title, storageKey }),
+            addDocument(context, transaction, policy, { id, kind: 'letter', ...stored }),
           ),
         );
         return made.id;
@@ -124,7 +124,7 @@ export function documentRoutes(api: Api, context: Context) {
 
       const id = (await madeEarlier(db, attempt)) ?? (await make());
       reply.status(201);
-      return documentFor(customer, id);
+      return describeDocument(await documentFor(customer, id), languageOf(request));
     },
   );
 }

@@ -9,7 +9,7 @@ import type { Api } from '../../http/api';
 import { newestFirst, pageOf, pageQuery } from '../../http/paging';
 import { idParams, noContent } from '../../http/wire';
 import { audit } from '../audit';
-import { describeDocument, findDocument, selectDocuments } from './documents';
+import { describeForStaff, findDocument, selectDocuments } from './documents';
 import { staffDocumentSchema } from './schemas';
 import { withdrawDocument } from './withdraw';
 
@@ -40,7 +40,7 @@ export function staffDocumentRoutes(api: Api, context: Context) {
         .where(and(page.where, ofPolicy, query.delivery && waitsForMail))
         .orderBy(...page.orderBy)
         .limit(page.limit);
-      return page.toPage(rows.map(describeDocument));
+      return page.toPage(rows.map(describeForStaff));
     },
   );
 
@@ -62,7 +62,7 @@ export function staffDocumentRoutes(api: Api, context: Context) {
           .where(and(eq(documents.id, id), waitsForMail))
           .returning({ id: documents.id });
         if (changed.length > 0) await audit(transaction, caller, 'document.mailed', id);
-        return describeDocument(await findDocument(transaction, id));
+        return describeForStaff(await findDocument(transaction, id));
       }),
   );
 

@@ -13,7 +13,7 @@ import { Problem } from '../../http/problem';
 import { fileOut } from '../../http/wire';
 import { audit } from '../audit';
 import { describePolicyInFull, findPolicyByNumber, lockPolicy, type PolicyRow } from '../policies';
-import { addDocument, describeDocument, findDocument, withStoredPdf } from './documents';
+import { addDocument, describeForStaff, findDocument, withStoredPdf } from './documents';
 import { staffDocumentSchema } from './schemas';
 
 type Upload = z.output<typeof uploadFields>;
@@ -92,7 +92,7 @@ export function uploadRoutes(api: Api, context: Context) {
 
       const id = (await madeEarlier(db, attempt)) ?? (await add());
       reply.status(201);
-      return describeDocument(await findDocument(db, id));
+      return describeForStaff(await findDocument(db, id));
     },
   );
 }

@@ -17,11 +17,13 @@ export const deleteFileJob: Job<{ storageKey: string }> = {
 export function withdrawDocument({ db, jobs }: Context, caller: Caller, id: string) {
   return db.transaction(async (transaction) => {
     const { document, policy } = await findDocument(transaction, id);
-    const { kind, title, storageKey } = document;
+    const { kind, title } = document;
     if (!isUpload(kind)) throw new Problem('document_kept');
 
     await transaction.delete(documents).where(eq(documents.id, id));
-    await jobs.enqueue(transaction, deleteFileJob, { storageKey });
+    for (const storageKey of [document.storageKey, document.spanishStorageKey]) {
+      if (storageKey) await jobs.enqueue(transaction, deleteFileJob, { storageKey });
+    }
     await audit(transaction, caller, 'document.removed', id, {
       policyNumber: policy.number,
       title,

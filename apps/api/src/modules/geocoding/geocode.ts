@@ -12,7 +12,7 @@ export interface Locality extends Position {
   zip: string | null;
 }
 
-const COUNTRY = /\b(u\.?s\.?a?|united states( of america)?|ee\.? ?uu)\W*$/i;
+const COUNTRY = /\b(u\.?s\.?a?|united states( of america)?|estados unidos|ee\.? ?uu)\W*$/i;
 const ZIP_AT_END = /(?<!\d|(?:box|apt|suite|unit|#)\W*)(\d{5})(?:[\s\-‐-―]*\d{4})?\W*$/i;
 /** Farther than this from every ZIP code, a position is abroad or at sea. */
 const FARTHEST_MI = 100;

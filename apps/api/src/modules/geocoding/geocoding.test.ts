@@ -22,6 +22,8 @@ test.each([
   ['Charleston West Virginia', 'Charleston, WV'],
   ['Washington, D.C.', 'Washington, DC'],
   ['1 Broadway, New York', 'New York, NY'],
+  ['Nueva York', 'New York, NY'],
+  ['Santa Fe, Nuevo México, Estados Unidos', 'Santa Fe, NM'],
   ['NYC', 'New York, NY'],
   ['st. louis mo', 'Saint Louis, MO'],
   ['Coeur d’Alene', "Coeur d'Alene, ID"],

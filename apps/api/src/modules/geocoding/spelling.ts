@@ -15,6 +15,10 @@ const postalNames = new Map([
   ['nyc', 'newyork'],
   ['newyorkcity', 'newyork'],
   ['thebronx', 'bronx'],
+  ['elbronx', 'bronx'],
+  ['nuevayork', 'newyork'],
+  ['nuevaorleans', 'neworleans'],
+  ['filadelfia', 'philadelphia'],
 ]);
 
 /** The words of a text, without case, accents or punctuation. */

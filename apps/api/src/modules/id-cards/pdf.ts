@@ -1,5 +1,5 @@
-import { formatDate } from '@insurance/domain/dates';
-import { cardWord } from '@insurance/domain/id-card';
+import { formatDate, type CalendarDate } from '@insurance/domain/dates';
+import { cardLines, cardWord } from '@insurance/domain/id-card';
 import type { Insurer } from '@insurance/domain/insurer';
 import type { Language } from '@insurance/domain/language';
 import { renderPdf, type Labelled } from '../../adapters/pdf';
@@ -10,13 +10,12 @@ export function drawIdCard(insurer: Insurer, card: IdCard, language: Language): 
     cardWord(word, language),
     value,
   ];
+  const dated = (day: CalendarDate) =>
+    cardLines((reader) => formatDate(day, reader), language).join(' / ');
   const lines: Labelled[][] = [
     [field('insured', `${card.insured.name}\n${card.insured.address}`)],
     [field('policyNumber', card.policyNumber), field('claims', card.insurer.claimsPhone)],
-    [
-      field('effective', formatDate(card.effective, 'en')),
-      field('expires', formatDate(card.expires, 'en')),
-    ],
+    [field('effective', dated(card.effective)), field('expires', dated(card.expires))],
     [field('vehicle', card.vehicle.name), ['VIN', card.vehicle.vin]],
   ];
 
@@ -30,7 +29,7 @@ export function drawIdCard(insurer: Insurer, card: IdCard, language: Language): 
           title: `${card.stateName} ${cardWord('title', language)}`,
           subtitle: `${card.insurer.legalName}\nNAIC ${card.insurer.naic}`,
           lines,
-          notice: [...new Set([card.notice.en, card.notice[language]])].join('\n'),
+          notice: cardLines((reader) => card.notice[reader], language).join('\n'),
         },
       },
     ],

@@ -1,3 +1,4 @@
+import { cardFilename } from '@insurance/domain/id-card';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import type { Api } from '../../http/api';
@@ -39,10 +40,11 @@ export function idCardRoutes(api: Api, context: Context) {
       const policy = await ownPolicy(context.db, customerOf(request), request.params.id);
       const cards = await cardsOf(context, policy);
       const card = found(cards.find(({ id }) => id === request.params.cardId));
+      const language = languageOf(request);
       const pdf = card.storageKey
         ? await context.files.get(card.storageKey)
-        : await drawIdCard(context.insurer, card, languageOf(request));
-      return sendFile(reply, pdf, 'application/pdf', `ID card ${card.vehicle.name}.pdf`);
+        : await drawIdCard(context.insurer, card, language);
+      return sendFile(reply, pdf, 'application/pdf', cardFilename(card.vehicle.name, language));
     },
   );
 }

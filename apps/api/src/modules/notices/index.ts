@@ -4,7 +4,8 @@ import { pushJob, receiptsJob } from './push';
 import { sentRoutes } from './sent-routes';
 import { pushTokenRoutes } from './token-routes';
 
-export { languageOfCustomer, sendMail, type Letter } from './mail';
+export { languageOfCustomer, selectLanguage } from './language';
+export { sendMail, type Letter } from './mail';
 export { pushToReporter, sendPush } from './push';
 
 export const noticesModule: Module = {

@@ -1,10 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { buffer } from 'node:stream/consumers';
 import type { Language, Translated } from '@insurance/domain/language';
-import { eq } from 'drizzle-orm';
 import type { Context } from '../../context';
-import type { Database, Transaction } from '../../db/engine';
-import { users } from '../../db/schema/users';
+import type { Transaction } from '../../db/engine';
 import type { Job } from '../../module';
 
 export interface Letter {
@@ -49,13 +47,4 @@ export async function sendMail(
   const envelope: Envelope = { id: randomUUID(), to, subject, text: signed, attachments };
   // A mail can hold a sign-in code, and finished jobs stay in their table for days.
   await jobs.enqueue(transaction, mailJob, { sealed: cipher.seal(JSON.stringify(envelope)) });
-}
-
-/** English for a customer who has no account. */
-export async function languageOfCustomer(db: Database, customerId: string): Promise<Language> {
-  const [user] = await db
-    .select({ language: users.language })
-    .from(users)
-    .where(eq(users.customerId, customerId));
-  return user?.language ?? 'en';
 }

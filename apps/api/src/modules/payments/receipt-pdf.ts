@@ -1,5 +1,5 @@
 import { maskName, maskPolicyNumber } from '@insurance/domain/bill';
-import { formatInstant } from '@insurance/domain/dates';
+import { formatZonedInstant } from '@insurance/domain/dates';
 import { describeInstrument } from '@insurance/domain/instrument';
 import type { Language } from '@insurance/domain/language';
 import { formatMoney } from '@insurance/domain/money';
@@ -42,7 +42,7 @@ export async function renderReceipt(
   { language, isMasked }: { language: Language; isMasked: boolean },
 ) {
   const words = wording[language];
-  const when = (instant: Date) => formatInstant(instant, language, insurer.timeZone);
+  const when = (instant: Date) => formatZonedInstant(instant, language, insurer.timeZone);
   const authorisation = await findAuthorisation(db, payment.authorisationId);
   const reversal = payment.stage === 'refunded' ? words.refunded : words.returned;
 

@@ -43,7 +43,7 @@ export function mandateLetter(
     },
     es: {
       subject: 'Guardó una cuenta bancaria',
-      text: `Guardó ${describeInstrument(account, 'es')}. Esta es su copia de lo que aceptó:\n\n${authorisation}\n\n${next.es}\n${linkOf(context)}`,
+      text: `Guardó esta cuenta: ${describeInstrument(account, 'es')}. Esta es su copia de lo que aceptó:\n\n${authorisation}\n\n${next.es}\n${linkOf(context)}`,
     },
   };
 }

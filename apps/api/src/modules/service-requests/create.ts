@@ -1,3 +1,4 @@
+import type { Language } from '@insurance/domain/language';
 import type { NewServiceRequest } from '@insurance/domain/service-request';
 import type { Transaction } from '../../db/engine';
 import { serviceRequests } from '../../db/schema/service-requests';
@@ -7,7 +8,8 @@ import { geocode, localityNear } from '../geocoding';
 import { findPolicyByNumber } from '../policies';
 import { publishRequest } from './requests';
 
-export type Requester = { customer: Customer } | { device: string | undefined };
+export type Requester =
+  { customer: Customer } | { device: string | undefined; guestLanguage?: Language };
 
 /** An address that cannot be placed is no reason to refuse help: a dispatcher reads it anyway. */
 export async function areaOf({ lat, lng, locationText }: NewServiceRequest) {
@@ -39,7 +41,7 @@ export async function createRequest(
     landmark: asked.landmark || null,
     policyId: policy?.id,
     customerId: customer?.customerId,
-    device: 'device' in requester ? requester.device : undefined,
+    ...('device' in requester && requester),
     reporterName,
     reporterPhone,
   });

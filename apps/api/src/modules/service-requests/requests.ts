@@ -7,6 +7,7 @@ import { guestHolds, type Caller } from '../../http/caller';
 import { newestFirstGiven, preparedPages } from '../../http/paging';
 import { found } from '../../http/problem';
 import { publish } from '../feed';
+import { selectLanguage } from '../notices';
 import { staffServiceRequestSchema } from './schemas';
 
 export type RequestRow = typeof serviceRequests.$inferSelect;
@@ -39,16 +40,17 @@ export async function ownRequest(db: Database, caller: Caller, id: string) {
 
 export function selectForStaff(db: Database) {
   const { number, holderName, status } = policies;
+  const language = selectLanguage(serviceRequests.customerId, serviceRequests.guestLanguage);
   return db
-    .select({ request: serviceRequests, policy: { number, holderName, status } })
+    .select({ request: serviceRequests, policy: { number, holderName, status }, language })
     .from(serviceRequests)
     .leftJoin(policies, eq(policies.id, serviceRequests.policyId));
 }
 
 type StaffRow = Awaited<ReturnType<typeof selectForStaff>>[number];
 
-export function describeForStaff({ request, policy }: StaffRow) {
-  return { ...describeRequest(request), signedIn: request.customerId !== null, policy };
+export function describeForStaff({ request, ...beside }: StaffRow) {
+  return { ...describeRequest(request), signedIn: request.customerId !== null, ...beside };
 }
 
 export async function requestForStaff(db: Database, id: string) {

@@ -5,7 +5,7 @@ import type { Context } from '../../context';
 import { only } from '../../db/engine';
 import { serviceRequests } from '../../db/schema/service-requests';
 import type { Api } from '../../http/api';
-import { customerOf, deviceIfAny } from '../../http/caller';
+import { customerOf, deviceIfAny, languageOf } from '../../http/caller';
 import { attemptOf, createOnce, madeEarlier } from '../../http/idempotency';
 import { addressOf, spend, type Limit } from '../../http/limits';
 import { pageOf, pageQuery } from '../../http/paging';
@@ -48,9 +48,10 @@ export function serviceRequestRoutes(api: Api, context: Context) {
         if (!customer) await spend(db, perAddress, addressOf(request));
       }
 
+      const guest = { device, guestLanguage: languageOf(request) };
       const asked = { ...request.body, area: await areaOf(request.body) };
       const { id } = await createOnce(db, attempt, (transaction, id) =>
-        createRequest(transaction, customer ? { customer } : { device }, { ...asked, id }),
+        createRequest(transaction, customer ? { customer } : guest, { ...asked, id }),
       );
       const row = only(await db.select().from(serviceRequests).where(eq(serviceRequests.id, id)));
       const token = customer ? undefined : await issueGuestToken(db, 'service-request', [id]);

@@ -6,6 +6,7 @@ import {
   serviceSubtypes,
 } from '@insurance/domain/service';
 import { z } from 'zod';
+import { languageOut } from '../../http/wire';
 
 /** It says nothing of whether the policy number matched, since a guest reads it. */
 export const serviceRequestSchema = z
@@ -40,6 +41,7 @@ export const serviceRequestSchema = z
 export const staffServiceRequestSchema = serviceRequestSchema
   .extend({
     signedIn: z.boolean().describe('Whether a customer asked, and not a guest'),
+    language: languageOut,
     policy: z
       .object({ number: z.string(), holderName: z.string(), status: z.enum(policyStatuses) })
       .nullable()

@@ -2,7 +2,7 @@ import { Grid, Stack } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { useParams } from 'react-router';
 import { api, unwrap, type Schemas } from '../../services';
-import { Loaded, Page, showInstant, showName } from '../../ui';
+import { LanguageMark, Loaded, Page, showInstant, showName } from '../../ui';
 import { ClaimActions } from './ClaimActions';
 import { Conversation } from './Conversation';
 import { HandlerPanel } from './HandlerPanel';
@@ -23,6 +23,7 @@ function ClaimFile({ claim }: { claim: Schemas['StaffClaim'] }) {
         <>
           <ClaimStatusMark {...claim} />
           <Flags claim={claim} />
+          <LanguageMark language={claim.language} />
         </>
       }
       actions={<ClaimActions claim={claim} />}

@@ -2,8 +2,8 @@ import { LONGEST_MESSAGE } from '@insurance/domain/claim';
 import { Button, Group, Stack, Textarea } from '@mantine/core';
 import { useSessionStorage } from '@mantine/hooks';
 import { useRef, useState, type ReactNode } from 'react';
-import { api, unwrap, useAction, useUser } from '../../services';
-import { Choice, ProblemAlert, useShortcuts } from '../../ui';
+import { api, unwrap, useAction, useUser, type Schemas } from '../../services';
+import { Choice, ProblemAlert, useShortcuts, withLanguage } from '../../ui';
 
 const kinds = {
   reply: {
@@ -15,7 +15,12 @@ const kinds = {
 } as const;
 type Kind = keyof typeof kinds;
 
-export function Composer({ claimId, children }: { claimId: string; children: ReactNode }) {
+interface Props {
+  claim: Schemas['StaffClaim'];
+  children: ReactNode;
+}
+
+export function Composer({ claim: { id: claimId, language }, children }: Props) {
   const input = useRef<HTMLTextAreaElement>(null);
   const [kind, setKind] = useState<Kind>('reply');
   // Each kind has a draft of its own, so that a note can never go out as a reply by a slip.
@@ -48,6 +53,7 @@ export function Composer({ claimId, children }: { claimId: string; children: Rea
       <Textarea
         ref={input}
         label={kinds[kind].label}
+        description={kind === 'reply' && withLanguage('', language)}
         autosize
         minRows={2}
         maxLength={LONGEST_MESSAGE}

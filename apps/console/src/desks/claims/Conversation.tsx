@@ -99,7 +99,7 @@ export function Conversation({ claim }: { claim: Claim }) {
         ))}
       </Stack>
       <ProblemAlert error={answering.error} />
-      <Composer claimId={claim.id}>
+      <Composer claim={claim}>
         {claim.awaitingReply && lastMessage && (
           <Button variant="default" onClick={() => answering.mutate(lastMessage.id)}>
             No reply needed

@@ -3,7 +3,7 @@ import { claimEventFields } from '@insurance/domain/claim-fields';
 import { NativeSelect, Textarea, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { api, unwrap, useAction, validateWith, type Schemas } from '../../services';
-import { FormDialog, showName } from '../../ui';
+import { FormDialog, showName, withLanguage } from '../../ui';
 
 export interface Move {
   title: string;
@@ -80,11 +80,12 @@ export function UpdateDialog({ claim, move: { title, status, isEarly }, onClose 
       )}
       <Textarea
         label={isEarly ? 'Reason' : 'Note'}
-        description={
+        description={withLanguage(
           isEarly
             ? 'The reporter sees it. A closed claim cannot be reopened.'
-            : 'The reporter sees it on their timeline.'
-        }
+            : 'The reporter sees it on their timeline.',
+          claim.language,
+        )}
         autosize
         minRows={3}
         data-autofocus

@@ -5,7 +5,16 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useParams } from 'react-router';
 import { api, unwrap, useAction } from '../../services';
-import { Facts, Loaded, Page, Panel, ProblemAlert, showCount, showInstant } from '../../ui';
+import {
+  Facts,
+  LanguageMark,
+  Loaded,
+  Page,
+  Panel,
+  ProblemAlert,
+  showCount,
+  showInstant,
+} from '../../ui';
 import { CancelDialog, DispatchDialog } from './dialogs';
 import {
   PolicyMatch,
@@ -56,7 +65,12 @@ function Details({ request }: { request: ServiceRequest }) {
   return (
     <Page
       title={`${request.reference}: ${serviceNames[request.subtype]}`}
-      badges={<RequestStatus {...request} />}
+      badges={
+        <>
+          <RequestStatus {...request} />
+          <LanguageMark language={request.language} />
+        </>
+      }
       back={{ to: '/dispatch', label: 'Queue' }}
       actions={actions}
     >

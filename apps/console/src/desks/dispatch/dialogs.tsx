@@ -2,7 +2,7 @@ import { cancellation, dispatchOrder, type DispatchOrder } from '@insurance/doma
 import { TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { api, unwrap, useAction, validateWith } from '../../services';
-import { FormDialog, ReasonDialog } from '../../ui';
+import { FormDialog, ReasonDialog, withLanguage } from '../../ui';
 import type { ServiceRequest } from './naming';
 
 interface DialogProps {
@@ -89,7 +89,7 @@ export function CancelDialog({ request, onClose }: DialogProps) {
     <ReasonDialog
       isGrave
       title={`Cancel ${request.reference}`}
-      hint="The caller reads it"
+      hint={withLanguage('The caller reads it.', request.language)}
       submitLabel="End the request"
       done="Canceled"
       schema={cancellation}

@@ -2,7 +2,7 @@ import { isUpload } from '@insurance/domain/documents';
 import { ActionIcon, Anchor, Button, Group, Text } from '@mantine/core';
 import { AtSign, Check, Clock, Trash2 } from 'lucide-react';
 import { api, downloadFile, unwrap, useAction, type Schemas } from '../../services';
-import { ProblemAlert, showDate, Status, type Column } from '../../ui';
+import { LanguageMark, ProblemAlert, showDate, Status, type Column } from '../../ui';
 
 export type StaffDocument = Schemas['StaffDocument'];
 
@@ -32,7 +32,10 @@ const deliveries = {
   none: <Status>Not needed</Status>,
 };
 
-function Download({ title, kind, pdfUrl, policyNumber }: StaffDocument) {
+/** The copy that the customer reads, which is the one to mail. */
+function Download(document: StaffDocument) {
+  const { kind, policyNumber, copies, language } = document;
+  const { title, pdfUrl } = copies?.[language] ?? document;
   const download = useAction(() => downloadFile(pdfUrl, `${policyNumber} ${title}.pdf`));
   return (
     <>
@@ -73,10 +76,11 @@ export const columnsWith = (
   { title: 'Policy', noWrap: true, cell: (document) => document.policyNumber },
   {
     title: 'Addressed to',
-    cell: ({ holderName, mailingAddress }) => (
+    cell: ({ holderName, mailingAddress, language }) => (
       <>
         {holderName}
         <Text c="dimmed">{mailingAddress}</Text>
+        <LanguageMark language={language} />
       </>
     ),
   },

@@ -1,12 +1,13 @@
 import { titleOf } from '@insurance/domain/change';
 import { formatDelta, priceDetailsOf } from '@insurance/domain/change-details';
 import { isOpen } from '@insurance/domain/change-flow';
+import type { Language } from '@insurance/domain/language';
 import { Button, SimpleGrid, Stack, Text } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useParams } from 'react-router';
 import { api, unwrap, type Schemas } from '../../services';
-import { Facts, Loaded, Page, Panel, showDate, showInstant } from '../../ui';
+import { Facts, LanguageMark, Loaded, Page, Panel, showDate, showInstant } from '../../ui';
 import { QuoteDialog, RejectDialog } from './dialogs';
 import { PolicyPanel } from './PolicyPanel';
 import { RequestPanel } from './RequestPanel';
@@ -21,7 +22,13 @@ export function RequestPage() {
   return <Loaded query={query}>{(both) => <Details {...both} />}</Loaded>;
 }
 
-function Details({ request, policy }: { request: ChangeRequest; policy: Schemas['PolicyDetail'] }) {
+interface DetailsProps {
+  request: ChangeRequest;
+  policy: Schemas['PolicyDetail'];
+  language: Language;
+}
+
+function Details({ request, policy, language }: DetailsProps) {
   const [dialog, setDialog] = useState<'quote' | 'reject'>();
   const close = () => setDialog(undefined);
   const { quote, isStale } = request;
@@ -40,7 +47,12 @@ function Details({ request, policy }: { request: ChangeRequest; policy: Schemas[
   return (
     <Page
       title={titleOf(request, 'en')}
-      badges={<Stage request={request} />}
+      badges={
+        <>
+          <Stage request={request} />
+          <LanguageMark language={language} />
+        </>
+      }
       back={{ to: '/underwriting', label: 'Underwriting' }}
       actions={actions}
     >
@@ -51,8 +63,12 @@ function Details({ request, policy }: { request: ChangeRequest; policy: Schemas[
         </Stack>
         <PolicyPanel policy={policy} />
       </SimpleGrid>
-      {dialog === 'quote' && <QuoteDialog request={request} terms={policy.terms} onClose={close} />}
-      {dialog === 'reject' && <RejectDialog request={request} onClose={close} />}
+      {dialog === 'quote' && (
+        <QuoteDialog request={request} language={language} terms={policy.terms} onClose={close} />
+      )}
+      {dialog === 'reject' && (
+        <RejectDialog request={request} language={language} onClose={close} />
+      )}
     </Page>
   );
 }

@@ -1,13 +1,15 @@
 import { QUOTE_DAYS, quoteFields, rejectionFields } from '@insurance/domain/change-fields';
+import type { Language } from '@insurance/domain/language';
 import { parseMoney, toDecimal } from '@insurance/domain/money';
 import { NativeSelect, SimpleGrid, Textarea, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { api, unwrap, useAction, validateWith, type Schemas } from '../../services';
-import { FormDialog, ReasonDialog, showDate } from '../../ui';
+import { FormDialog, ReasonDialog, showDate, withLanguage } from '../../ui';
 import type { ChangeRequest } from './Stage';
 
 interface DialogProps {
   request: ChangeRequest;
+  language: Language;
   onClose(): void;
 }
 
@@ -24,6 +26,7 @@ const validity = [3, QUOTE_DAYS, 14, 30].map((days) => ({
 
 export function QuoteDialog({
   request,
+  language,
   terms,
   onClose,
 }: DialogProps & { terms: Schemas['Term'][] }) {
@@ -84,20 +87,20 @@ export function QuoteDialog({
       </SimpleGrid>
       <Textarea
         label="Note (optional)"
-        description="The customer reads it"
+        description={withLanguage('The customer reads it.', language)}
         {...form.getInputProps('note')}
       />
     </FormDialog>
   );
 }
 
-export function RejectDialog({ request, onClose }: DialogProps) {
+export function RejectDialog({ request, language, onClose }: DialogProps) {
   const params = { path: { id: request.id } };
   return (
     <ReasonDialog
       isGrave
       title="Reject this change"
-      hint="The customer reads it"
+      hint={withLanguage('The customer reads it.', language)}
       submitLabel="Reject request"
       done="Request rejected"
       schema={rejectionFields}

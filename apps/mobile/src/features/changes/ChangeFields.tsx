@@ -1,8 +1,8 @@
 import { addressLine, nameOfVehicle, type ChangeKind } from '@insurance/domain/change';
 import { parseZip } from '@insurance/domain/policy';
-import { useFormat } from '../../services/i18n';
+import { useFormat, useLanguage } from '../../services/i18n';
 import { Heading, Text } from '../../ui';
-import { FormChoice, FormDate, FormSelect, FormText, stateOptions } from '../../ui/form';
+import { FormChoice, FormDate, FormSelect, FormText, stateOptionsIn } from '../../ui/form';
 import { geocode } from '../location';
 import type { PolicyDetail } from '../policy';
 import { FillingField } from './FillingField';
@@ -55,6 +55,7 @@ export function ChangeFields({ kind, form, policy }: FieldsProps & { kind: Chang
 
 function DriverFields({ form: { control } }: { form: ChangeForm }) {
   const t = useT();
+  const language = useLanguage();
   return (
     <>
       <FormText
@@ -76,7 +77,7 @@ function DriverFields({ form: { control } }: { form: ChangeForm }) {
         control={control}
         name="licenceState"
         label={t('form.licenceState')}
-        options={stateOptions}
+        options={stateOptionsIn(language)}
       />
     </>
   );
@@ -89,6 +90,7 @@ async function townOf(zip: string) {
 
 function AddressFields({ form, policy }: FieldsProps) {
   const t = useT();
+  const language = useLanguage();
   const { control } = form;
   return (
     <>
@@ -109,7 +111,12 @@ function AddressFields({ form, policy }: FieldsProps) {
         lookUp={townOf}
       />
       <FormText control={control} name="city" autoCapitalize="words" label={t('form.city')} />
-      <FormSelect control={control} name="state" label={t('form.state')} options={stateOptions} />
+      <FormSelect
+        control={control}
+        name="state"
+        label={t('form.state')}
+        options={stateOptionsIn(language)}
+      />
     </>
   );
 }

@@ -8,12 +8,12 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import IdCard from 'lucide-react-native/icons/id-card';
 import { useEffect } from 'react';
 import { warmPdfViewer } from '../../platform/PdfPages';
-import { useFormat } from '../../services/i18n';
+import { useFormat, useLanguage } from '../../services/i18n';
 import { useAppNavigation } from '../../services/navigation';
 import { Button, List, Outcome, QueryView, Row, Screen, Section, type Glyph } from '../../ui';
 import { usePolicies, usePolicyName, type Policy } from '../policy';
 import { Paperless } from './Paperless';
-import { documentKey, useDocuments } from './queries';
+import { copyIn, documentKey, useDocuments } from './queries';
 import { useT } from './strings';
 
 const ICONS: Record<DocumentKind, Glyph> = {
@@ -42,6 +42,7 @@ export function DocumentsScreen() {
 function PolicyDocuments({ policy }: { policy: Policy }) {
   const t = useT();
   const format = useFormat();
+  const language = useLanguage();
   const nameOf = usePolicyName();
   const cache = useQueryClient();
   const { navigate } = useAppNavigation();
@@ -57,7 +58,7 @@ function PolicyDocuments({ policy }: { policy: Policy }) {
               <Row
                 key={document.id}
                 icon={ICONS[document.kind]}
-                title={document.title}
+                title={copyIn(language, document).title}
                 detail={format.date(document.issuedAt)}
                 onPress={() => {
                   cache.setQueryData(documentKey(document.id), document);

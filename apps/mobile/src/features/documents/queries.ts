@@ -1,4 +1,5 @@
-import { unwrap } from '@insurance/api-client';
+import { unwrap, type Schemas } from '@insurance/api-client';
+import type { Language } from '@insurance/domain/language';
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { api } from '../../services/api';
 import { refreshDeployment } from '../../services/deployment';
@@ -7,6 +8,10 @@ import { policiesQuery } from '../policy';
 
 export const documentsKey = (policyId: string) => ['policies', policyId, 'documents'];
 export const documentKey = (id: string) => ['documents', id];
+
+/** An insurer's own file has one title and one PDF, whoever reads it. */
+export const copyIn = (language: Language, document: Schemas['Document']) =>
+  document.copies?.[language] ?? document;
 
 export const useDocuments = (id: string) =>
   useInfiniteQuery({

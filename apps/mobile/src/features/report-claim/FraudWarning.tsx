@@ -5,7 +5,7 @@ import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useInsurer } from '../../services/deployment';
 import { useLanguage } from '../../services/i18n';
 import { Notice } from '../../ui';
-import { Select, stateOptions } from '../../ui/form';
+import { Select, stateOptionsIn } from '../../ui/form';
 import { useStateOf } from '../location';
 import type { Draft } from './draft';
 import { useT } from './strings';
@@ -38,7 +38,7 @@ export function FraudWarning({ form }: { form: UseFormReturn<Draft> }) {
       {dependsOnState && !known && !lookup.isAwaited && (
         <Select
           label={t('stateOfLoss')}
-          options={stateOptions}
+          options={stateOptionsIn(language)}
           value={state}
           onChange={(picked) => form.setValue('stateOfLoss', picked)}
         />

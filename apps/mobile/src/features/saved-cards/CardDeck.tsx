@@ -1,9 +1,9 @@
-import { inShowingOrder, standingOf } from '@insurance/domain/id-card';
+import { cardFilename, inShowingOrder, standingOf } from '@insurance/domain/id-card';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import Maximize from 'lucide-react-native/icons/maximize';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useFormat } from '../../services/i18n';
+import { useFormat, useLanguage } from '../../services/i18n';
 import { useAppNavigation } from '../../services/navigation';
 import { Button, Choice, ErrorNotice, PdfButton, PdfView, QueryView, Screen } from '../../ui';
 import { cardPdfQuery, loadCardPdf } from './card-pdf';
@@ -29,6 +29,7 @@ interface Props {
 export function CardDeck({ cards, vehicleId: firstId, above, below }: Props) {
   const t = useT();
   const format = useFormat();
+  const language = useLanguage();
   const navigation = useAppNavigation();
   const client = useQueryClient();
   const today = useToday();
@@ -91,7 +92,7 @@ export function CardDeck({ cards, vehicleId: firstId, above, below }: Props) {
       )}
       <PdfButton
         key={`pdf ${card.id}`}
-        filename={`ID card ${card.vehicle.name}.pdf`}
+        filename={cardFilename(card.vehicle.name, language)}
         load={() => loadCardPdf(card)}
       />
       {below(card)}

@@ -1,5 +1,5 @@
 import { formatDate } from '@insurance/domain/dates';
-import { cardWord } from '@insurance/domain/id-card';
+import { cardLines, cardWord } from '@insurance/domain/id-card';
 import { View } from 'react-native';
 import { useLanguage } from '../../services/i18n';
 import { Divider, Heading, Inline, makeStyles, Paper, radius, space, Stack, Text } from '../../ui';
@@ -41,6 +41,12 @@ function Face({ card, large }: Props) {
       ) : null}
     </View>
   );
+  const dated = (day: 'effective' | 'expires') =>
+    fact(
+      cardWord(day, language),
+      formatDate(card[day], 'en'),
+      language === 'en' ? undefined : formatDate(card[day], language),
+    );
 
   return (
     <View style={styles.card}>
@@ -56,8 +62,8 @@ function Face({ card, large }: Props) {
         <StandingBadge card={card} />
         {fact(cardWord('policyNumber', language), card.policyNumber)}
         <Inline wrap align="flex-start">
-          {fact(cardWord('effective', language), formatDate(card.effective, 'en'))}
-          {fact(cardWord('expires', language), formatDate(card.expires, 'en'))}
+          {dated('effective')}
+          {dated('expires')}
         </Inline>
         <Divider dashed />
         {fact(cardWord('vehicle', language), vehicle.name, `VIN ${vehicle.vin}`)}
@@ -68,7 +74,7 @@ function Face({ card, large }: Props) {
           {cardWord('claims', language)}: {insurer.claimsPhone}
         </Text>
         <Text variant="caption" color="inkMuted">
-          {[...new Set([card.notice.en, card.notice[language]])].join('\n')}
+          {cardLines((reader) => card.notice[reader], language).join('\n')}
         </Text>
       </View>
     </View>

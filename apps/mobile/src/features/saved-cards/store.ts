@@ -5,6 +5,7 @@
 import type { Schemas } from '@insurance/api-client';
 import { keepFilesForGood, readFile, removeFile, saveFile } from '../../platform/files';
 import { keepPdfViewer } from '../../platform/PdfPages';
+import { currentLanguage } from '../../services/i18n';
 import { fetchPdf } from '../../services/pdf';
 import { currentAccount, onSignIn, onSignOut } from '../../services/session';
 import { stored, useStored } from '../../services/storage';
@@ -27,7 +28,12 @@ export const useSavedCards = () => useSavedPolicies().flatMap(({ cards }) => car
 
 const cardsIn = (policies: SavedPolicy[]) => policies.flatMap(({ cards }) => cards);
 const savedCard = (id: string) => cardsIn(saved.get()).find((card) => card.id === id);
-const pathFor = ({ id, version }: IdCard) => `id-cards/${id}-${version}.pdf`;
+
+/** Our own PDF adds the holder's language to the English, so a switch fetches it again. */
+function pathFor({ id, version, form }: IdCard) {
+  const addsSpanish = form === 'standard' && currentLanguage() === 'es';
+  return `id-cards/${id}-${version}${addsSpanish ? '-es' : ''}.pdf`;
+}
 
 /** Writes the list, and only then removes the files that it no longer points to. */
 async function change(next: SavedPolicy[]) {

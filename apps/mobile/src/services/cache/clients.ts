@@ -2,6 +2,7 @@
 import { ApiError } from '@insurance/api-client';
 import { focusManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
+import { onLanguageChange } from '../i18n';
 import { onReconnect } from '../online';
 import { currentAccount, onSignOut, useSession } from '../session';
 import { forgetQueries, persistQueries } from './persistence';
@@ -56,11 +57,14 @@ const refetchShown = () => currentQueryClient().invalidateQueries();
 
 export function keepQueriesFresh(): () => void {
   const stopListening = onReconnect(refetchShown);
+  // The API words a few things itself, such as why a payment was refused.
+  const stopTranslating = onLanguageChange(refetchShown);
   const appState = AppState.addEventListener('change', (state) =>
     focusManager.setFocused(state === 'active'),
   );
   return () => {
     stopListening();
+    stopTranslating();
     appState.remove();
   };
 }

@@ -1,3 +1,9 @@
 export { useFormat } from './format';
-export { chooseLanguage, currentLanguage, useChosenLanguage, useLanguage } from './language';
+export {
+  chooseLanguage,
+  currentLanguage,
+  onLanguageChange,
+  useChosenLanguage,
+  useLanguage,
+} from './language';
 export { defineStrings } from './strings';

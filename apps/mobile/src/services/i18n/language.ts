@@ -1,6 +1,6 @@
 import { languages, type Language } from '@insurance/domain/language';
 import { useSyncExternalStore } from 'react';
-import { preferredLocales } from '../../platform/locale';
+import { preferredLocales, watchLocales } from '../../platform/locale';
 import { stored, useStored } from '../storage';
 
 function languageOfDevice(): Language {
@@ -11,12 +11,32 @@ function languageOfDevice(): Language {
   return 'en';
 }
 
-const deviceLanguage = languageOfDevice();
+let deviceLanguage = languageOfDevice();
 const choice = stored<Language | null>('language', null);
 
 export const currentLanguage = (): Language => choice.get() ?? deviceLanguage;
 
-export const useLanguage = () => useSyncExternalStore(choice.subscribe, currentLanguage);
+const listeners = new Set<() => void>();
+let told = currentLanguage();
+
+function tellOfChange() {
+  if (told === currentLanguage()) return;
+  told = currentLanguage();
+  for (const listener of listeners) listener();
+}
+
+choice.subscribe(tellOfChange);
+watchLocales(() => {
+  deviceLanguage = languageOfDevice();
+  tellOfChange();
+});
+
+export function onLanguageChange(listener: () => void): () => void {
+  listeners.add(listener);
+  return () => listeners.delete(listener);
+}
+
+export const useLanguage = () => useSyncExternalStore(onLanguageChange, currentLanguage);
 
 /** Null follows the device. */
 export const chooseLanguage = choice.set;

@@ -6,9 +6,9 @@ export const es: typeof en = {
     SignIn: 'Iniciar sesión',
     Activate: 'Activar cuenta',
     ResetPassword: 'Restablecer contraseña',
-    Settings: 'Ajustes',
+    Settings: 'Configuración',
     ChangePassword: 'Cambiar contraseña',
-    Devices: 'Dispositivos con sesión',
+    Devices: 'Dispositivos conectados',
     DeleteAccount: 'Eliminar cuenta',
 
     Dashboard: 'Mi cuenta',

@@ -1,4 +1,4 @@
 /** Apart from the rest of `ui`, so that the first screen loads no form library or picker. */
 export { FormCheckbox, FormChoice, FormDate, FormSelect, FormText, useField } from './bound';
 export { Select } from './Select';
-export { stateOptions } from './state-options';
+export { stateOptionsIn } from './state-options';

@@ -9,11 +9,11 @@ export const es: Record<GuideName, Guide> = {
     steps: [
       {
         title: 'Deténgase y salga del tráfico',
-        text: 'Encienda las luces de emergencia. Si no hay heridos y el auto anda, oríllese o entre en una calle lateral. Espere lejos de la vía, nunca entre los autos.',
+        text: 'Encienda las luces de emergencia. Si no hay heridos y el auto funciona, oríllese o entre en una calle lateral. Espere lejos de la vía, nunca entre los autos.',
       },
       {
         title: 'Llame a la policía',
-        text: 'Los estados exigen un informe cuando hay heridos o los daños superan cierto monto. Si no llega un agente, pregunte cómo presentarlo usted. Anote el número del informe.',
+        text: 'Los estados exigen un informe cuando hay heridos o los daños superan cierto monto. Si no llega un oficial, pregunte cómo presentarlo usted. Anote el número del informe.',
       },
       {
         title: 'Intercambie datos',
@@ -38,7 +38,7 @@ export const es: Record<GuideName, Guide> = {
     ],
   },
   breakdown: {
-    title: 'Si su auto se avería',
+    title: 'Si su auto se descompone',
     summary: 'Cómo estar a salvo hasta que llegue ayuda',
     warning: 'Llame al 911 si quedó detenido en un carril, un puente o un túnel.',
     steps: [
@@ -75,7 +75,7 @@ export const es: Record<GuideName, Guide> = {
       'Nunca enfrente a un ladrón ni vaya por su auto, aunque pueda rastrearlo. Dé la ubicación a la policía.',
     steps: [
       {
-        title: 'Descarte que lo haya llevado la grúa',
+        title: 'Descarte que se lo haya llevado la grúa',
         text: 'Revise las señales de estacionamiento, llame al depósito municipal y pregunte a quien tenga otra llave.',
       },
       {
@@ -83,7 +83,7 @@ export const es: Record<GuideName, Guide> = {
         text: 'Le pedirán placa, marca, modelo, color y VIN. El VIN está en su tarjeta de seguro. Guarde el número del informe: hace falta para el reclamo.',
       },
       {
-        title: 'Si lo forzaron, déjelo como está',
+        title: 'Si forzaron el auto, déjelo como está',
         text: 'Fotografíe el vidrio o la cerradura antes de limpiar, y anote lo que falta, con números de serie si los tiene.',
       },
       {
@@ -155,7 +155,7 @@ export const es: Record<GuideName, Guide> = {
         text: 'Muchas pólizas de hogar pagan los gastos adicionales mientras no pueda vivir en su casa. Guarde los recibos de hotel, comida y ropa.',
       },
       {
-        title: 'Asegure la casa y anote lo perdido',
+        title: 'Proteja la casa y anote lo perdido',
         text: 'Haga tapar las aberturas. Fotografíe cada cuarto y conserve lo dañado hasta que lo vea su ajustador. Deseche los alimentos y medicinas expuestos al calor o al humo.',
       },
     ],

@@ -10,7 +10,7 @@ export const es: typeof en = {
   guestHelp:
     'Estos son los reclamos reportados en este dispositivo. Inicie sesión para ver los de su cuenta.',
   signIn: 'Iniciar sesión',
-  showOlder: 'Ver reclamos anteriores',
+  showOlder: 'Mostrar reclamos anteriores',
   asGuest: 'Reportado como invitado',
   unread_one: '{{count}} mensaje nuevo',
   unread_other: '{{count}} mensajes nuevos',
@@ -85,7 +85,7 @@ export const es: typeof en = {
   messages: {
     title: 'Mensajes',
     none: 'Aún no hay mensajes. Escríbanos si tiene preguntas sobre este reclamo.',
-    earlier: 'Ver mensajes anteriores',
+    earlier: 'Mostrar mensajes anteriores',
     you: 'Usted',
     new: 'Nuevo',
     write: 'Enviar mensaje',
@@ -97,7 +97,7 @@ export const es: typeof en = {
     none: 'Las fotos de los daños ayudan a su ajustador a avanzar más rápido.',
     notUploaded: 'No se subió',
     refusalHelp:
-      'Permita el acceso en los ajustes de su dispositivo y luego agregue aquí sus fotos.',
+      'Permita el acceso en la configuración de su dispositivo y luego agregue aquí sus fotos.',
   },
   facts: {
     title: 'Lo que reportó',

@@ -14,5 +14,5 @@ export const es: typeof en = {
   documents: 'Documentos',
   paymentMethods: 'Métodos de pago',
   feedback: 'Su opinión',
-  settings: 'Ajustes',
+  settings: 'Configuración',
 };

@@ -2,6 +2,8 @@ export const en = {
   none: 'No documents yet',
   noneHelp: 'New documents for this policy will show here.',
   more: 'Show more',
+  inEnglish: 'See it in English',
+  inSpanish: 'See it in Spanish',
   letter: {
     link: 'Proof-of-insurance letter',
     intro:

@@ -4,6 +4,8 @@ export const es: typeof en = {
   none: 'Aún no hay documentos',
   noneHelp: 'Aquí aparecerán los nuevos documentos de esta póliza.',
   more: 'Mostrar más',
+  inEnglish: 'Ver en inglés',
+  inSpanish: 'Ver en español',
   letter: {
     link: 'Comprobante de seguro',
     intro:

@@ -5,5 +5,5 @@ export const es: typeof en = {
   offer: 'Reciba una notificación cuando haya novedades, sin abrir la aplicación.',
   allow: 'Permitir notificaciones',
   denied: 'Las notificaciones de esta aplicación están desactivadas en su dispositivo.',
-  openSettings: 'Abrir los ajustes del dispositivo',
+  openSettings: 'Abrir la configuración del dispositivo',
 };

@@ -17,8 +17,8 @@ export const es: typeof en = {
   bank: {
     holder: 'Titular de la cuenta',
     type: 'Tipo de cuenta',
-    checking: 'Cheques',
-    savings: 'Ahorros',
+    checking: 'De cheques',
+    savings: 'De ahorros',
     routing: 'Número de ruta',
     routingHint: '9 dígitos, abajo a la izquierda en un cheque',
     number: 'Número de cuenta',
@@ -61,7 +61,7 @@ export const es: typeof en = {
     expired: 'Vencida',
   },
   warning: {
-    expiring: 'Su {{card}} vence a finales de {{month}}.',
+    expiring: 'Su {{card}} vence al final de {{month}}.',
     expired: 'Su {{card}} está vencida.',
     action: 'Actualizar métodos de pago',
   },

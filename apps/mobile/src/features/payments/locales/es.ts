@@ -28,7 +28,7 @@ export const es: typeof en = {
       'El saldo es de {{amount}}. El pago más pequeño que podemos aceptar es de $1.00, así que queda en la póliza hasta que haya más que pagar.',
   },
   notInForce: {
-    lapsed: 'Esta póliza ha caducado',
+    lapsed: 'Esta póliza caducó',
     cancelled: 'Esta póliza está cancelada',
     message: 'Pagar no restablece su cobertura. Llámenos para hablar de cómo restablecerla.',
   },

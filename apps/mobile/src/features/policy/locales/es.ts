@@ -29,7 +29,7 @@ export const es: typeof en = {
   drivers: 'Conductores',
   license: 'Licencia de {{state}} {{number}}',
   joins: 'Con cobertura desde el {{date}}',
-  leaves: 'Sale el {{date}}',
+  leaves: 'Sale de la póliza el {{date}}',
   coverages: 'Coberturas',
   coverageWords:
     'El límite es lo máximo que pagamos. El deducible es la parte que usted paga primero.',

@@ -5,7 +5,7 @@ export const es: typeof en = {
   security: 'Seguridad',
   changePassword: 'Cambiar contraseña',
   paymentMethods: 'Métodos de pago',
-  devices: 'Dispositivos con sesión',
+  devices: 'Dispositivos conectados',
   deleteAccount: 'Eliminar cuenta',
   version: 'Versión {{version}}',
   language: { title: 'Idioma', device: 'El de este dispositivo' },
@@ -41,7 +41,7 @@ export const es: typeof en = {
   deletion: {
     goes: 'Qué se elimina',
     goesDetail:
-      'Su acceso, sus ajustes y lo que la aplicación guarda en este dispositivo, incluidas las tarjetas de seguro.',
+      'Su acceso, su configuración y lo que la aplicación guarda en este dispositivo, incluidas las tarjetas de seguro.',
     stays: 'Qué se conserva',
     staysDetail:
       'Su seguro. Las pólizas, las facturas, los reclamos, el pago automático y la entrega sin papel siguen igual, y conservamos sus registros. Para cancelar una póliza, llámenos.',

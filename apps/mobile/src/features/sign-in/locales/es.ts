@@ -15,7 +15,7 @@ export const es: typeof en = {
   },
   demo: {
     signIns: 'Estos clientes son ficticios. Elija uno para llenar el formulario.',
-    code: 'No se envía ningún correo real. El personal ve el código en la consola, en Sent.',
+    code: 'No se envía ningún correo real. El personal ve el código en la consola, en “Sent” (enviados).',
     newcomer: 'Esta póliza ficticia empieza sin cuenta.',
     openSent: 'Abrir la consola',
   },

@@ -83,6 +83,9 @@ test('3. Biometric fallback', async ({ page, server }) => {
   await signIn(page, email, '/settings/devices');
   await page.goto('/settings');
   await biometricsSwitch(page).click();
+  await expect(text(page, 'Enter your password to turn on biometrics.')).toBeVisible();
+  await fillSignIn(page, email);
+  await expect(title(page)).toHaveText('Settings');
   await expect(biometricsSwitch(page)).toBeChecked();
   await look(page, 'settings');
 

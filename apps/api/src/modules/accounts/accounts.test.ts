@@ -155,7 +155,8 @@ describe('passwords', () => {
 
   test('a reset ends every other session, remembered ones too', async () => {
     const before = await api.customer();
-    const { refreshToken } = (await before.put('/me/biometrics', { enabled: true })).body;
+    const { refreshToken } = before;
+    await before.put('/me/biometrics', { enabled: true, refreshToken });
     const { accessToken } = (await (await reset(before.user.email)).send()).body;
 
     expect((await before.get('/me')).status).toBe(401);

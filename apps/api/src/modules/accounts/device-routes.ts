@@ -4,9 +4,9 @@ import type { Context } from '../../context';
 import { sessions } from '../../db/schema/users';
 import type { Api } from '../../http/api';
 import { customerOf } from '../../http/caller';
-import { found } from '../../http/problem';
+import { found, Problem } from '../../http/problem';
 import { idParams, noContent } from '../../http/wire';
-import { endSessions, rememberSession } from '../sessions';
+import { endSessions, rememberSession, stopRemembering } from '../sessions';
 
 const MOST_DEVICES_LISTED = 100;
 
@@ -90,11 +90,18 @@ export function deviceRoutes(api: Api, { db }: Context) {
       config: { access: ['customer'] },
       schema: {
         summary: 'Say whether this device keeps its refresh token behind biometrics',
-        description: 'Answers with a new refresh token, which lasts 90 days if it does.',
-        body: z.object({ enabled: z.boolean() }),
-        response: { 200: z.object({ refreshToken: z.string() }) },
+        description: "Turning it on takes the session's refresh token, which then lasts 90 days.",
+        body: z.object({ enabled: z.boolean(), refreshToken: z.string().max(200).optional() }),
+        response: { 204: noContent },
       },
     },
-    (request) => rememberSession(db, customerOf(request).sessionId, request.body.enabled),
+    async (request, reply) => {
+      const { sessionId } = customerOf(request);
+      const { enabled, refreshToken } = request.body;
+      if (!enabled) await stopRemembering(db, sessionId);
+      else if (refreshToken) await rememberSession(db, sessionId, refreshToken);
+      else throw new Problem('required', { field: 'refreshToken' });
+      return reply.status(204).send();
+    },
   );
 }

@@ -9,7 +9,7 @@ export { issueGuestToken, revokeGuestTokens } from './guest-tokens';
 export { callerIdentifier } from './identify';
 export { hashPassword, passwordMatches } from './passwords';
 export { deviceName, sessionSchema } from './schemas';
-export { rememberSession, startSession } from './sessions';
+export { rememberSession, stopRemembering, startSession } from './sessions';
 export { endSessions } from './sign-out';
 
 export const sessionsModule: Module = {

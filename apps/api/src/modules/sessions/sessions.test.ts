@@ -13,6 +13,8 @@ const signIn = (device: TestClient, email: string, more = {}) =>
   device.post('/auth/sign-in', { email, password: testPassword, ...more });
 const guess = (device: TestClient, email: string) => signIn(device, email, { password: 'wrong' });
 const refresh = (refreshToken: string) => api.visitor().post('/auth/refresh', { refreshToken });
+const turnOnBiometrics = (caller, refreshToken?: string) =>
+  caller.put('/me/biometrics', { enabled: true, refreshToken });
 const statusWith = async (token: string) =>
   (await api.visitor().withToken(token).get('/me')).status;
 
@@ -131,18 +133,35 @@ describe('lifetimes', () => {
 
   test('with biometrics, the refresh token lasts 90 days from the password', async () => {
     const customer = await api.customer();
-    const { body } = await customer.put('/me/biometrics', { enabled: true });
+    await turnOnBiometrics(customer, customer.refreshToken);
     travel({ days: 89 });
     expect(await statusWith(customer.token)).toBe(401);
-    expect((await refresh(customer.refreshToken)).status).toBe(401);
 
-    const unlocked = (await refresh(body.refreshToken)).body;
+    const unlocked = (await refresh(customer.refreshToken)).body;
     expect(unlocked.user.biometricEnabled).toBe(true);
-    const again = await customer
-      .withToken(unlocked.accessToken)
-      .put('/me/biometrics', { enabled: true });
+    const again = turnOnBiometrics(customer.withToken(unlocked.accessToken), unlocked.refreshToken);
+    expect((await again).status).toBe(204);
     travel({ days: 2 });
-    expect((await refresh(again.body.refreshToken)).status).toBe(401);
+    expect((await refresh(unlocked.refreshToken)).status).toBe(401);
+  });
+
+  test('an access token alone gets no refresh token, and no longer life', async () => {
+    const [customer, other] = [await api.customer(), await api.customer()];
+    const elsewhere = await api.signIn(customer.user);
+    expect((await turnOnBiometrics(customer)).body.errors[0].field).toBe('refreshToken');
+    for (const proof of [customer.token, other.refreshToken, elsewhere.refreshToken]) {
+      expect((await turnOnBiometrics(customer, proof)).status).toBe(403);
+    }
+    travel({ minutes: 16 });
+    expect((await refresh(customer.refreshToken)).status).toBe(401);
+  });
+
+  test('biometrics turn on with a refresh token that was swapped during the call', async () => {
+    const customer = await api.customer();
+    const renewed = (await refresh(customer.refreshToken)).body;
+    await turnOnBiometrics(customer.withToken(renewed.accessToken), customer.refreshToken);
+    travel({ days: 1 });
+    expect((await refresh(renewed.refreshToken)).status).toBe(200);
   });
 
   test('turning biometrics off, or signing in anew on the device, ends the long life', async () => {
@@ -152,10 +171,11 @@ describe('lifetimes', () => {
     travel({ days: 1 });
     expect((await refresh(first.refreshToken)).status).toBe(401);
 
-    const { accessToken } = (await refresh(second.refreshToken)).body;
+    const { accessToken, refreshToken } = (await refresh(second.refreshToken)).body;
     const off = await customer.withToken(accessToken).put('/me/biometrics', { enabled: false });
+    expect(off.status).toBe(204);
     travel({ minutes: 16 });
-    expect((await refresh(off.body.refreshToken)).status).toBe(401);
+    expect((await refresh(refreshToken)).status).toBe(401);
   });
 });
 

@@ -86,19 +86,21 @@ export async function refreshSession(db: Database, refreshToken: string) {
 }
 
 /**
- * Turns biometrics on or off for a session. The 90 days run from the password, so that they cannot
- * be renewed without it, and refresh tokens from before the change are dead.
+ * Gives a session's refresh token its long life. The 90 days run from the password, so that they
+ * cannot be renewed without it. An access token travels with every call and is the likelier to be
+ * stolen, so it is not proof enough.
  */
-export async function rememberSession(db: Database, sessionId: string, remembered: boolean) {
-  const { token, hash } = newToken('refresh');
+export async function rememberSession(db: Database, sessionId: string, refreshToken: string) {
   const until = sql`${sessions.createdAt} + make_interval(secs => ${REMEMBERED_MS / 1000})`;
-  await db
+  const remembered = await db
     .update(sessions)
-    .set({
-      refreshHash: hash,
-      previousRefreshHash: null,
-      rememberedUntil: remembered ? until : null,
-    })
-    .where(eq(sessions.id, sessionId));
-  return { refreshToken: token };
+    .set({ rememberedUntil: until })
+    .where(and(eq(sessions.id, sessionId), hasRefreshToken(refreshToken)))
+    .returning({ id: sessions.id });
+  if (remembered.length === 0) throw new Problem('forbidden');
+}
+
+/** From now on the session's refresh token dies with its access token. */
+export async function stopRemembering(db: Database, sessionId: string) {
+  await db.update(sessions).set({ rememberedUntil: null }).where(eq(sessions.id, sessionId));
 }

@@ -7,7 +7,7 @@ import { useDeployment } from '../../services/deployment';
 import { useSubmit } from '../../services/forms';
 import { useLanguage } from '../../services/i18n';
 import { useAppNavigation } from '../../services/navigation';
-import type { KnownAccount } from '../../services/session';
+import { useSession, type KnownAccount } from '../../services/session';
 import { useStored } from '../../services/storage';
 import { Button, DemoHint, ErrorNotice, List, Notice, Row, Screen, Stack, Toggle } from '../../ui';
 import { FormText } from '../../ui/form';
@@ -22,7 +22,8 @@ export function PasswordForm({ known, note }: { known: KnownAccount | null; note
   const navigation = useAppNavigation();
   const hasBiometrics = useHasBiometrics();
   const offerBiometrics = useStored(passwordHasWorked) && hasBiometrics;
-  const [biometrics, setBiometrics] = useState(known?.biometrics ?? false);
+  const isEnrolling = useSession((session) => session.reason === 'enrolling');
+  const [biometrics, setBiometrics] = useState(known?.biometrics || isEnrolling);
 
   const form = useForm({
     resolver: zodResolver(signInFields),

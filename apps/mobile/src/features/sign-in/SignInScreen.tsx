@@ -22,7 +22,8 @@ export function SignInPanel() {
   const [wantsPassword, setWantsPassword] = useState(false);
   const held = useHeldByLock();
 
-  const whyLocked = reason === 'idle' || reason === 'expired' ? t(`locked.${reason}`) : undefined;
+  const isExplained = reason === 'idle' || reason === 'expired' || reason === 'enrolling';
+  const whyLocked = isExplained ? t(`locked.${reason}`) : undefined;
   const note = held ?? whyLocked;
   // Biometrics would only bring back the token that the API has just refused.
   const canUnlock = known?.biometrics && reason !== 'expired';

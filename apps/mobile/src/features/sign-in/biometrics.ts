@@ -9,7 +9,6 @@ import {
   lock,
   onSignIn,
   openSession,
-  setTokens,
   useSession,
   type Account,
 } from '../../services/session';
@@ -57,20 +56,26 @@ async function remember(account: Account, biometrics: boolean) {
   if (known?.account.id === account.id) await knownAccount.set({ ...known, biometrics });
 }
 
-/** The API answers with a refresh token of the lifetime that now applies. */
-async function tellApi(account: Account, enabled: boolean): Promise<string> {
-  const { refreshToken } = await unwrap(
-    apiAs({ accountId: account.id }).PUT('/me/biometrics', { body: { enabled } }),
-  );
-  const { tokens } = useSession.getState();
-  if (tokens) setTokens(account, { ...tokens, refreshToken });
-  return refreshToken;
+function tellApi(account: Account, body: { enabled: boolean; refreshToken?: string }) {
+  return unwrap(apiAs({ accountId: account.id }).PUT('/me/biometrics', { body }));
 }
 
+/** Any call may swap it, so it is read afresh for each use. */
+const currentRefreshToken = () => useSession.getState().tokens?.refreshToken;
+
 export async function turnOnBiometrics(account: Account): Promise<Refusal | null> {
+  // The API wants the refresh token as proof, and a page that was reloaded has none.
+  if (!currentRefreshToken()) {
+    lock('enrolling');
+    return null;
+  }
   const refusal = await enrollBiometrics(promptFor(account));
   if (refusal) return refusal;
-  await keepBehindBiometrics(await tellApi(account, true));
+  await tellApi(account, { enabled: true, refreshToken: currentRefreshToken() });
+
+  const refreshToken = currentRefreshToken();
+  if (!refreshToken) return 'failed';
+  await keepBehindBiometrics(refreshToken);
   await remember(account, true);
   return null;
 }
@@ -79,6 +84,6 @@ export async function turnOnBiometrics(account: Account): Promise<Refusal | null
 export async function turnOffBiometrics(account: Account): Promise<null> {
   await remember(account, false);
   await emptyVault();
-  tellApi(account, false).catch(() => {});
+  tellApi(account, { enabled: false }).catch(() => {});
   return null;
 }

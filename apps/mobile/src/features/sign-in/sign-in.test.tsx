@@ -7,7 +7,7 @@ import { AppState, Platform } from 'react-native';
 import { hasBiometrics } from '../../platform/biometrics';
 import { keepBehindBiometrics, readVault } from '../../platform/token-vault';
 import { reportOnline } from '../../services/online';
-import { knownAccount, lock, useSession } from '../../services/session';
+import { knownAccount, lock, openSession, useSession } from '../../services/session';
 import {
   apiUrl,
   json,
@@ -19,7 +19,8 @@ import {
   signInAs,
   testAccount,
 } from '../../testing';
-import { useUnlockTries } from './biometrics';
+import { turnOnBiometrics, useUnlockTries } from './biometrics';
+import { passwordHasWorked } from './sign-in';
 import { reportSignOuts, signOut } from './sign-out';
 import { SignInScreen } from './SignInScreen';
 
@@ -67,7 +68,10 @@ beforeEach(() => {
   server.use(
     http.post(apiUrl('/auth/sign-in'), () => json(session('password'))),
     http.post(apiUrl('/auth/refresh'), () => json(session('renewed'))),
-    http.put(apiUrl('/me/biometrics'), () => json({ refreshToken: 'refresh-long' })),
+    http.put(apiUrl('/me/biometrics'), async ({ request }) => {
+      const { enabled, refreshToken } = (await request.json()) as Record<string, unknown>;
+      return !enabled || refreshToken === 'refresh-password' ? noContent() : problem('forbidden');
+    }),
     http.get(apiUrl('/policies'), () => json([])),
   );
 });
@@ -85,7 +89,7 @@ describe('biometrics', () => {
     answer();
     fireEvent.press(toggle);
     await waitFor(() => expect(toggle).toBeChecked());
-    expect(await readVault()).toBe('refresh-long');
+    expect(await readVault()).toBe('refresh-password');
 
     await relaunch(renderApp);
     await sees('Dashboard');
@@ -94,6 +98,21 @@ describe('biometrics', () => {
       [{ disableDeviceFallback: true, biometricsSecurityLevel: 'strong' }],
     ]);
     await waitFor(async () => expect(await readVault()).toBe('refresh-renewed'));
+  });
+
+  test('after a reload, which keeps no refresh token, turning them on takes the password', async () => {
+    await passwordHasWorked.set(true);
+    const known = { account: testAccount, sessionId: 'old', biometrics: false };
+    await openSession(known, { accessToken: 'access-old' });
+    await turnOnBiometrics(testAccount);
+    await renderSignIn();
+    await screen.findByText('Enter your password to turn on biometrics.');
+    expect(await screen.findByRole('switch', { name: /Use biometrics/ })).toBeChecked();
+
+    answer();
+    await signInWithPassword();
+    await waitFor(() => expect(knownAccount.get()?.biometrics).toBe(true));
+    expect(await readVault()).toBe('refresh-password');
   });
 
   test.each(['authentication_failed', 'timeout', 'unable_to_process', 'unknown'])(

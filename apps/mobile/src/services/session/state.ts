@@ -20,7 +20,8 @@ export interface Tokens {
   refreshToken?: string;
 }
 
-type LockReason = 'launch' | 'idle' | 'expired' | 'asked';
+/** `enrolling`: the password is needed before biometrics can be turned on. */
+type LockReason = 'launch' | 'idle' | 'expired' | 'asked' | 'enrolling';
 
 type Session =
   | { status: 'guest'; account: null; tokens?: never; reason?: never }

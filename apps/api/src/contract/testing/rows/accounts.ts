@@ -46,7 +46,8 @@ export const accountRows: Row[] = [
   ['PATCH /me', customers, () => ({ body: { language: 'es' } })],
   ['PUT /me/password', customers, () => ({ body: { currentPassword, password: newPassword } })],
   ['POST /me/deletion', customers, () => ({ body: { currentPassword } })],
-  ['PUT /me/biometrics', customers, () => ({ body: { enabled: true } })],
+  ['PUT /me/biometrics', { ...customers, otherCustomer: 403 }, ({ customer }) =>
+    ({ body: { enabled: true, refreshToken: customer.refreshToken } })],
   ['GET /me/devices', customers],
   ['DELETE /me/devices/{id}', owner, async ({ customer }) =>
     ({ params: [(await customer.get('/me/devices')).body[0].id] })],

@@ -9,6 +9,7 @@ export const en = {
   staff: 'That is a staff account. Staff sign in at the console.',
   locked: {
     idle: 'The app locked after 15 minutes without a touch. Your place is kept.',
+    enrolling: 'Enter your password to turn on biometrics.',
     expired: 'Your session has ended. Sign in to go on where you were.',
   },
   demo: {

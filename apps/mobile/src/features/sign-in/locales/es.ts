@@ -11,6 +11,7 @@ export const es: typeof en = {
   staff: 'Esa es una cuenta del personal, que inicia sesión en la consola.',
   locked: {
     idle: 'La aplicación se bloqueó tras 15 minutos sin uso. Seguirá donde estaba.',
+    enrolling: 'Escriba su contraseña para activar la biometría.',
     expired: 'Su sesión terminó. Inicie sesión para seguir donde estaba.',
   },
   demo: {

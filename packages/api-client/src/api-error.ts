@@ -6,7 +6,7 @@ export type ProblemDocument = components['schemas']['Problem'];
  * Why a call failed. Only `refused` is the API's own word. After `timeout` or `unreachable` nobody
  * knows whether a write arrived, so it must be sent again under the same idempotency key.
  */
-export type Failure = 'refused' | 'timeout' | 'unreachable';
+type Failure = 'refused' | 'timeout' | 'unreachable';
 
 export class ApiError extends Error {
   override readonly name = 'ApiError';
@@ -24,4 +24,9 @@ export class ApiError extends Error {
     if (!this.problem) return true;
     return this.problem.status >= 500 || this.problem.status === 429;
   }
+}
+
+/** What the API said against a call. Undefined where it did not answer, and for any other error. */
+export function problemOf(error: unknown): ProblemDocument | undefined {
+  return error instanceof ApiError ? error.problem : undefined;
 }

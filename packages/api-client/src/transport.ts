@@ -1,6 +1,6 @@
 import { ApiError } from './api-error';
 
-export const TIMEOUT_MS = 15_000;
+const TIMEOUT_MS = 15_000;
 
 /**
  * Sends a request and lets only the API's own answers through. A Wi-Fi login page or a proxy's error

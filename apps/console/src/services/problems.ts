@@ -1,10 +1,6 @@
-import { ApiError } from '@insurance/api-client';
+import { ApiError, problemOf } from '@insurance/api-client';
 import { describeProblem, isProblemCode } from '@insurance/domain/problems';
 import type { z } from 'zod';
-
-export function problemOf(error: unknown) {
-  return error instanceof ApiError ? error.problem : undefined;
-}
 
 export function describeError(error: unknown): string {
   if (!(error instanceof ApiError)) return 'Something went wrong. Reload the page.';

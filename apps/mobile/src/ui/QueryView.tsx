@@ -5,7 +5,7 @@ import { ErrorState, isOffline, Loading, OfflineNotice } from './States';
 import { useWording } from './wording';
 
 /** The part of a TanStack query's result that decides what to show. */
-interface Query<Data> {
+export interface Query<Data> {
   data: Data | undefined;
   error: unknown;
   refetch: () => unknown;
@@ -13,7 +13,8 @@ interface Query<Data> {
 
 interface QueryViewProps<Data> {
   query: Query<Data>;
-  children: (data: Data) => ReactNode;
+  /** Left out by a screen that shows something else once the data is there. */
+  children?: (data: Data) => ReactNode;
   /** Shown in place of a list that has nothing in it. */
   empty?: ReactNode;
   /** Leaves out the note over content that could not be refreshed. */
@@ -39,7 +40,7 @@ export function QueryView<Data>({ query, children, empty, quiet }: QueryViewProp
   return (
     <>
       {error && !quiet ? stale : null}
-      {empty && Array.isArray(data) && data.length === 0 ? empty : children(data)}
+      {empty && Array.isArray(data) && data.length === 0 ? empty : children?.(data)}
     </>
   );
 }

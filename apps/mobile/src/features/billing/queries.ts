@@ -1,6 +1,6 @@
 import { unwrap, type Schemas } from '@insurance/api-client';
 import { infiniteQueryOptions, queryOptions } from '@tanstack/react-query';
-import { api } from '../../services/api';
+import { api, inPages } from '../../services/api';
 
 export type Autopay = Schemas['Autopay'];
 export type BillingEntry = Schemas['BillingEntry'];
@@ -14,12 +14,10 @@ export const autopayQuery = (id: string) =>
 export const historyQuery = (id: string) =>
   infiniteQueryOptions({
     queryKey: ['policies', id, 'billing-history'],
-    queryFn: ({ pageParam: cursor }) =>
+    ...inPages((cursor) =>
       unwrap(
         api.GET('/policies/{id}/billing-history', { params: { path: { id }, query: { cursor } } }),
       ),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    ),
     staleTime: 0,
   });

@@ -7,7 +7,7 @@ import { useRequest } from './queries';
 export function ChangeRequestScreen({ route }: ScreenProps<'ChangeRequest'>) {
   const query = useRequest(route.params.requestId);
   const request = query.data;
-  const state = <QueryView query={query}>{() => null}</QueryView>;
+  const state = <QueryView query={query} />;
 
   if (!request) return <Screen>{state}</Screen>;
   if (request.status === 'accepted') return <AcceptedRequest request={request} />;

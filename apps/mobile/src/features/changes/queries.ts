@@ -8,7 +8,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useIsFocused } from '@react-navigation/native';
-import { api } from '../../services/api';
+import { api, inPages } from '../../services/api';
 
 export type ChangeRequest = Schemas['ChangeRequest'];
 
@@ -19,15 +19,9 @@ export const requestKey = (id: string) => ['changes', id];
 export const useRequests = () =>
   useInfiniteQuery({
     queryKey: ['changes'],
-    queryFn: ({ pageParam: cursor }) =>
-      unwrap(
-        api.GET('/change-requests', {
-          params: { query: { cursor: cursor || undefined, limit: 20 } },
-        }),
-      ),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    ...inPages((cursor) =>
+      unwrap(api.GET('/change-requests', { params: { query: { cursor, limit: 20 } } })),
+    ),
     subscribed: useIsFocused(),
     meta: { persist: true },
   });

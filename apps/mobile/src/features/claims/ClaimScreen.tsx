@@ -1,6 +1,6 @@
 import type { ScreenProps } from '../../services/navigation';
 import { useOutbox } from '../../services/outbox';
-import { useAccount } from '../../services/session';
+import { useAccountId } from '../../services/session';
 import { QueryView, Screen } from '../../ui';
 import { SignInPanel } from '../sign-in';
 import { FollowedClaim } from './FollowedClaim';
@@ -21,7 +21,7 @@ function useOnDevice(accountId: string | null, id: string) {
 /** `claimId` is a claim's id, or that of the report from which it comes. */
 export function ClaimScreen({ route }: ScreenProps<'Claim'>) {
   const { claimId } = route.params;
-  const accountId = useAccount()?.id ?? null;
+  const accountId = useAccountId();
   const guest = useOnDevice(null, claimId);
   const own = useOnDevice(accountId, guest.filed?.claim.id ?? claimId);
   const isGuests = !accountId || guest.report || guest.filed?.token;
@@ -31,7 +31,7 @@ export function ClaimScreen({ route }: ScreenProps<'Claim'>) {
   if (!reading.data && !(accountId && reading.hasFailed)) {
     return (
       <Screen>
-        <QueryView query={reading}>{() => null}</QueryView>
+        <QueryView query={reading} />
       </Screen>
     );
   }

@@ -1,13 +1,20 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useRef, useState } from 'react';
-import { Linking, View, type ScrollView } from 'react-native';
-import { apiOrigin } from '../../platform/installation';
+import { View, type ScrollView } from 'react-native';
 import { useDeployment } from '../../services/deployment';
 import type { ItemOf } from '../../services/outbox';
-import { Button, DemoHint, Notice, QueryView, Screen, Section, useReducedMotion } from '../../ui';
+import {
+  Button,
+  ConsoleLink,
+  DemoHint,
+  Notice,
+  QueryView,
+  Screen,
+  Section,
+  useReducedMotion,
+} from '../../ui';
 import { PushOffer } from '../notifications';
 import { ClaimSign, Handler, NextStep } from './ClaimStanding';
 import { Composer } from './Composer';
@@ -77,14 +84,7 @@ export function FollowedClaim({ followed, lane }: { followed: Followed; lane: La
             <Progress claim={claim} />
             {demo && claim.status !== 'closed' && (
               <DemoHint message={t('demo')}>
-                <Button
-                  compact
-                  role="link"
-                  kind="secondary"
-                  icon={ExternalLink}
-                  label={t('demoLink')}
-                  onPress={() => Linking.openURL(`${apiOrigin}/console/claims/${claim.id}`)}
-                />
+                <ConsoleLink page={`claims/${claim.id}`} label={t('demoLink')} />
               </DemoHint>
             )}
             <Handler claim={claim} />

@@ -1,6 +1,6 @@
-import { ApiError, unwrap, type Schemas } from '@insurance/api-client';
+import { problemOf, unwrap, type Schemas } from '@insurance/api-client';
 import { queryOptions, useInfiniteQuery, type QueryClient } from '@tanstack/react-query';
-import { api, apiAs, type Caller } from '../../services/api';
+import { api, apiAs, callerOf, inPages, type Caller } from '../../services/api';
 import { outbox, type FiledReport } from '../../services/outbox';
 
 export type Claim = Schemas['Claim'];
@@ -22,7 +22,7 @@ export const refreshLists = (client: QueryClient) => client.invalidateQueries({ 
 
 export function following(filed: FiledReport): Followed {
   const { accountId, token, claim } = filed;
-  return { claimId: claim.id, caller: accountId ? { accountId } : { token }, filed };
+  return { claimId: claim.id, caller: callerOf(accountId, token), filed };
 }
 
 async function fetchClaim(
@@ -38,9 +38,6 @@ async function fetchClaim(
   return { ...(await unwrap(call)), etag: response.headers.get('ETag') ?? undefined };
 }
 
-const isUnauthorized = (error: unknown) =>
-  error instanceof ApiError && error.problem?.status === 401;
-
 /** A guest has no saved cache, so a claim's latest state is kept beside its token. */
 export const claimQuery = (followed: Followed) => {
   const { claimId, caller, filed } = followed;
@@ -55,7 +52,8 @@ export const claimQuery = (followed: Followed) => {
         return claim;
       } catch (error) {
         // A guest's token ends only when the claim joins an account.
-        if (filed?.token && isUnauthorized(error)) await outbox.refile({ ...filed, token: null });
+        const hasTokenEnded = problemOf(error)?.status === 401;
+        if (filed?.token && hasTokenEnded) await outbox.refile({ ...filed, token: null });
         throw error;
       }
     },
@@ -68,11 +66,7 @@ export const claimQuery = (followed: Followed) => {
 export const useAccountClaims = (enabled: boolean) =>
   useInfiniteQuery({
     queryKey: LIST,
-    queryFn: ({ pageParam: cursor }) =>
-      unwrap(api.GET('/claims', { params: { query: { cursor: cursor ?? undefined } } })),
-    initialPageParam: null as string | null,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    ...inPages((cursor) => unwrap(api.GET('/claims', { params: { query: { cursor } } }))),
     meta: { persist: true },
     enabled,
   });

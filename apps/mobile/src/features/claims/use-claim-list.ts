@@ -1,5 +1,5 @@
 import { useQueries } from '@tanstack/react-query';
-import { NOBODY } from '../../services/api';
+import { callerOf } from '../../services/api';
 import { useOutbox, type Item, type ItemOf } from '../../services/outbox';
 import { useAccount } from '../../services/session';
 import { itemsOf } from './lane';
@@ -60,7 +60,7 @@ export function useClaimList({ asGuest = false } = {}) {
       .filter((claim) => isOpen({ claim }))
       .map(({ id: claimId }) => {
         const filed = own.filed.find(({ claim }) => claim.id === claimId);
-        return { claimId, caller: accountId ? { accountId } : NOBODY, filed };
+        return { claimId, caller: callerOf(accountId), filed };
       }),
   ]);
 

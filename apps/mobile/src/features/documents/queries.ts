@@ -1,7 +1,7 @@
 import { unwrap, type Schemas } from '@insurance/api-client';
 import type { Language } from '@insurance/domain/language';
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { api } from '../../services/api';
+import { api, inPages } from '../../services/api';
 import { refreshDeployment } from '../../services/deployment';
 import { problemCodeOf } from '../../services/errors';
 import { policiesQuery } from '../policy';
@@ -16,13 +16,10 @@ export const copyIn = (language: Language, document: Schemas['Document']) =>
 export const useDocuments = (id: string) =>
   useInfiniteQuery({
     queryKey: documentsKey(id),
-    queryFn({ pageParam }) {
-      const query = { cursor: pageParam || undefined, limit: 8 };
-      return unwrap(api.GET('/policies/{id}/documents', { params: { path: { id }, query } }));
-    },
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
+    ...inPages((cursor) => {
+      const params = { path: { id }, query: { cursor, limit: 8 } };
+      return unwrap(api.GET('/policies/{id}/documents', { params }));
+    }),
     meta: { persist: true },
   });
 

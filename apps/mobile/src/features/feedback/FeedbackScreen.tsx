@@ -13,14 +13,14 @@ import { randomId } from '../../platform/random';
 import { useSubmit } from '../../services/forms';
 import type { ScreenProps } from '../../services/navigation';
 import { outbox, useOutbox, useRefusalOf, type ItemOf } from '../../services/outbox';
-import { useAccount } from '../../services/session';
+import { useAccountId } from '../../services/session';
 import { Button, ErrorNotice, Inline, Notice, Outcome, Screen, Text } from '../../ui';
 import { FormChoice, FormText } from '../../ui/form';
 import { useT } from './strings';
 
 export function FeedbackScreen({ navigation }: ScreenProps<'Feedback'>) {
   const t = useT();
-  const accountId = useAccount()?.id ?? null;
+  const accountId = useAccountId();
   const unsent = useOutbox(accountId).items.filter((item) => item.kind === 'feedback');
   const [id, setId] = useState(randomId);
   const form = useForm({

@@ -25,7 +25,7 @@ export function IdCardScreen({ route, navigation }: ScreenProps<'IdCard'>) {
     if (policyId) return <Cards policyId={policyId} vehicleId={vehicleId} picker={null} />;
     return (
       <Screen>
-        <QueryView query={policies}>{() => null}</QueryView>
+        <QueryView query={policies} />
       </Screen>
     );
   }

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { AppState } from 'react-native';
 import { listenToPush } from '../../platform/push';
 import { currentQueryClient } from '../../services/cache';
+import { onForeground } from '../../services/foreground';
 import { useLanguage } from '../../services/i18n';
 import { useAppNavigation, type AppNavigation } from '../../services/navigation';
 import { onReconnect } from '../../services/online';
@@ -26,17 +26,9 @@ export function PushKeeper() {
 
   useEffect(() => void registerForPush(), [status, language]);
 
-  useEffect(() => {
-    const stopRetrying = onReconnect(registerForPush);
-    // The user may have allowed notifications in the device's settings meanwhile.
-    const appState = AppState.addEventListener('change', (state) => {
-      if (state === 'active') void registerForPush();
-    });
-    return () => {
-      stopRetrying();
-      appState.remove();
-    };
-  }, []);
+  useEffect(() => onReconnect(registerForPush), []);
+  // The user may have allowed notifications in the device's settings meanwhile.
+  useEffect(() => onForeground(registerForPush), []);
 
   useEffect(() => {
     const refresh = () => void currentQueryClient().invalidateQueries();

@@ -39,7 +39,7 @@ export function useAddMethod(collect: () => Promise<Wanted | null>) {
       },
     });
     if (reply.response.status < 500) unanswered.current = null;
-    return unwrap(Promise.resolve(reply));
+    return unwrap(reply);
   }
 
   return useMutation({

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { ApiError, unwrap } from '@insurance/api-client';
+import { problemOf, unwrap } from '@insurance/api-client';
 import { demoPolicies } from '@insurance/domain/demo';
 import { expressPayLookup } from '@insurance/domain/payment-forms';
 import { useForm } from 'react-hook-form';
@@ -102,7 +102,7 @@ function LookupFailure({ error }: { error: unknown }) {
       </Notice>
     );
   }
-  const count = Number(error instanceof ApiError ? error.problem?.values?.triesLeft : undefined);
+  const count = Number(problemOf(error)?.values?.triesLeft);
   if (count > 0 && count <= WARN_AT_TRIES_LEFT) {
     const message = `${describeError(error)} ${t('lookup.triesLeft', { count })}`;
     return <Notice tone="danger" message={message} />;

@@ -1,9 +1,8 @@
 import FileText from 'lucide-react-native/icons/file-text';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { useAppNavigation, type ScreenProps } from '../../services/navigation';
-import { usePdf } from '../../services/pdf';
-import { currentAccount, useAccount } from '../../services/session';
-import { Button, Outcome, PdfButton, PdfView, QueryView, Screen } from '../../ui';
+import { currentAccount, useAccountId } from '../../services/session';
+import { Button, Outcome, QueryView, Screen } from '../../ui';
 import { gateway, type PaymentReference } from './gateway';
 import { readerOf } from './guest-payments';
 import { PaymentResult } from './PaymentResult';
@@ -14,7 +13,7 @@ import { useFollowedPayment } from './use-followed-payment';
 export function ReceiptScreen({ route, navigation }: ScreenProps<'Receipt'>) {
   const t = useT();
   const id = route.params.paymentId;
-  const caller = readerOf(id, useAccount()?.id ?? null);
+  const caller = readerOf(id, useAccountId());
 
   if ('accountId' in caller || caller.token) return <Receipt key={id} id={id} caller={caller} />;
   return (
@@ -54,29 +53,6 @@ function Receipt(reference: PaymentReference) {
           onPress={() => navigation.navigate('ReceiptPdf', { paymentId: payment.id })}
         />
       ) : null}
-    </Screen>
-  );
-}
-
-export function ReceiptPdfScreen({ route }: ScreenProps<'ReceiptPdf'>) {
-  const t = useT();
-  const { paymentId } = route.params;
-  const caller = readerOf(paymentId, useAccount()?.id ?? null);
-  const pdf = usePdf(`/api/v1/payments/${encodeURIComponent(paymentId)}/receipt`, caller);
-  const bytes = pdf.data;
-
-  return (
-    <Screen
-      fill={Boolean(bytes)}
-      footer={
-        bytes && (
-          <PdfButton kind="primary" filename={t('receipt.filename')} load={async () => bytes} />
-        )
-      }
-    >
-      <QueryView query={pdf}>
-        {(loaded) => <PdfView bytes={loaded} title={t('receipt.pdf')} />}
-      </QueryView>
     </Screen>
   );
 }

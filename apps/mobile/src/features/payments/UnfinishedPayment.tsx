@@ -1,6 +1,6 @@
 import { useFormat } from '../../services/i18n';
 import { useAppNavigation } from '../../services/navigation';
-import { useAccount } from '../../services/session';
+import { useAccountId } from '../../services/session';
 import { useStored } from '../../services/storage';
 import { Button, Notice } from '../../ui';
 import { attemptsOf } from './attempt';
@@ -11,7 +11,7 @@ export function UnfinishedPayment() {
   const t = useT();
   const format = useFormat();
   const { navigate } = useAppNavigation();
-  const attempt = useStored(attemptsOf(useAccount()?.id ?? null).current);
+  const attempt = useStored(attemptsOf(useAccountId()).current);
   if (!attempt) return null;
 
   const { amount, policyId } = attempt.order;

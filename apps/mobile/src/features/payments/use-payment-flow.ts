@@ -1,4 +1,4 @@
-import { ApiError, unwrap } from '@insurance/api-client';
+import { problemOf, unwrap } from '@insurance/api-client';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { anonymous } from '../../services/api';
@@ -16,7 +16,7 @@ export const attemptKey = ({ key, startedAt }: Attempt) => ['payment-attempt', k
 
 /** The API's own "no", which made no payment. After anything else, one may have been made. */
 function isRefusal(error: unknown, { caller }: Attempt): boolean {
-  const status = error instanceof ApiError ? error.problem?.status : undefined;
+  const status = problemOf(error)?.status;
   // An account's payment waits behind Sign In. A guest has to look the bill up again.
   if (status === 401) return !('accountId' in caller);
   return status !== undefined && status < 500;

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import type { ScreenProps } from '../../services/navigation';
 import { useOutbox } from '../../services/outbox';
-import { useAccount } from '../../services/session';
+import { useAccountId } from '../../services/session';
 import { QueryView, Screen } from '../../ui';
 import { Wizard } from './Wizard';
 
 export function ReportClaimScreen({ route }: ScreenProps<'ReportClaim'>) {
-  const accountId = useAccount()?.id ?? null;
+  const accountId = useAccountId();
   const reportId = route.params?.reportId;
   const own = useOutbox(accountId);
   const guest = useOutbox(null);
@@ -18,7 +18,7 @@ export function ReportClaimScreen({ route }: ScreenProps<'ReportClaim'>) {
   if (reportId && !own.reading.data) {
     return (
       <Screen>
-        <QueryView query={own.reading}>{() => null}</QueryView>
+        <QueryView query={own.reading} />
       </Screen>
     );
   }

@@ -3,14 +3,13 @@ import { formatPosition } from '@insurance/domain/location';
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { Linking } from 'react-native';
-import { apiOrigin } from '../../platform/installation';
 import { useDeployment } from '../../services/deployment';
 import type { ScreenProps } from '../../services/navigation';
 import {
   Button,
   CallButton,
   Card,
+  ConsoleLink,
   DemoHint,
   ErrorNotice,
   KeyValue,
@@ -62,15 +61,7 @@ export function RequestScreen({ route }: ScreenProps<'ServiceRequest'>) {
             <RequestProgress request={request} />
             {demo && request.status !== 'done' && (
               <DemoHint message={t('request.demo')}>
-                <Button
-                  compact
-                  kind="secondary"
-                  role="link"
-                  label={t('request.openDesk')}
-                  onPress={() =>
-                    void Linking.openURL(`${apiOrigin}/console/dispatch/${request.id}`)
-                  }
-                />
+                <ConsoleLink page={`dispatch/${request.id}`} label={t('request.openDesk')} />
               </DemoHint>
             )}
             {request.status !== 'done' && <PushOffer />}

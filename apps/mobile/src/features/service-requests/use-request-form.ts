@@ -7,10 +7,10 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { ZodType } from 'zod';
-import { apiAs, NOBODY } from '../../services/api';
+import { apiAs, callerOf } from '../../services/api';
 import { useSubmit } from '../../services/forms';
 import { useAppNavigation } from '../../services/navigation';
-import { useAccount } from '../../services/session';
+import { useAccountId } from '../../services/session';
 import { accountRequestsQuery, follow, requestQuery } from '../open-requests';
 import { draftOf, type Answers } from './draft';
 import type { OnFile } from './on-file';
@@ -32,7 +32,7 @@ function toRequest(given: Given, { whereabouts, policyNumber, ...answers }: Answ
 
 /** The form behind Roadside and Glass Repair. It sends at once or fails: nothing is queued. */
 export function useRequestForm(given: Given, onFile: OnFile) {
-  const accountId = useAccount()?.id ?? null;
+  const accountId = useAccountId();
   const client = useQueryClient();
   const navigation = useAppNavigation();
   const [draft] = useState(() => draftOf(accountId, given.kind));
@@ -62,7 +62,7 @@ export function useRequestForm(given: Given, onFile: OnFile) {
     const whereabouts = { ...answers.whereabouts, position };
     const body = toRequest(given, { ...answers, whereabouts });
     const header = { 'Idempotency-Key': await draft.keyFor(body, position) };
-    const api = apiAs(accountId ? { accountId } : NOBODY);
+    const api = apiAs(callerOf(accountId));
     const { token, ...request } = await unwrap(
       api.POST('/service-requests', { body, params: { header } }),
     );

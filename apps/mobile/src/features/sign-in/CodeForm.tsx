@@ -8,13 +8,12 @@ import {
 } from '@insurance/domain/credentials';
 import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
-import { Linking } from 'react-native';
-import { apiOrigin } from '../../platform/installation';
 import { useDeployment } from '../../services/deployment';
 import { useSubmit } from '../../services/forms';
 import { useAppNavigation } from '../../services/navigation';
 import {
   Button,
+  ConsoleLink,
   DemoHint,
   ErrorNotice,
   Heading,
@@ -83,13 +82,7 @@ export function CodeForm({ sent, finishLabel, sendAgain, finish, onCorrect }: Pr
       />
       {demo && (
         <DemoHint message={t('demo.code')}>
-          <Button
-            compact
-            kind="secondary"
-            role="link"
-            label={t('demo.openSent')}
-            onPress={() => void Linking.openURL(`${apiOrigin}/console/sent`)}
-          />
+          <ConsoleLink page="sent" label={t('demo.openSent')} />
         </DemoHint>
       )}
       <Text variant="caption" color="inkMuted">

@@ -22,7 +22,7 @@ async function refresh(old: Tokens): Promise<void> {
   if (!old.refreshToken) expire(old);
   const reply = await anonymous.POST('/auth/refresh', { body: { refreshToken: old.refreshToken } });
   if (reply.response.status === 401) expire(old);
-  const { user, accessToken, refreshToken } = await unwrap(Promise.resolve(reply));
+  const { user, accessToken, refreshToken } = await unwrap(reply);
 
   // After a lock or a sign-out this reply is as good as lost, which the API tolerates.
   if (useSession.getState().tokens !== old) return;

@@ -5,7 +5,9 @@ export type Caller = { accountId: string } | { token: string | null };
 
 export const NOBODY: Caller = { token: null };
 
-export function callerNow(): Caller {
-  const account = currentAccount();
-  return account ? { accountId: account.id } : NOBODY;
+/** The account if there is one, and otherwise the guest. */
+export function callerOf(accountId: string | null, token: string | null = null): Caller {
+  return accountId ? { accountId } : { token };
 }
+
+export const callerNow = () => callerOf(currentAccount()?.id ?? null);

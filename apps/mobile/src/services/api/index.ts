@@ -1,3 +1,4 @@
-export { callerNow, NOBODY, type Caller } from './caller';
+export { callerNow, callerOf, NOBODY, type Caller } from './caller';
 export { absoluteUrl, api, apiAs, fetchAs, headersFor } from './client';
+export { inPages } from './pages';
 export { anonymous } from './transport';

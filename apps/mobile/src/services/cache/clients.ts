@@ -1,5 +1,5 @@
 /** One query cache for each account and one for the guest, so that none can show another's data. */
-import { ApiError } from '@insurance/api-client';
+import { problemOf } from '@insurance/api-client';
 import { focusManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { onLanguageChange } from '../i18n';
@@ -19,8 +19,7 @@ function createClient(accountId: string | null) {
         networkMode: 'always',
         staleTime: FRESH_FOR_MS,
         gcTime: Infinity,
-        retry: (failures, error) =>
-          failures === 0 && error instanceof ApiError && error.problem?.status === 503,
+        retry: (failures, error) => failures === 0 && problemOf(error)?.status === 503,
         // A failure waits for the saved copy, so that no error flashes up just before it.
         persister: async (fetch, context) => {
           try {

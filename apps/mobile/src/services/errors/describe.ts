@@ -1,4 +1,4 @@
-import { ApiError } from '@insurance/api-client';
+import { ApiError, problemOf } from '@insurance/api-client';
 import type { Language } from '@insurance/domain/language';
 import { describeProblem, isProblemCode, type ProblemCode } from '@insurance/domain/problems';
 import { currentLanguage, defineStrings, useLanguage } from '../i18n';
@@ -12,7 +12,7 @@ const { translate } = defineStrings('errors', { en, es });
 export class WordedError extends Error {}
 
 export function problemCodeOf(error: unknown): ProblemCode | undefined {
-  const code = error instanceof ApiError ? error.problem?.code : undefined;
+  const code = problemOf(error)?.code;
   return code && isProblemCode(code) ? code : undefined;
 }
 

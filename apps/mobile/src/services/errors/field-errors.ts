@@ -1,4 +1,4 @@
-import { ApiError } from '@insurance/api-client';
+import { problemOf } from '@insurance/api-client';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { describeError, problemCodeOf } from './describe';
 
@@ -6,7 +6,7 @@ type Form<Values extends FieldValues> = Pick<UseFormReturn<Values>, 'getValues' 
 
 /** What the API found wrong with fields that this form has. */
 export function fieldFaults<Values extends FieldValues>(error: unknown, form: Form<Values>) {
-  const faults = (error instanceof ApiError && error.problem?.errors) || [];
+  const faults = problemOf(error)?.errors ?? [];
   return faults
     .map(({ field, code }) => ({ field: field as Path<Values>, code }))
     .filter(({ field }) => field && form.getValues(field) !== undefined);

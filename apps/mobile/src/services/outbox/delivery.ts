@@ -1,5 +1,5 @@
 /** One attempt at sending one item, and what its failure means. */
-import { ApiError, unwrap, type ApiClient, type Schemas } from '@insurance/api-client';
+import { problemOf, unwrap, type ApiClient, type Schemas } from '@insurance/api-client';
 import type { Caller } from '../api';
 import type { FiledReport, Item } from './items';
 
@@ -68,7 +68,7 @@ async function apiAnswers({ apiAs }: Connection): Promise<boolean> {
 
 /** The item's standing after a failure, or null where it only has to wait. */
 export async function standingAfter(connection: Connection, item: Item, error: unknown) {
-  const problem = error instanceof ApiError ? error.problem : undefined;
+  const problem = problemOf(error);
   const waitsForSignIn = problem?.status === 401 && item.accountId !== null;
   if (waitsForSignIn || problem?.status === 429) return null;
   if (problem && problem.status < 500) {

@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { onForeground } from '../foreground';
 import { onReconnect } from '../online';
 import { useSession } from '../session';
 import { outbox } from './device-outbox';
@@ -34,11 +34,8 @@ export function keepSending(): () => void {
     outbox.flush().catch(() => {});
   }
 
-  const appState = AppState.addEventListener('change', (state) => {
-    if (state === 'active') flush();
-  });
   const stops = [
-    () => appState.remove(),
+    onForeground(() => flush()),
     onReconnect(() => flush()),
     useSession.subscribe((now, before) => {
       if (now.status === 'open' && before.status !== 'open') flush();

@@ -14,3 +14,6 @@ export function useAccount(): Account | null {
   const open = useSession((session) => (session.status === 'open' ? session.account : null));
   return use(ScreenAccountContext) ?? open;
 }
+
+/** Null stands for the guest, wherever something is stored or queued. */
+export const useAccountId = (): string | null => useAccount()?.id ?? null;

@@ -1,4 +1,4 @@
-export { currentAccount, ScreenAccountContext, useAccount } from './account';
+export { currentAccount, ScreenAccountContext, useAccount, useAccountId } from './account';
 export { idleMs, noteTouch } from './activity';
 export {
   finishDepartures,

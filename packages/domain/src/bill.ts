@@ -23,7 +23,7 @@ export function amountFault(amount: Cents, { amountDue }: Bill) {
 }
 
 /** Allowed, with a warning. */
-export function isBelowMinimum(amount: Cents, { minimumDue }: Bill): boolean {
+export function isBelowMinimum(amount: Cents, minimumDue: Cents): boolean {
   return amount < minimumDue;
 }
 

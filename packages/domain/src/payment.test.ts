@@ -43,7 +43,10 @@ describe('amounts', () => {
       'amount_too_small',
       'required',
     ]);
-    expect([9999, 10000].map((amount) => isBelowMinimum(amount, bill))).toEqual([true, false]);
+    expect([9999, 10000].map((amount) => isBelowMinimum(amount, bill.minimumDue))).toEqual([
+      true,
+      false,
+    ]);
   });
 });
 

@@ -6,10 +6,10 @@ export type PaymentMethod = (typeof paymentMethods)[number];
 export const paymentSources = ['account', 'express', 'autopay'] as const;
 
 export const paymentStatuses = ['pending', 'authorised', 'refused', 'failed'] as const;
-export type PaymentStatus = (typeof paymentStatuses)[number];
+type PaymentStatus = (typeof paymentStatuses)[number];
 
 export const paymentOutcomes = ['cancelled', 'expired', 'returned', 'refunded'] as const;
-export type PaymentOutcome = (typeof paymentOutcomes)[number];
+type PaymentOutcome = (typeof paymentOutcomes)[number];
 
 /** A status and its finer outcome as one value, so that no impossible pair can be stored. */
 export const paymentStages = ['pending', 'authorised', 'refused', ...paymentOutcomes] as const;
@@ -27,6 +27,12 @@ export const statusAt: Record<PaymentStage, PaymentStatus> = {
 
 export function outcomeAt(stage: PaymentStage): PaymentOutcome | null {
   return paymentOutcomes.find((outcome) => outcome === stage) ?? null;
+}
+
+/** The stage of a payment that was read from the API. Every `failed` one comes with an outcome. */
+export function stageOf(payment: { status: PaymentStatus; outcome: PaymentOutcome | null }) {
+  const { status, outcome } = payment;
+  return outcome ?? (status === 'failed' ? 'cancelled' : status);
 }
 
 /** Whether money was taken at some time, so that there is a receipt. */

@@ -1,28 +1,13 @@
-import { isBelowMinimum, SMALLEST_PAYMENT } from '@insurance/domain/bill';
-import { formatMoney, fromDecimal, type Cents } from '@insurance/domain/money';
-import { amountField } from '@insurance/domain/payment-forms';
-import { useState } from 'react';
+import { SMALLEST_PAYMENT } from '@insurance/domain/bill';
+import { fromDecimal } from '@insurance/domain/money';
 import { useDescribeError } from '../../services/errors';
-import { Choice, Notice, Stack, TextField } from '../../ui';
+import { Choice, Stack, TextField } from '../../ui';
 import type { Bill } from './queries';
 import { useT } from './strings';
+import type { Amount } from './use-amount';
+import { BelowMinimum } from './Warnings';
 
-/** Checked at every keystroke, and against the bill as it now stands. */
-export function useAmount(bill: Bill) {
-  const [typed, setTyped] = useState<string>();
-  const owed = { amountDue: fromDecimal(bill.amountDue), minimumDue: fromDecimal(bill.minimumDue) };
-  const text = typed ?? bill.amountDue;
-  const { data: value, error } = amountField(owed).safeParse(text);
-  return { owed, text, setText: setTyped, value, fault: error?.issues[0]?.message };
-}
-
-export function AmountField({
-  bill,
-  amount,
-}: {
-  bill: Bill;
-  amount: ReturnType<typeof useAmount>;
-}) {
+export function AmountField({ bill, amount }: { bill: Bill; amount: Amount }) {
   const t = useT();
   const describe = useDescribeError();
   const { owed, value, fault } = amount;
@@ -54,14 +39,5 @@ export function AmountField({
       )}
       {value !== undefined && <BelowMinimum bill={bill} amount={value} />}
     </Stack>
-  );
-}
-
-export function BelowMinimum({ bill, amount }: { bill: Bill; amount: Cents }) {
-  const t = useT();
-  const minimumDue = fromDecimal(bill.minimumDue);
-  if (!isBelowMinimum(amount, { amountDue: fromDecimal(bill.amountDue), minimumDue })) return null;
-  return (
-    <Notice tone="warning" message={t('belowMinimum', { minimum: formatMoney(minimumDue) })} />
   );
 }

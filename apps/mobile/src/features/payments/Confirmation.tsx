@@ -4,11 +4,11 @@ import { cents, formatMoney, fromDecimal } from '@insurance/domain/money';
 import Lock from 'lucide-react-native/icons/lock';
 import { useInsurer } from '../../services/deployment';
 import { useLanguage } from '../../services/i18n';
-import { Button, CallButton, Divider, KeyValue, Notice, Sheet, Text } from '../../ui';
-import { BelowMinimum } from './AmountField';
+import { Button, Divider, KeyValue, Sheet, Text } from '../../ui';
 import type { Draft } from './draft';
 import type { Bill } from './queries';
 import { useT } from './strings';
+import { BelowMinimum, NotInForce } from './Warnings';
 
 interface Props {
   bill: Bill;
@@ -46,21 +46,5 @@ export function Confirmation({ bill, draft, onPay, onClose }: Props) {
         </Text>
       )}
     </Sheet>
-  );
-}
-
-export function NotInForce({ bill: { status } }: { bill: Bill }) {
-  const t = useT();
-  const { phones } = useInsurer();
-  if (status === 'active') return null;
-  return (
-    <Notice
-      quiet
-      tone="warning"
-      title={t(`notInForce.${status}`)}
-      message={t('notInForce.message')}
-    >
-      <CallButton phone={phones.service} />
-    </Notice>
   );
 }

@@ -7,27 +7,21 @@ import { anonymous } from '../../services/api';
 import { useDeployment, useInsurer } from '../../services/deployment';
 import { describeError, problemCodeOf } from '../../services/errors';
 import { useSubmit } from '../../services/forms';
-import { useFormat } from '../../services/i18n';
 import { useAppNavigation } from '../../services/navigation';
 import { useOnline } from '../../services/online';
-import { useStored } from '../../services/storage';
 import {
   Button,
   CallButton,
   DemoHint,
   ErrorNotice,
   Heading,
-  List,
   Notice,
   OfflineNotice,
-  Row,
   Screen,
-  Section,
 } from '../../ui';
 import { FormText } from '../../ui/form';
-import { guestPayments } from './guest-payments';
-import { PaymentBadge } from './PaymentBadge';
 import type { Lookup } from './queries';
+import { RecentPayments } from './RecentPayments';
 import { useT } from './strings';
 
 const WARN_AT_TRIES_LEFT = 2;
@@ -108,38 +102,4 @@ function LookupFailure({ error }: { error: unknown }) {
     return <Notice tone="danger" message={message} />;
   }
   return <ErrorNotice error={error} />;
-}
-
-function RecentPayments() {
-  const t = useT();
-  const format = useFormat();
-  const { navigate } = useAppNavigation();
-  const payments = useStored(guestPayments);
-  if (payments.length === 0) return null;
-
-  return (
-    <Section
-      title={t('lookup.recent')}
-      action={
-        <Button
-          compact
-          kind="plain"
-          label={t('lookup.forget')}
-          onPress={() => void guestPayments.clear()}
-        />
-      }
-    >
-      <List>
-        {payments.map((payment) => (
-          <Row
-            key={payment.id}
-            title={format.money(payment.amount)}
-            detail={`${payment.policyNumber} · ${format.instant(payment.createdAt)}`}
-            badge={<PaymentBadge payment={payment} />}
-            onPress={() => navigate('Receipt', { paymentId: payment.id })}
-          />
-        ))}
-      </List>
-    </Section>
-  );
 }

@@ -1,11 +1,7 @@
-import type { PaymentStage } from '@insurance/domain/payment';
+import { stageOf, type PaymentStage } from '@insurance/domain/payment';
 import { Badge, type Tone } from '../../ui';
 import type { Payment } from './gateway';
 import { useT } from './strings';
-
-export function stageOf({ status, outcome }: Payment): PaymentStage {
-  return outcome ?? (status === 'failed' ? 'cancelled' : status);
-}
 
 const TONES: Record<PaymentStage, Tone> = {
   pending: 'warning',

@@ -17,13 +17,15 @@ import {
   type SavedMethod,
   type TokenSource,
 } from '../payment-methods';
-import { AmountField, useAmount } from './AmountField';
+import { AmountField } from './AmountField';
 import { BillSign } from './BillSign';
-import { Confirmation, NotInForce } from './Confirmation';
+import { Confirmation } from './Confirmation';
 import { orderFor, type Draft } from './draft';
 import type { Bill } from './queries';
 import { useT } from './strings';
+import { useAmount } from './use-amount';
 import type { PaymentFlow } from './use-payment-flow';
+import { NotInForce } from './Warnings';
 
 const extrasForm = z.object({
   save: z.boolean(),

@@ -1,9 +1,9 @@
+import { stageOf } from '@insurance/domain/payment';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleX from 'lucide-react-native/icons/circle-x';
 import Undo from 'lucide-react-native/icons/undo-2';
 import { Outcome, Text } from '../../ui';
 import type { Payment } from './gateway';
-import { stageOf } from './PaymentBadge';
 import { Slip } from './Slip';
 import { useT } from './strings';
 

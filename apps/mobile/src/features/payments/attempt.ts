@@ -9,11 +9,15 @@ import { translate } from './strings';
 /** It holds the processor's token, and never a card or account number. */
 export type Order = paths['/payments']['post']['requestBody']['content']['application/json'];
 
-export interface Attempt {
-  key: string;
+export interface Intent {
   order: Order;
   caller: Caller;
   policyNumber: string;
+}
+
+export interface Attempt extends Intent {
+  key: string;
+  /** Tells apart two attempts that share a key. */
   startedAt: string;
 }
 
@@ -23,22 +27,22 @@ const KEY_REUSE_MS = 15 * 60_000;
 /** An account, or the guest, has one attempt at a time, which every tab of a browser shares. */
 export function attemptsOf(accountId: string | null) {
   const current = storedFor<Attempt | null>(accountId, 'payment', null);
-  const unused = storedFor<{ key: string; until: number } | null>(accountId, 'payment-key', null);
+  const spareKey = storedFor<{ key: string; until: number } | null>(accountId, 'payment-key', null);
 
   const isCurrent = ({ startedAt }: Attempt) => current.get()?.startedAt === startedAt;
 
   return {
     current,
 
-    draft(details: Omit<Attempt, 'key' | 'startedAt'>): Attempt {
-      const spare = unused.get();
+    begin(intent: Intent): Attempt {
+      const spare = spareKey.get();
       const key = spare && spare.until > Date.now() ? spare.key : randomId();
-      return { ...details, key, startedAt: new Date().toISOString() };
+      return { ...intent, key, startedAt: new Date().toISOString() };
     },
 
     /** The API has a payment under its key. */
     async finish(attempt: Attempt) {
-      if (unused.get()?.key === attempt.key) await unused.clear();
+      if (spareKey.get()?.key === attempt.key) await spareKey.clear();
       if (isCurrent(attempt)) await current.clear();
     },
 
@@ -49,7 +53,7 @@ export function attemptsOf(accountId: string | null) {
     async abandon(attempt: Attempt) {
       if (!isCurrent(attempt)) return;
       const spare = { key: attempt.key, until: Date.now() + KEY_REUSE_MS };
-      await Promise.all([unused.set(spare), current.clear()]);
+      await Promise.all([spareKey.set(spare), current.clear()]);
     },
   };
 }

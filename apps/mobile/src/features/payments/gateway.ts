@@ -2,7 +2,7 @@ import { unwrap, type Schemas } from '@insurance/api-client';
 import { apiAs, NOBODY, type Caller } from '../../services/api';
 import { problemCodeOf } from '../../services/errors';
 import type { Attempt } from './attempt';
-import { rememberIfGuests } from './guest-payments';
+import { keepGuestPayment } from './guest-payments';
 
 export type Payment = Schemas['Payment'];
 
@@ -11,7 +11,7 @@ export interface PaymentReference {
   caller: Caller;
 }
 
-export interface PaymentGateway {
+interface PaymentGateway {
   /** Safe to repeat: an attempt makes one payment, however often it is sent. */
   submit(payment: Attempt): Promise<Payment>;
   status(reference: PaymentReference): Promise<Payment>;
@@ -23,7 +23,7 @@ export interface PaymentGateway {
 
 async function receive(call: Parameters<typeof unwrap<Payment>>[0]): Promise<Payment> {
   const payment = await unwrap(call);
-  await rememberIfGuests(payment);
+  await keepGuestPayment(payment);
   return payment;
 }
 

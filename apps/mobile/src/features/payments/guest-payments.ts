@@ -12,7 +12,8 @@ export const guestPayments = storedFor<(Payment & { token: string })[]>(null, 'p
 const tokenOf = (paymentId: string) =>
   guestPayments.get().find(({ id }) => id === paymentId)?.token;
 
-export async function rememberIfGuests({ clientSecret, ...payment }: Payment): Promise<void> {
+/** Only the reply to paying carries the token. An account's payment has none, and is not kept. */
+export async function keepGuestPayment({ clientSecret, ...payment }: Payment): Promise<void> {
   const token = payment.token ?? tokenOf(payment.id);
   if (!token) return;
   const others = guestPayments.get().filter(({ id }) => id !== payment.id);

@@ -166,13 +166,13 @@ describe('one payment, and never two', () => {
   test("a key that was given up is not passed on to next month's payment", async () => {
     const attempts = attemptsOf(testAccount.id);
     const details = { order: {}, caller: { accountId: testAccount.id }, policyNumber: 'PA-100' };
-    const givenUp = attempts.draft(details);
+    const givenUp = attempts.begin(details);
     await attempts.current.set(givenUp);
     await attempts.abandon(givenUp);
-    expect(attempts.draft(details).key).toBe(givenUp.key);
+    expect(attempts.begin(details).key).toBe(givenUp.key);
 
     jest.useFakeTimers({ now: Date.now() + 30 * 86_400_000 });
-    expect(attempts.draft(details).key).not.toBe(givenUp.key);
+    expect(attempts.begin(details).key).not.toBe(givenUp.key);
   });
 
   test('nothing is sent that could not be written down first', async () => {

@@ -28,6 +28,7 @@ export function useFollowedPayment<Found extends Payment | null>(source: Source<
     return () => clearTimeout(timer);
   }, [isPolling]);
 
+  // As a cleanup, it runs when the payment stops being pending or the payer leaves it.
   const isPending = query.data?.status === 'pending';
   useEffect(() => (isPending ? refreshAfterPayment : undefined), [isPending]);
 

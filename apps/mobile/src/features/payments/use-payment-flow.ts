@@ -5,7 +5,7 @@ import { anonymous } from '../../services/api';
 import { problemCodeOf, WordedError } from '../../services/errors';
 import { isOnline } from '../../services/online';
 import { useStored } from '../../services/storage';
-import { attemptsOf, type Attempt } from './attempt';
+import { attemptsOf, type Attempt, type Intent } from './attempt';
 import { gateway } from './gateway';
 import { refreshAfterPayment } from './queries';
 import { translate } from './strings';
@@ -32,22 +32,28 @@ export function usePaymentFlow(accountId: string | null) {
   const saved = useStored(attempts.current);
 
   // Held here too, so that the result still shows when another tab has cleared the attempt.
-  const [attempt, follow] = useState(saved);
-  if (saved && saved !== attempt) follow(saved);
+  const [attempt, setAttempt] = useState(saved);
+  if (saved && saved !== attempt) setAttempt(saved);
 
-  async function close(ended: Attempt, how: 'finish' | 'abandon') {
-    await attempts[how](ended);
-    follow(null);
+  async function finish(made: Attempt) {
+    await attempts.finish(made);
+    setAttempt(null);
+  }
+
+  async function abandon(unmade: Attempt) {
+    await attempts.abandon(unmade);
+    setAttempt(null);
   }
 
   async function send(wanted: Attempt) {
     // Offline is only a hint. It is checked with a call that cannot leave a payment in doubt.
     if (!isOnline()) await unwrap(anonymous.GET('/health'));
+    // Another tab may have begun one meanwhile, which this screen then follows instead.
     const other = attempts.current.get();
     if (other && other.startedAt !== wanted.startedAt) return;
 
     await attempts.current.set(wanted).catch(() => {
-      follow(null);
+      setAttempt(null);
       throw new WordedError(translate('notStored'));
     });
     // What was known before this send, such as that it had not arrived, is no longer true.
@@ -56,11 +62,12 @@ export function usePaymentFlow(accountId: string | null) {
       client.setQueryData(attemptKey(wanted), await gateway.submit(wanted));
     } catch (error) {
       if (problemCodeOf(error) === 'idempotency_key_reused') {
-        await close(wanted, 'finish');
+        await finish(wanted);
         throw new WordedError(translate('arrivedLate'));
       }
+      // The attempt stays, and the screen asks what became of it.
       if (!isRefusal(error, wanted)) return;
-      await close(wanted, 'abandon');
+      await abandon(wanted);
       throw error;
     } finally {
       refreshAfterPayment();
@@ -85,9 +92,10 @@ export function usePaymentFlow(accountId: string | null) {
     sentAt: sending.submittedAt,
     /** Why the last payment was not made. */
     error: sending.error,
-    pay: (details: Parameters<typeof attempts.draft>[0]) => sendOnce(attempts.draft(details)),
+    pay: (intent: Intent) => sendOnce(attempts.begin(intent)),
     resend: sendOnce,
-    close,
+    finish,
+    abandon,
     clearError: sending.reset,
   };
 }

@@ -44,6 +44,8 @@ export const DUPLICATE_WINDOW_MS = 60_000;
 /** How long the app follows a pending payment. */
 export const POLLING_MS = 2 * 60_000;
 export const WAIT_FOR_PAYER_MS = 15 * 60_000;
+/** How long a guest can open a payment, which is longer than a bank has to return it. */
+export const GUEST_RECEIPT_MS = 90 * 86_400_000;
 
 /**
  * The stages that a payment passes through when the processor is found to be at `found`. News may

@@ -1,4 +1,4 @@
-import { wasAuthorised } from '@insurance/domain/payment';
+import { GUEST_RECEIPT_MS, wasAuthorised } from '@insurance/domain/payment';
 import { paymentRequest } from '@insurance/domain/payment-forms';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../../context';
@@ -14,9 +14,6 @@ import { renderReceipt } from './receipt-pdf';
 import { advanceIfDue, briefly, tryToAdvance } from './resolver';
 import { paymentSchema } from './schemas';
 import { submitPayment } from './submit';
-
-/** Longer than a bank has to return a payment. */
-const GUEST_TOKEN_MS = 90 * 86_400_000;
 
 const readerOf = (request: FastifyRequest) => ({
   language: languageOf(request),
@@ -56,7 +53,7 @@ export function paymentRoutes(api: Api, context: Context) {
       const token =
         request.caller.kind === 'customer'
           ? undefined
-          : await issueGuestToken(db, 'bills', [id], new Date(Date.now() + GUEST_TOKEN_MS));
+          : await issueGuestToken(db, 'bills', [id], new Date(Date.now() + GUEST_RECEIPT_MS));
       return reply.status(201).send({ ...(await describe(request, id, true)), token });
     },
   );

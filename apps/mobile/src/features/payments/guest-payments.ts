@@ -1,4 +1,5 @@
 import type { Schemas } from '@insurance/api-client';
+import { GUEST_RECEIPT_MS } from '@insurance/domain/payment';
 import type { Caller } from '../../services/api';
 import { storedFor } from '../../services/storage';
 
@@ -9,8 +10,12 @@ type Payment = Schemas['Payment'];
 /** The latest Express Pay payments of this device, each with the token that opens its receipt. */
 export const guestPayments = storedFor<(Payment & { token: string })[]>(null, 'payments', []);
 
-const tokenOf = (paymentId: string) =>
-  guestPayments.get().find(({ id }) => id === paymentId)?.token;
+/** None once it has expired, when only the policyholder's account can open the payment. */
+function tokenOf(paymentId: string): string | undefined {
+  const kept = guestPayments.get().find(({ id }) => id === paymentId);
+  const isAlive = kept && Date.now() - Date.parse(kept.createdAt) < GUEST_RECEIPT_MS;
+  return isAlive ? kept.token : undefined;
+}
 
 /** Only the reply to paying carries the token. An account's payment has none, and is not kept. */
 export async function keepGuestPayment({ clientSecret, ...payment }: Payment): Promise<void> {

@@ -1,28 +1,31 @@
 import { POLLING_MS } from '@insurance/domain/payment';
 import * as nativeStripe from '@stripe/stripe-react-native';
-import { act, cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { http, HttpResponse } from 'msw';
 import { Linking } from 'react-native';
 import { appScheme } from '../../platform/installation';
 import * as keyValues from '../../platform/key-values';
-import { dropQueryClient } from '../../services/cache/clients';
 import { linking } from '../../shell/linking';
 import { apiUrl, json, problem, renderScreen, server, testAccount } from '../../testing';
 import { PushKeeper } from '../notifications';
 import { ExpressPayScreen } from '.';
 import { attemptsOf } from './attempt';
-import { bill, deployAs, openPayBill, press, reviewAndPay, servePayments, type } from './testing';
+import { guestPayments, readerOf } from './guest-payments';
+import {
+  bill,
+  deployAs,
+  openPayBill,
+  pass,
+  press,
+  relaunch,
+  reviewAndPay,
+  sees,
+  servePayments,
+  type,
+} from './testing';
 
 const returnUrl = `${appScheme}://safepay`;
-const sees = (text: string | RegExp) => screen.findByText(text);
-const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
-
-async function relaunch() {
-  await cleanupAsync();
-  dropQueryClient(testAccount.id);
-  await openPayBill();
-}
 
 describe('the amount', () => {
   test('is read as it was meant, or refused, and never as another', async () => {
@@ -218,6 +221,17 @@ test('a guest whose lookup has expired is asked to find the bill again', async (
   await reviewAndPay();
   await sees('For your security, find the bill again.');
   expect(attemptsOf(null).current.get()).toBeNull();
+});
+
+test("a guest's receipt is read with its token, and by the account once that has expired", async () => {
+  const paidAgo = (id, days) => {
+    const createdAt = new Date(Date.now() - days * 86_400_000).toISOString();
+    return { id, token: `token-${id}`, createdAt };
+  };
+  await guestPayments.set([paidAgo('recent', 89), paidAgo('old', 91)]);
+  expect(readerOf('recent', testAccount.id)).toEqual({ token: 'token-recent' });
+  expect(readerOf('old', testAccount.id)).toEqual({ accountId: testAccount.id });
+  expect(readerOf('old', null)).toEqual({ token: null });
 });
 
 test('a tap on a billing notification opens the billing history', async () => {

@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, screen } from '@testing-library/react-native';
 import { http, HttpResponse } from 'msw';
+import { dropQueryClient } from '../../../services/cache/clients';
 import { currentDeployment } from '../../../services/deployment';
 import { stored } from '../../../services/storage';
-import { apiUrl, json, problem, renderScreen, server } from '../../../testing';
+import { apiUrl, json, problem, renderScreen, server, testAccount } from '../../../testing';
 import { PayBillScreen, ReceiptScreen } from '..';
 
 export const bill = {
@@ -97,4 +98,13 @@ export const type = async (label: string, text: string) =>
 export async function reviewAndPay() {
   await press('Review payment');
   await press(/pay \$/i);
+}
+
+export const sees = (text: string | RegExp) => screen.findByText(text);
+export const pass = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export async function relaunch() {
+  await cleanupAsync();
+  dropQueryClient(testAccount.id);
+  await openPayBill();
 }

@@ -1,7 +1,8 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Notifications from 'expo-notifications';
 import { Text } from 'react-native';
 import { openCamera, openPicker } from 'react-native-image-crop-picker';
+import * as keyValues from '../../platform/key-values';
 import { forgetQueries } from '../../services/cache/persistence';
 import { reportOnline } from '../../services/online';
 import { keepSending, outbox } from '../../services/outbox';
@@ -10,13 +11,13 @@ import { query } from '../../services/storage';
 import { problem, renderScreen, signInAs, testAccount } from '../../testing';
 import { PushKeeper } from '../notifications';
 import { ReportClaimScreen } from '../report-claim';
-import { firstDraft, savedDraft } from '../report-claim/draft';
+import { savedDraft } from '../report-claim/draft';
 import { SignInScreen } from '../sign-in';
 import { ClaimScreen } from '.';
 import { files, Paths } from './testing/file-system';
 import { createInsurer } from './testing/insurer';
 import { installPhoneFetch } from './testing/phone-fetch';
-import { message, photos, pickerGives, report } from './testing/queueing';
+import { draftInReview, message, photos, pickerGives, report } from './testing/queueing';
 
 jest.mock('expo-file-system', () => jest.requireActual('./testing/file-system'));
 jest.mock('expo-location', () => ({}));
@@ -81,13 +82,7 @@ describe('photos', () => {
   });
 
   test('canceling the picker says nothing, and a refusal offers to skip', async () => {
-    const draft = {
-      ...firstDraft(null),
-      step: 'review',
-      lossAt: new Date().toISOString(),
-      description: 'Hail on the hood',
-    };
-    await savedDraft(null).set(draft);
+    const draft = await draftInReview();
     await renderScreen('ReportClaim', ReportClaimScreen);
 
     openPicker.mockRejectedValueOnce({ code: 'E_PICKER_CANCELLED' });
@@ -168,6 +163,25 @@ describe('the outbox', () => {
     await screen.findByText('CL-1');
     expect(insurer.posted('/claims')).toHaveLength(2);
     expect(insurer.claims).toHaveLength(1);
+  });
+
+  test('a draft that outlives its report is neither queued again nor resumed', async () => {
+    const draft = await draftInReview();
+    await renderScreen('ReportClaim', ReportClaimScreen);
+    jest.spyOn(keyValues, 'writeValue').mockRejectedValueOnce(new Error('Disk full'));
+    press('Submit report');
+    await screen.findByText(/went wrong/);
+    await flush();
+    press('Submit report');
+    await screen.findByText('Screen: Claim');
+    expect(queued()).toEqual([]);
+
+    // As after a launch at the wizard's own address, before the outbox has been read.
+    await cleanupAsync();
+    await savedDraft(null).set(draft);
+    outbox.contents.setState(null, true);
+    await renderScreen('ReportClaim', ReportClaimScreen);
+    await screen.findByLabelText('Policy number');
   });
 
   test('a refused report holds up no other claim, and is corrected in place', async () => {

@@ -3,6 +3,7 @@ import type { ScreenProps } from '../../services/navigation';
 import { useOutbox } from '../../services/outbox';
 import { useAccountId } from '../../services/session';
 import { QueryView, Screen } from '../../ui';
+import { savedDraft } from './draft';
 import { Wizard } from './Wizard';
 
 export function ReportClaimScreen({ route }: ScreenProps<'ReportClaim'>) {
@@ -15,7 +16,9 @@ export function ReportClaimScreen({ route }: ScreenProps<'ReportClaim'>) {
     .filter((item) => item.kind === 'report')
     .find(({ id, parked }) => id === reportId && parked);
 
-  if (reportId && !own.reading.data) {
+  // Only the outbox knows whether a saved draft has been sent already. A second tab cannot ask it.
+  const resumesDraft = savedDraft(accountId).get() !== null && !own.reading.hasFailed;
+  if ((reportId || resumesDraft) && !own.reading.data) {
     return (
       <Screen>
         <QueryView query={own.reading} />

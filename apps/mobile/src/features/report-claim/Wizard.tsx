@@ -4,7 +4,7 @@ import type { ScrollView } from 'react-native';
 import { focusScreenTitle } from '../../platform/screen-focus';
 import { useDraft, useSubmit } from '../../services/forms';
 import { useAppNavigation } from '../../services/navigation';
-import { outbox, type ItemOf, type ReportBody } from '../../services/outbox';
+import type { ItemOf } from '../../services/outbox';
 import {
   Button,
   ErrorNotice,
@@ -17,18 +17,10 @@ import {
   useConfirm,
   useCramped,
 } from '../../ui';
-import { clearScene } from '../accident-help';
 import { useLocalityNear } from '../location';
-import {
-  firstDraft,
-  removePhotosOf,
-  reportOf,
-  savedDraft,
-  steps,
-  usesSceneNotes,
-  type Draft,
-} from './draft';
+import { firstDraft, removePhotosOf, reportOf, savedDraft, steps, type Draft } from './draft';
 import { PolicyStep } from './PolicyStep';
+import { correctReport, queueReport } from './queue-report';
 import { ReviewStep } from './ReviewStep';
 import { checkStep } from './step-rules';
 import { useT } from './strings';
@@ -40,23 +32,6 @@ interface Props {
   /** A report to correct, in place of a new one. */
   refused?: ItemOf<'report'>;
   onStartOver: () => void;
-}
-
-async function queue(
-  draft: Draft,
-  report: ReportBody,
-  { accountId, refused }: Omit<Props, 'onStartOver'>,
-) {
-  const { id, photoIds } = draft;
-  const body = { ...report, writtenAt: new Date().toISOString() };
-  if (refused) return outbox.revise(id, body);
-
-  const place = { accountId, lane: id };
-  await outbox.add(
-    { kind: 'report', id, body, ...place },
-    ...photoIds.map((photoId) => ({ kind: 'photo', id: photoId, body: null, ...place }) as const),
-  );
-  if (usesSceneNotes(draft)) await clearScene();
 }
 
 export function Wizard({ accountId, refused, onStartOver }: Props) {
@@ -88,7 +63,8 @@ export function Wizard({ accountId, refused, onStartOver }: Props) {
   }
 
   const { submit, busy, error } = useSubmit(form, async (draft) => {
-    await queue(draft, report(draft), { accountId, refused });
+    if (refused) await correctReport(draft, report(draft));
+    else await queueReport(draft, report(draft), accountId);
     await saved.clear();
     navigation.replace('Claim', { claimId: draft.id });
   });

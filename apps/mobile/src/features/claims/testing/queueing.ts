@@ -3,6 +3,7 @@ import { openPicker } from 'react-native-image-crop-picker';
 import { pickPhotos } from '../../../platform/photo-picker';
 import { randomId } from '../../../platform/random';
 import { outbox } from '../../../services/outbox';
+import { firstDraft, savedDraft } from '../../report-claim/draft';
 import { files } from './file-system';
 
 export async function report(accountId: string | null = null, description = 'Rear-ended') {
@@ -36,4 +37,12 @@ export async function photos(lane: string, count: number) {
   pickerGives(count);
   const { ids } = await pickPhotos('library', count);
   await outbox.add(...ids.map((id) => ({ kind: 'photo', id, lane, accountId: null, body: null })));
+}
+
+/** A guest's draft, saved at the wizard's last step. */
+export async function draftInReview() {
+  const answers = { lossAt: new Date().toISOString(), description: 'Hail on the hood' };
+  const draft = { ...firstDraft(null), ...answers, step: 'review' };
+  await savedDraft(null).set(draft);
+  return draft;
 }

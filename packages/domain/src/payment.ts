@@ -35,9 +35,12 @@ export function stageOf(payment: { status: PaymentStatus; outcome: PaymentOutcom
   return outcome ?? (status === 'failed' ? 'cancelled' : status);
 }
 
+/** Whether money that was taken has gone back. */
+export const isReversal = (stage: PaymentStage) => stage === 'returned' || stage === 'refunded';
+
 /** Whether money was taken at some time, so that there is a receipt. */
 export function wasAuthorised(stage: PaymentStage): boolean {
-  return stage === 'authorised' || stage === 'returned' || stage === 'refunded';
+  return stage === 'authorised' || isReversal(stage);
 }
 
 export const DUPLICATE_WINDOW_MS = 60_000;
@@ -54,7 +57,7 @@ export const GUEST_RECEIPT_MS = 90 * 86_400_000;
 export function stepsTo(current: PaymentStage, found: PaymentStage): PaymentStage[] {
   if (found === current || found === 'pending') return [];
   if (current === 'pending') {
-    return found === 'returned' || found === 'refunded' ? ['authorised', found] : [found];
+    return isReversal(found) ? ['authorised', found] : [found];
   }
   if (current !== 'authorised') return [];
   return [found === 'refunded' ? 'refunded' : 'returned'];

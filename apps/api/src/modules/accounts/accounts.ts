@@ -12,7 +12,7 @@ import { letters } from './letters';
 
 type User = typeof users.$inferSelect;
 
-export interface Holder {
+interface Holder {
   customerId: string;
   name: string;
   email: string;

@@ -3,7 +3,8 @@ import type { Context } from '../../context';
 import type { Transaction } from '../../db/engine';
 import { publish } from '../feed';
 import { pushToReporter } from '../notices';
-import { describeClaim, matchedPolicy, type ClaimRow } from './claims';
+import { matchedPolicy, type ClaimRow } from './claims';
+import { describeClaim } from './describe';
 import { claimSchema } from './schemas';
 
 type Happening = 'reported' | 'updated' | 'linked' | 'joined' | 'message_added' | 'photo_added';

@@ -1,17 +1,14 @@
-import { toDecimal } from '@insurance/domain/money';
 import { and, eq, sql } from 'drizzle-orm';
 import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
 import { only, type Database, type Transaction } from '../../db/engine';
 import { isGiven, prepared } from '../../db/prepared';
-import { claimEvents, claimMessages, claimPhotos, claims } from '../../db/schema/claims';
+import { claims } from '../../db/schema/claims';
 import { policies } from '../../db/schema/policies';
-import { API_PREFIX } from '../../http/api';
 import { guestHolds, type Caller } from '../../http/caller';
 import { newestFirstGiven, preparedPages } from '../../http/paging';
 import { found } from '../../http/problem';
 
 export type ClaimRow = typeof claims.$inferSelect;
-type PhotoRow = typeof claimPhotos.$inferSelect;
 
 function maySee(caller: Caller, claim: ClaimRow): boolean {
   switch (caller.kind) {
@@ -77,60 +74,4 @@ export async function reviseClaim(
 export async function matchedPolicy(db: Database, { policyId }: ClaimRow) {
   if (!policyId) return;
   return only(await db.select().from(policies).where(eq(policies.id, policyId)));
-}
-
-export function describeClaim(claim: ClaimRow) {
-  return { ...claim, amountPaid: claim.amountPaid === null ? null : toDecimal(claim.amountPaid) };
-}
-
-export function describeMessage(message: typeof claimMessages.$inferSelect) {
-  return { ...message, pending: false };
-}
-
-export function photoKeys(claimId: string, photoId: string) {
-  const stem = `claims/${claimId}/${photoId}`;
-  return { full: `${stem}.jpg`, thumbnail: `${stem}.thumbnail.jpg` };
-}
-
-export function describePhoto(photo: PhotoRow) {
-  const url = `${API_PREFIX}/claims/${photo.claimId}/photos/${photo.id}`;
-  const storageKey = photoKeys(photo.claimId, photo.id).full;
-  return { ...photo, storageKey, uploaded: true, url, thumbnailUrl: `${url}?size=thumbnail` };
-}
-
-const eventsOf = prepared('events_of_claim', (db) =>
-  db
-    .select()
-    .from(claimEvents)
-    .where(isGiven(claimEvents.claimId, 'claimId'))
-    .orderBy(claimEvents.position),
-);
-const messagesOf = prepared('messages_of_claim', (db) =>
-  db
-    .select()
-    .from(claimMessages)
-    .where(isGiven(claimMessages.claimId, 'claimId'))
-    .orderBy(claimMessages.position),
-);
-const photosOf = prepared('photos_of_claim', (db) =>
-  db
-    .select()
-    .from(claimPhotos)
-    .where(isGiven(claimPhotos.claimId, 'claimId'))
-    .orderBy(claimPhotos.position),
-);
-
-export async function describeClaimInFull(db: Database, claim: ClaimRow) {
-  const given = { claimId: claim.id };
-  const [events, messages, photos] = await Promise.all([
-    eventsOf(db, given),
-    messagesOf(db, given),
-    photosOf(db, given),
-  ]);
-  return {
-    ...describeClaim(claim),
-    events,
-    messages: messages.map(describeMessage),
-    photos: photos.map(describePhoto),
-  };
 }

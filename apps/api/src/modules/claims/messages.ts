@@ -5,7 +5,8 @@ import { only, type Database, type Transaction } from '../../db/engine';
 import { claimMessages, claims } from '../../db/schema/claims';
 import { found, Problem } from '../../http/problem';
 import { notifyReporter, publishClaim } from './announce';
-import { describeMessage, lockClaim, reviseClaim } from './claims';
+import { lockClaim, reviseClaim } from './claims';
+import { describeMessage } from './describe';
 import { claimMessageSchema } from './schemas';
 
 /** From each side. A claim comes with all of its messages, so they need a bound. */

@@ -7,7 +7,8 @@ import { claimPhotos } from '../../db/schema/claims';
 import { createOnce, type Attempt } from '../../http/idempotency';
 import { found, Problem } from '../../http/problem';
 import { publishClaim } from './announce';
-import { describePhoto, lockClaim, photoKeys, reviseClaim } from './claims';
+import { lockClaim, reviseClaim } from './claims';
+import { describePhoto, photoKeys } from './describe';
 import { claimPhotoSchema } from './schemas';
 
 export async function getPhoto(db: Database, claimId: string, id: string) {

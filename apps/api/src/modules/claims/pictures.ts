@@ -61,6 +61,7 @@ function refuseUnreadable(): never {
   throw new Problem('photo_unreadable');
 }
 
+/** Async, since sharp throws at once on an empty file. The pixel limit has a refusal of its own. */
 async function readHeader(bytes: Uint8Array) {
   return sharp(bytes, { limitInputPixels: false }).metadata();
 }

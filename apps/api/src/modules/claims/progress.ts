@@ -65,24 +65,27 @@ function outcomeOf({ outcome, amountPaid }: ClaimUpdate): ClaimOutcome | undefin
   return amountPaid > 0 ? 'paid' : 'no_payment';
 }
 
+/** What the reporter is told to expect. Nothing lies ahead of a closed claim. */
+function outlookOf({ status, nextStep, expectedOn }: ClaimUpdate) {
+  return status === 'closed' ? {} : { nextStep: nextStep || undefined, expectedOn };
+}
+
 export async function addEvent(context: Context, transaction: Transaction, step: Step) {
   const { id, claimId, update, at } = step;
   const before = await lockClaim(transaction, claimId);
   checkUpdate(context, before, update);
 
   const { status, note, amountPaid } = update;
-  const ahead =
-    status === 'closed'
-      ? {}
-      : { nextStep: update.nextStep || undefined, expectedOn: update.expectedOn };
+  const outlook = outlookOf(update);
+  await transaction.insert(claimEvents).values({ id, claimId, status, note, at, ...outlook });
+
   // What was expected of the last step says nothing about a new one.
-  const forgotten = status === before.status ? {} : { nextStep: null, expectedOn: null };
-  await transaction.insert(claimEvents).values({ id, claimId, status, note, at, ...ahead });
+  const earlier = status === before.status ? before : { nextStep: null, expectedOn: null };
   const claim = await reviseClaim(transaction, claimId, {
     ...(await newHandler(context, transaction, before, step)),
     status,
-    nextStep: ahead.nextStep ?? forgotten.nextStep,
-    expectedOn: ahead.expectedOn ?? forgotten.expectedOn,
+    nextStep: outlook.nextStep ?? earlier.nextStep,
+    expectedOn: outlook.expectedOn ?? earlier.expectedOn,
     outcome: outcomeOf(update),
     amountPaid,
   });

@@ -10,13 +10,8 @@ import { newestFirst, pageQuery, readCursor, toPage } from '../../http/paging';
 import { languageOut } from '../../http/wire';
 import { languageOfCustomer } from '../notices';
 import { describePolicyInFull, policyDetailSchema } from '../policies';
-import {
-  describeClaim,
-  describeClaimInFull,
-  getClaim,
-  matchedPolicy,
-  type ClaimRow,
-} from './claims';
+import { getClaim, matchedPolicy, type ClaimRow } from './claims';
+import { describeClaim, describeClaimInFull } from './describe';
 import { claimDetailSchema, claimSchema } from './schemas';
 import { searchFor } from './search';
 

@@ -8,14 +8,8 @@ import { pageOf, pageQuery } from '../../http/paging';
 import { found } from '../../http/problem';
 import { idParams } from '../../http/wire';
 import { issueGuestToken } from '../sessions';
-import {
-  claimFor,
-  claimsOf,
-  describeClaim,
-  describeClaimInFull,
-  getClaim,
-  lockClaim,
-} from './claims';
+import { claimFor, claimsOf, getClaim, lockClaim } from './claims';
+import { describeClaim, describeClaimInFull } from './describe';
 import { joinableClaims, joinAccount } from './joining';
 import { spendTry } from './limits';
 import { fileReport } from './report';
@@ -53,8 +47,9 @@ export function claimRoutes(api: Api, { db, insurer }: Context) {
       reply.status(201);
       if (caller.kind === 'customer') return describeClaimInFull(db, claim);
       // It has joined an account since: the device learns that it arrived, and reads no further.
-      if (claim.customerId)
+      if (claim.customerId) {
         return { ...describeClaim(claim), events: [], messages: [], photos: [] };
+      }
 
       const token = await issueGuestToken(db, 'claim', [claim.id]);
       return { ...(await describeClaimInFull(db, claim)), token };

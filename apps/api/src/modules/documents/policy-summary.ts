@@ -6,7 +6,7 @@ import { formatMoney, fromDecimal } from '@insurance/domain/money';
 import type { Labelled, PdfBlock } from '../../adapters/pdf';
 import type { describePolicyInFull } from '../policies';
 
-export type PolicyInFull = Awaited<ReturnType<typeof describePolicyInFull>>;
+type PolicyInFull = Awaited<ReturnType<typeof describePolicyInFull>>;
 type Term = PolicyInFull['terms'][number];
 
 const wording = {

@@ -5,7 +5,7 @@ import { townKey, wordsOf } from './spelling';
 import { townTable, type Town, type TownTable } from './towns';
 
 /** The middle of a ZIP code or a town, and never a street address. */
-export interface Locality extends Position {
+interface Locality extends Position {
   label: string;
   city: string;
   state: StateCode;

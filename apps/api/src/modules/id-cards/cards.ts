@@ -16,7 +16,7 @@ import { termsOf, type PolicyRow } from '../policies';
 import type { IdCard } from './schemas';
 
 /** With where the state's own form is stored, if the insurer supplied one. */
-export type IssuedCard = IdCard & { storageKey: string | undefined };
+type IssuedCard = IdCard & { storageKey: string | undefined };
 
 const vehiclesOf = prepared('vehicles_of_policy', (db) =>
   db

@@ -85,15 +85,18 @@ export async function advancePayment(context: Context, id: string): Promise<void
 
   if (stage === 'pending' && hasExpired(payment)) return cancel(context, payment, 'expired');
   if (!chargeId) return stage === 'pending' ? start(context, payment) : undefined;
-  if (payment.refundRequestedAt)
+  if (payment.refundRequestedAt) {
     return settle(context, payment, await processor.refundCharge(chargeId));
+  }
 
   const charge = await processor.readCharge(chargeId);
-  if (stage === 'pending' && charge.state === 'unconfirmed')
+  if (stage === 'pending' && charge.state === 'unconfirmed') {
     return confirm(context, payment, chargeId);
+  }
   // The payer could answer for some minutes yet, and by then would pay what is no longer due.
-  if (charge.state === 'challenge' && !(await isStillWanted(context, payment)))
+  if (charge.state === 'challenge' && !(await isStillWanted(context, payment))) {
     return cancel(context, payment, 'cancelled');
+  }
   await settle(context, payment, charge);
 }
 

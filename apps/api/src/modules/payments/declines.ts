@@ -3,18 +3,18 @@ import type { Transaction } from '../../db/engine';
 import { giveBack, spend, type Limit } from '../../http/limits';
 import type { PaymentRow } from './payments';
 
-const limit = (name: string, tries: number): Limit => ({
+const declines = (name: string, tries: number): Limit => ({
   name: `declines-${name}`,
   tries,
   minutes: 60,
   problem: 'too_many_declines',
 });
 
-const byDevice = limit('device', 5);
+const byDevice = declines('device', 5);
 /** Guests only, so that a stranger cannot keep the holder from paying. */
-const byBill = limit('bill', 10);
-const byAddress = limit('address', 30);
-const byAccount = limit('account', 10);
+const byBill = declines('bill', 10);
+const byAddress = declines('address', 30);
+const byAccount = declines('account', 10);
 
 function limitsOn({ source, customerId, device, policyId, address }: PaymentRow) {
   if (source === 'autopay') return [];
@@ -28,9 +28,9 @@ function limitsOn({ source, customerId, device, policyId, address }: PaymentRow)
 
 /** In the payment's transaction, so that a repeat or a broken rule costs no try. */
 export async function countTry(transaction: Transaction, payment: PaymentRow) {
-  for (const [rule, subject] of limitsOn(payment)) await spend(transaction, rule, subject);
+  for (const [limit, subject] of limitsOn(payment)) await spend(transaction, limit, subject);
 }
 
 export async function forgiveTry(transaction: Transaction, payment: PaymentRow) {
-  for (const [rule, subject] of limitsOn(payment)) await giveBack(transaction, rule, subject);
+  for (const [limit, subject] of limitsOn(payment)) await giveBack(transaction, limit, subject);
 }

@@ -41,6 +41,7 @@ function entriesOf(db: Database) {
       .where(isGiven(payments.policyId, 'policyId')),
     db
       .select({
+        // A term has no id, which paging needs, so its date is written over the start of its policy's.
         id: sql<string>`overlay(${terms.policyId}::text placing to_char(${terms.effective}, 'YYYYMMDD') from 1)::uuid`,
         createdAt: sql<Date>`${terms.effective}::timestamp at time zone ${sql.placeholder('timeZone')}`,
         kind: sql<Kind>`'premium'`.as('entry_kind'),

@@ -6,7 +6,7 @@ import { refusals } from '@insurance/domain/refusals';
 import type { Letter } from '../notices';
 import type { PaymentOnPolicy } from './payments';
 
-export interface Reader {
+interface Reader {
   /** A guest is told no more than Express Pay showed them. */
   isMasked: boolean;
   publicUrl: string;

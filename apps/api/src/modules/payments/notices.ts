@@ -1,5 +1,5 @@
 import type { Translated } from '@insurance/domain/language';
-import { POLLING_MS } from '@insurance/domain/payment';
+import { isReversal, POLLING_MS } from '@insurance/domain/payment';
 import type { Context } from '../../context';
 import type { Transaction } from '../../db/engine';
 import { languageOfCustomer, sendMail, sendPush, type Letter } from '../notices';
@@ -43,16 +43,16 @@ export async function tellOfEnding(
 ) {
   const { payment, policy } = row;
   const { stage, source, receiptEmail, language } = payment;
-  const isReversal = stage === 'returned' || stage === 'refunded';
+  const wentBack = isReversal(stage);
   const isWatched = source !== 'autopay' && Date.now() - payment.createdAt.getTime() < POLLING_MS;
-  if (!isReversal && (isWatched || stage === 'cancelled')) return;
+  if (!wentBack && (isWatched || stage === 'cancelled')) return;
 
   const reversalLetter = stage === 'refunded' ? refundLetter : returnLetter;
   const write = (isMasked: boolean) =>
-    (isReversal ? reversalLetter : failureLetter)(row, { isMasked, publicUrl: context.publicUrl });
+    (wentBack ? reversalLetter : failureLetter)(row, { isMasked, publicUrl: context.publicUrl });
 
   // A stranger's failed try is no news to the holder.
-  const isForHolder = isReversal || source !== 'express';
+  const isForHolder = wentBack || source !== 'express';
   if (isForHolder) await tellHolder(context, transaction, policy, write(false));
   if (receiptEmail && !(isForHolder && receiptEmail === policy.holderEmail)) {
     await sendMail(context, transaction, { to: receiptEmail, language, letter: write(true) });

@@ -5,8 +5,8 @@ import type { Context } from '../../context';
 import { payments } from '../../db/schema/payments';
 import type { Job } from '../../module';
 import { advancePayment } from './advance';
+import { nextCheck } from './follow-up';
 import type { PaymentRow } from './payments';
-import { nextCheck } from './settle';
 
 /** Well within the 15 s for which the app waits. */
 const LONGEST_HOLD_MS = 8000;
@@ -65,7 +65,7 @@ export const chargeNewsJob: Job<{ chargeId: string }> = {
   timeLimitSeconds: 120,
   async run(context, { chargeId }) {
     const [payment] = await context.db
-      .select()
+      .select({ id: payments.id })
       .from(payments)
       .where(eq(payments.chargeId, chargeId));
     if (payment) await advancePayment(context, payment.id);

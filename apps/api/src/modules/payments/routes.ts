@@ -45,11 +45,13 @@ export function paymentRoutes(api: Api, context: Context) {
     },
     async (request, reply) => {
       const { id, isRepeat } = await submitPayment(context, request);
-      await briefly(
-        isRepeat
-          ? advanceIfDue(context, (await loadPayment(db, id)).payment)
-          : tryToAdvance(context, id),
-      );
+      if (isRepeat) {
+        // A repeat counts as a poll, so that no amount of them floods the processor.
+        const { payment } = await loadPayment(db, id);
+        await briefly(advanceIfDue(context, payment));
+      } else {
+        await briefly(tryToAdvance(context, id));
+      }
       const token =
         request.caller.kind === 'customer'
           ? undefined
@@ -88,9 +90,10 @@ export function paymentRoutes(api: Api, context: Context) {
     },
     async (request) => {
       const { payment } = await visiblePayment(db, request, request.params.id);
-      // The holder may also clear the way of a payment that a guest left waiting.
-      if (payment.source !== 'autopay')
+      // The holder may cancel what a guest left waiting. Autopay is stopped by turning it off.
+      if (payment.source !== 'autopay') {
         await orUnavailable(context, cancelPayment(context, payment));
+      }
       return describe(request, payment.id, false);
     },
   );

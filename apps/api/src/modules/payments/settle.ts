@@ -1,7 +1,7 @@
 /** A payment's last step: writing down what the processor said, once. */
 import { isDeepStrictEqual } from 'node:util';
 import { cents } from '@insurance/domain/money';
-import { ledgerEffectOf, stepsTo, type PaymentStage } from '@insurance/domain/payment';
+import { isReversal, ledgerEffectOf, stepsTo, type PaymentStage } from '@insurance/domain/payment';
 import { endsMethod } from '@insurance/domain/refusals';
 import { eq } from 'drizzle-orm';
 import type { Charge } from '../../adapters/payments';
@@ -13,18 +13,10 @@ import { appendEntry } from '../ledger';
 import { lockPolicy } from '../policies';
 import { keepMethod, retireMethod } from '../saved-methods';
 import { forgiveTry } from './declines';
+import { followUp } from './follow-up';
 import { tellOfEnding } from './notices';
 import { describePayment, type PaymentOnPolicy, type PaymentRow } from './payments';
 import { receiptJob } from './receipt';
-
-const SHORTEST_WAIT_MS = 1000;
-const LONGEST_WAIT_MS = 5 * 60_000;
-
-/** Soon while the payer is watching, then less and less often. */
-export function nextCheck({ createdAt }: Pick<PaymentRow, 'createdAt'>): Date {
-  const wait = (Date.now() - createdAt.getTime()) / 20;
-  return new Date(Date.now() + Math.min(Math.max(wait, SHORTEST_WAIT_MS), LONGEST_WAIT_MS));
-}
 
 const stageFor: Record<Charge['state'], PaymentStage> = {
   unconfirmed: 'pending',
@@ -63,38 +55,13 @@ async function enterStage(context: Context, transaction: Transaction, row: Payme
   await publish(transaction, `payment.${stage}`, describePayment(row));
 }
 
-/** When the processor has to be asked again, if ever. */
-function checkAfter(payment: PaymentRow, charge: Charge): Date | null {
-  if (payment.stage === 'pending' || payment.refundRequestedAt) return nextCheck(payment);
-  if (payment.stage !== 'authorised') return null;
-  // Anything else here is an old answer that was overtaken on its way.
-  return charge.state === 'accepted' ? (charge.recheckAt ?? null) : nextCheck(payment);
-}
-
-/** What is left to do about a payment. `seen` is how it stood before the processor was asked. */
-function followUp({ cipher }: Context, payment: PaymentRow, seen: PaymentRow, charge: Charge) {
-  // A refund that was asked for before this call has now been tried, and is over either way.
-  const isRefundOwed = payment.stage === 'authorised' && !seen.refundRequestedAt;
-  const refundRequestedAt = isRefundOwed ? payment.refundRequestedAt : null;
-  const hasEnded = seen.stage !== 'pending' && seen.stage !== 'authorised';
-  const shouldHoldNothing = hasEnded || seen.refundRequestedAt !== null;
-  const differs = charge.needsReview === true || (shouldHoldNothing && charge.state === 'accepted');
-  const isChallenged = payment.stage === 'pending' && charge.state === 'challenge';
-
-  return {
-    challenge: isChallenged ? cipher.seal(charge.clientSecret) : null,
-    checkAt: checkAfter({ ...payment, refundRequestedAt }, charge),
-    refundRequestedAt,
-    needsReview: payment.needsReview || differs,
-  };
-}
-
 /** Most webhooks tell what is already known, and need no lock to be dismissed. */
 function isOldNews(context: Context, seen: PaymentRow, charge: Charge, found: PaymentStage) {
   const after = { ...seen, ...followUp(context, seen, seen, charge) };
   return stepsTo(seen.stage, found).length === 0 && isDeepStrictEqual(after, seen);
 }
 
+/** `seen` is how the payment stood when the processor was asked, which may be out of date by now. */
 export async function settle(
   context: Context,
   seen: PaymentRow,
@@ -103,13 +70,15 @@ export async function settle(
 ): Promise<void> {
   const found = charge.state === 'cancelled' ? cancelledAs : stageFor[charge.state];
   const refusal = 'refusal' in charge ? charge.refusal : null;
-  const isIt = eq(payments.id, seen.id);
+  const isThisOne = eq(payments.id, seen.id);
 
   if (isOldNews(context, seen, charge, found)) return;
 
   await context.db.transaction(async (transaction) => {
     const policy = await lockPolicy(transaction, seen.policyId);
-    let payment = only(await transaction.select().from(payments).where(isIt).for('no key update'));
+    let payment = only(
+      await transaction.select().from(payments).where(isThisOne).for('no key update'),
+    );
     // Another process has opened a charge meanwhile, and that one decides.
     if (payment.chargeId !== seen.chargeId) return;
 
@@ -118,7 +87,7 @@ export async function settle(
       await retireMethod(transaction, payment.savedMethodId, refusal);
     }
     for (const stage of steps) {
-      const reversedAt = ledgerEffectOf(stage)?.sign === 1 ? new Date() : null;
+      const reversedAt = isReversal(stage) ? new Date() : null;
       payment = { ...payment, stage, reversedAt, refusal: stage === 'authorised' ? null : refusal };
       await enterStage(context, transaction, { payment, policy });
     }
@@ -131,6 +100,6 @@ export async function settle(
         refusal: payment.refusal,
         ...followUp(context, payment, seen, charge),
       })
-      .where(isIt);
+      .where(isThisOne);
   });
 }

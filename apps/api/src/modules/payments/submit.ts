@@ -52,6 +52,7 @@ export function submitPayment({ db, insurer }: Context, request: Request) {
 
     const { policy, payer } = await payerOf(transaction, request);
     const amount = fromDecimal(request.body.amount);
+    // The rules of the bill come later, and query by amount, so it must fit its column first.
     if (amount > MAX_CENTS) throw new Problem('amount_over_due', { field: 'amount' });
     if (amount < 0) throw new Problem('amount_too_small', { field: 'amount' });
 

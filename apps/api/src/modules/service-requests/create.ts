@@ -8,8 +8,7 @@ import { geocode, localityNear } from '../geocoding';
 import { findPolicyByNumber } from '../policies';
 import { publishRequest } from './requests';
 
-export type Requester =
-  { customer: Customer } | { device: string | undefined; guestLanguage?: Language };
+type Requester = { customer: Customer } | { device: string | undefined; guestLanguage?: Language };
 
 /** An address that cannot be placed is no reason to refuse help: a dispatcher reads it anyway. */
 export async function areaOf({ lat, lng, locationText }: NewServiceRequest) {

@@ -195,3 +195,10 @@ test("the demo's book is as its screens describe it", async () => {
     holderEmail: demoNewcomer.email,
   });
 });
+
+test("new policies' ids rise with the file's lines, so that indexes fill in order", async () => {
+  const rows = Array.from({ length: 20 }, () => policyRow());
+  await send('policies', rows);
+  const ids = await Promise.all(rows.map(async (row) => (await stored(row.policy_number)).id));
+  expect(ids).toEqual(ids.toSorted());
+});

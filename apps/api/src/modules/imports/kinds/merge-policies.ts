@@ -1,6 +1,7 @@
+import { randomInt } from 'node:crypto';
 import type { Transaction } from '../../../db/engine';
 import { asGiven, merge, type Merge } from '../sql/merge';
-import { materialise, run } from '../sql/statements';
+import { materialise, refreshStatistics, run } from '../sql/statements';
 import type { Has, Written } from './kind';
 
 const ADDRESS = ['street', 'city', 'state', 'zip'];
@@ -14,15 +15,25 @@ const fullerAccountNumber = `case
     and given.account_number !~ '^0' then stored.account_number
   else given.account_number end`;
 
+/**
+ * Random ids but for their first digits, which rise with the file's lines. Wholly random ones land
+ * all over each index that holds them, and that costs more for every row as the book grows.
+ */
+function risingId() {
+  const start = `lpad(to_hex(${randomInt(2 ** 30)} + given.line), 8, '0')`;
+  return `overlay(gen_random_uuid()::text placing ${start} from 1)::uuid`;
+}
+
 function policyPlan(has: Has): Merge {
   const hasAccount = has('account_number');
   return {
     table: 'policies',
     source: `(select staged.*, renewed.number_key is not null as has_new_term from staged
-      left join (select distinct number_key from new_terms) renewed using (number_key))`,
+      left join (select distinct number_key from new_terms where is_renewal) renewed
+        using (number_key))`,
     match: 'stored.number_key = given.number_key',
     identity: 'id',
-    fixed: asGiven('number_key'),
+    fixed: { id: risingId(), ...asGiven('number_key') },
     values: {
       number: 'given.policy_number',
       billed_due: 'given.amount_due',
@@ -49,13 +60,14 @@ export async function mergePolicies(
 ): Promise<Written> {
   const premium = has('premium') ? 'given.premium' : 'term.premium';
   const newTerms = `
-    select given.number_key, given.effective_date, given.expiry_date, ${premium}
+    select given.number_key, given.effective_date, given.expiry_date, ${premium},
+      policy.id is not null as is_renewal
     from staged given
     left join policies policy using (number_key)
     left join terms term on term.policy_id = policy.id and term.effective = given.effective_date
     where (policy.id is null or given.as_of >= policy.as_of)
       and (term.expires, term.premium) is distinct from (given.expiry_date, ${premium})`;
-  await materialise(transaction, 'new_terms', newTerms, 'number_key');
+  await materialise(transaction, 'new_terms', newTerms, 'number_key, is_renewal');
 
   await run(
     transaction,
@@ -76,5 +88,6 @@ export async function mergePolicies(
      on conflict (policy_id, effective)
        do update set expires = excluded.expires, premium = excluded.premium`,
   );
+  await refreshStatistics(transaction, 'terms', ['policy_id'], written.created);
   return written;
 }

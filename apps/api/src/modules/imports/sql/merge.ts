@@ -1,9 +1,6 @@
 import { only, type Transaction } from '../../../db/engine';
 import type { Written } from '../kinds/kind';
-import { listOf, run } from './statements';
-
-/** Past this many new rows, plans that were made for the table as it was are no longer safe. */
-const ROWS_WORTH_NEW_STATISTICS = 1000;
+import { listOf, refreshStatistics, run } from './statements';
 
 /** How a file's rows (`given`) go into a table's (`stored`). Every value is an SQL expression. */
 export interface Merge {
@@ -83,8 +80,6 @@ export async function merge(transaction: Transaction, plan: Merge, dryRun: boole
        where not exists (select from ${table} stored where ${match})`,
     );
   }
-  if (counts.created > ROWS_WORTH_NEW_STATISTICS) {
-    await run(transaction, `analyze ${table} (${listOf(Object.keys(plan.fixed))})`);
-  }
+  await refreshStatistics(transaction, table, Object.keys(plan.fixed), counts.created);
   return counts;
 }

@@ -2,6 +2,9 @@
 import { sql } from 'drizzle-orm';
 import type { Transaction } from '../../../db/engine';
 
+/** Past this many new rows, plans that were made for the table as it was are no longer safe. */
+const ROWS_WORTH_NEW_STATISTICS = 1000;
+
 export async function run<Row extends Record<string, unknown>>(
   transaction: Transaction,
   statement: string,
@@ -27,4 +30,14 @@ export async function materialise(
 ) {
   await run(transaction, `create temp table ${name} on commit drop as ${query}`);
   await run(transaction, `analyze ${name} (${joinedBy})`);
+}
+
+export async function refreshStatistics(
+  transaction: Transaction,
+  table: string,
+  columns: string[],
+  newRows: number,
+) {
+  if (newRows <= ROWS_WORTH_NEW_STATISTICS) return;
+  await run(transaction, `analyze ${table} (${listOf(columns)})`);
 }

@@ -12,8 +12,10 @@ export async function spawnServer(
 ) {
   const PORT = environment.PORT ?? String(await freePort());
   const env = { PATH: process.env.PATH, ...environment, PORT };
-  const child = spawn(program, args, { env, stdio: ['ignore', 'ignore', 'inherit'] });
-  const exited = once(child, 'exit');
+  const child = spawn(program, args, { env, stdio: ['ignore', 'ignore', 'pipe'] });
+  child.stderr.on('data', (chunk: Buffer) => process.stderr.write(chunk));
+  // A server that npm started outlives it by a moment, and keeps the pipe open until it has gone.
+  const exited = once(child, 'close');
   const url = `http://localhost:${PORT}`;
 
   const isReady = () =>

@@ -34,9 +34,7 @@ async function readPhoto(request: FastifyRequest): Promise<Buffer> {
     const part = await request.file();
     if (part?.fieldname === 'photo') bytes = await readInTurns(part);
   } catch (error) {
-    if (error instanceof Problem) throw error;
-    const isTooLarge = error instanceof request.server.multipartErrors.RequestFileTooLargeError;
-    throw new Problem(isTooLarge ? 'photo_too_large' : 'bad_request');
+    throw error instanceof Problem ? error : new Problem('bad_request');
   }
   if (!bytes) throw new Problem('required', { field: 'photo' });
   return bytes;

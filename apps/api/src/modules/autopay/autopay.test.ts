@@ -4,8 +4,10 @@ import { and, eq } from 'drizzle-orm';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { pushTokens } from '../../db/schema/notices';
 import { autopays, payments } from '../../db/schema/payments';
+import { policies } from '../../db/schema/policies';
 import { users } from '../../db/schema/users';
-import { startApi, travel } from '../../testing';
+import { isOnServer, startApi, travel } from '../../testing';
+import { lockImports } from '../imports/lock';
 import { resolverJob } from '../payments/resolver';
 import { failOnce, guestFor, importBills, pay, saveMethod } from '../payments/testing';
 import { reminderJob } from './reminders';
@@ -162,6 +164,40 @@ test('it waits for a pending payment, and starts afresh if the bill falls during
   await runAfter(0);
   expect(await taken(customer)).toEqual(['12000 cancelled', '7000 authorised']);
 });
+
+test('a minimum that was paid some other way during an outage is not taken again', async () => {
+  const customer = await enrolled({ plan: 'minimum' });
+  await runAfter(10);
+  failOnce(api.context.processor, 'confirmCharge', 'before');
+  await runAfter(10);
+  travel({ minutes: 1 });
+  const paid = { due: '80.00', minimum: '0.00', asOf: new Date() };
+  await importBills(api, [{ policy: customer.policy, ...paid }]);
+  await api.runPeriodic(resolverJob);
+  await runAfter(0);
+  expect(await taken(customer)).toEqual(['4000 cancelled']);
+});
+
+// The embedded database has one connection, so nothing there can overlap an import.
+if (isOnServer) {
+  test('it lets an import that is under way finish first', async () => {
+    const customer = await enrolled();
+    await runAfter(10);
+    const queries = vi.spyOn(db, 'execute');
+    const { running } = await db.transaction(async (importing) => {
+      await lockImports(importing);
+      const running = runAfter(10);
+      // Each of the three runs has asked, and one of them again.
+      await vi.waitUntil(() => queries.mock.calls.length > 3, { timeout: 30_000 });
+      const isIt = eq(policies.id, customer.policy.id);
+      await importing.update(policies).set({ billedDue: 0 }).where(isIt);
+      return { running };
+    });
+    await running;
+    queries.mockRestore();
+    expect(await taken(customer)).toEqual([]);
+  });
+}
 
 test('canceling during an outage stops a payment that has not been charged yet', async () => {
   const customer = await enrolled();

@@ -11,6 +11,7 @@ import type { Transaction } from '../../db/engine';
 import { autopayRuns, autopays, payments, savedMethods } from '../../db/schema/payments';
 import { policies } from '../../db/schema/policies';
 import type { Job } from '../../module';
+import { afterImports } from '../imports';
 import { balanceOf } from '../ledger';
 import {
   obstacleTo,
@@ -85,6 +86,8 @@ async function takeStep(
 }
 
 async function runAutopay(context: Context, policyId: string) {
+  // The file that is going in may say that this bill has been paid some other way.
+  await afterImports(context.db);
   const today = billingDay(context.insurer);
   const paymentId = await context.db.transaction((transaction) =>
     takeStep(context, transaction, policyId, today),

@@ -8,6 +8,7 @@ import type { Caller } from '../../http/caller';
 import { createOnce, madeEarlier, type Attempt } from '../../http/idempotency';
 import { Problem } from '../../http/problem';
 import { audit } from '../audit';
+import { challengesJob } from '../payments';
 import { openSpool, type Spool } from './file/spool';
 import type { KindName } from './kinds';
 import { MOST_BYTES, MOST_MEGABYTES } from './limits';
@@ -67,6 +68,8 @@ async function load(
     const prepared = await prepare(context, kind, file, rows);
     return createOnce(context.db, attempt, async (transaction, importId) => {
       const result = await write(transaction, prepared, options, isServer);
+      const billsMayHaveFallen = kind === 'policies' && !dryRun && result.updated > 0;
+      if (billsMayHaveFallen) await context.jobs.enqueue(transaction, challengesJob, {});
       const action = dryRun ? 'book.checked' : 'book.imported';
       await audit(transaction, caller, action, importId, { kind, ...result });
     });

@@ -1,5 +1,6 @@
 import type { Transaction } from '../../db/engine';
 import { refusal } from './faults';
+import { lockImports } from './lock';
 import type { Prepared } from './prepare';
 import { brokenReferences, settleRepeats } from './sql/checks';
 import { stage } from './sql/stage';
@@ -17,8 +18,7 @@ export async function write(
   { dryRun = false, skipReferences = false }: WriteOptions,
   isServer: boolean,
 ) {
-  // Two imports would lock the same policies in different orders.
-  await run(transaction, "select pg_advisory_xact_lock(hashtext('imports'))");
+  await lockImports(transaction);
   await run(transaction, "set local work_mem = '64MB'");
   await run(transaction, 'set local jit = off');
   await stage(transaction, kind, rows, isServer);

@@ -6,31 +6,15 @@ import { WAIT_FOR_PAYER_MS } from '@insurance/domain/payment';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Charge } from '../../adapters/payments';
 import type { Context } from '../../context';
-import { autopays, payments } from '../../db/schema/payments';
-import { policies } from '../../db/schema/policies';
-import { balanceOf } from '../ledger';
+import { payments } from '../../db/schema/payments';
 import { findAuthorisation, processorCustomer } from '../saved-methods';
 import { loadPayment, type PaymentRow } from './payments';
 import { settle } from './settle';
+import { isStillWanted } from './still-wanted';
 
 /** Autopay has no payer who might have given up and paid another way, so it waits out an outage. */
 const hasExpired = ({ source, createdAt }: PaymentRow) =>
   source !== 'autopay' && Date.now() - createdAt.getTime() >= WAIT_FOR_PAYER_MS;
-
-/** Since the payment was written down, the bill may have fallen or autopay may have been called off. */
-async function isStillWanted(
-  { db }: Context,
-  { policyId, amount, source, authorisationId }: PaymentRow,
-) {
-  if (amount > (await balanceOf(db, policyId)).amountDue) return false;
-  if (source !== 'autopay') return true;
-  const [standing] = await db
-    .select({ authorisationId: autopays.authorisationId })
-    .from(autopays)
-    .innerJoin(policies, eq(policies.id, autopays.policyId))
-    .where(and(eq(autopays.policyId, policyId), eq(policies.status, 'active')));
-  return standing?.authorisationId === authorisationId;
-}
 
 async function cancel(context: Context, payment: PaymentRow, as: 'cancelled' | 'expired') {
   const charge: Charge = payment.chargeId
@@ -40,7 +24,7 @@ async function cancel(context: Context, payment: PaymentRow, as: 'cancelled' | '
 }
 
 async function confirm(context: Context, payment: PaymentRow, chargeId: string) {
-  if (!(await isStillWanted(context, payment))) return cancel(context, payment, 'cancelled');
+  if (!(await isStillWanted(context.db, payment))) return cancel(context, payment, 'cancelled');
   const isUnattended = payment.source === 'autopay';
   // Autopay debits under the mandate that was given when the account was saved.
   const mandate = isUnattended
@@ -94,7 +78,7 @@ export async function advancePayment(context: Context, id: string): Promise<void
     return confirm(context, payment, chargeId);
   }
   // The payer could answer for some minutes yet, and by then would pay what is no longer due.
-  if (charge.state === 'challenge' && !(await isStillWanted(context, payment))) {
+  if (charge.state === 'challenge' && !(await isStillWanted(context.db, payment))) {
     return cancel(context, payment, 'cancelled');
   }
   await settle(context, payment, charge);

@@ -3,7 +3,7 @@ import { billRoutes } from './bill-routes';
 import { seedDemoPayments } from './demo';
 import { processorRoutes } from './processor-routes';
 import { receiptJob } from './receipt';
-import { chargeNewsJob, resolverJob } from './resolver';
+import { challengesJob, chargeNewsJob, resolverJob } from './resolver';
 import { paymentRoutes } from './routes';
 
 export { advancePayment } from './advance';
@@ -17,7 +17,7 @@ export {
   selectPayments,
   type PaymentOnPolicy,
 } from './payments';
-export { briefly, tryToAdvance } from './resolver';
+export { briefly, challengesJob, tryToAdvance } from './resolver';
 export { billSchema, paymentFields } from './schemas';
 
 export const paymentsModule: Module = {
@@ -27,6 +27,6 @@ export const paymentsModule: Module = {
     billRoutes(api, context);
     await processorRoutes(api, context);
   },
-  jobs: [resolverJob, chargeNewsJob, receiptJob],
+  jobs: [resolverJob, challengesJob, chargeNewsJob, receiptJob],
   seedDemo: seedDemoPayments,
 };

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
+import { policies } from '../../db/schema/policies';
 import { testGatewayRecords } from '../../db/schema/test-gateway';
-import { startApi, travel } from '../../testing';
+import { isOnServer, startApi, travel } from '../../testing';
+import { advancePayment } from './advance';
 import { resolverJob } from './resolver';
 import {
   amountDue,
@@ -110,8 +112,7 @@ test('a payment that waits for 3-D Secure is called off if an import shows the b
   await importBills(api, [
     { policy: customer.policy, due: '0.00', minimum: '0', asOf: new Date() },
   ]);
-  travel({ seconds: 10 });
-  await api.runPeriodic(resolverJob);
+  await api.runJobs();
   await processor.answerTestChallenge(body.clientSecret, true);
   expect(await paymentsOn(api, customer.policy)).toMatchObject([{ stage: 'cancelled' }]);
   expect(await chargesOf(3108)).toBe(0);
@@ -131,3 +132,25 @@ test('a payment that was delayed is called off if an import shows the bill paid'
   });
   expect(await chargesOf(3107)).toBe(0);
 });
+
+// The embedded database has one connection, so nothing there can overlap an import.
+if (isOnServer) {
+  test('a charge waits for an import that is lowering its bill', async () => {
+    const customer = await api.customer();
+    failOnce(processor, 'openCharge', 'before');
+    const { body } = await pay(customer, { amount: '31.09' });
+    const waiters = sql`select from pg_stat_activity
+    where datname = current_database() and wait_event_type = 'Lock'`;
+
+    const { advancing } = await db.transaction(async (importing) => {
+      await importing.update(policies).set({ billedDue: 0 }).where(eq(policies.id, body.policyId));
+      const advancing = advancePayment(api.context, body.id).catch(() => undefined);
+      while ((await db.execute(waiters)).rows.length === 0 && (await chargesOf(3109)) === 0);
+      return { advancing };
+    });
+    await advancing;
+    await advancePayment(api.context, body.id);
+    expect(await paymentsOn(api, customer.policy)).toMatchObject([{ stage: 'cancelled' }]);
+    expect(await chargesOf(3109)).toBe(0);
+  });
+}

@@ -1,9 +1,11 @@
 /** Sees to it that no payment depends on its payer's request, or on a webhook, to be finished. */
 import { setTimeout as sleep } from 'node:timers/promises';
-import { and, eq, lte } from 'drizzle-orm';
+import { and, eq, isNotNull, lte } from 'drizzle-orm';
 import type { Context } from '../../context';
 import { payments } from '../../db/schema/payments';
+import { policies } from '../../db/schema/policies';
 import type { Job } from '../../module';
+import { balanceColumns } from '../ledger';
 import { advancePayment } from './advance';
 import { nextCheck } from './follow-up';
 import type { PaymentRow } from './payments';
@@ -55,6 +57,22 @@ export const resolverJob: Job = {
         .limit(BATCH_SIZE);
       if (due.length === 0) return;
       await Promise.all(due.map((payment) => advanceIfDue(context, payment)));
+    }
+  },
+};
+
+/** Queued by an import. A payer at 3-D Secure could otherwise pay a bill that it has just lowered. */
+export const challengesJob: Job = {
+  name: 'recheck-challenges',
+  timeLimitSeconds: 120,
+  async run(context) {
+    const challenged = await context.db
+      .select({ payment: payments, amountDue: balanceColumns.amountDue })
+      .from(payments)
+      .innerJoin(policies, eq(policies.id, payments.policyId))
+      .where(and(eq(payments.stage, 'pending'), isNotNull(payments.challenge)));
+    for (const { payment, amountDue } of challenged) {
+      if (payment.amount > amountDue) await tryToAdvance(context, payment.id);
     }
   },
 };

@@ -29,7 +29,7 @@ async function violations(page: Page, runOnly: string[]) {
 /** Holds what is on screen to WCAG 2.2 AA in both themes. With `SCREENSHOTS` set, also saves it there. */
 export async function look(page: Page, name: string) {
   // A screen's title comes a frame before its body.
-  await expect(page.locator('main[aria-busy=true]')).toHaveCount(0);
+  await expect(page.locator('main[aria-busy=true], main div[aria-busy=true]:empty')).toHaveCount(0);
   const folder = process.env.SCREENSHOTS;
   const size = page.viewportSize();
 

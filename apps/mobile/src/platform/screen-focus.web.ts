@@ -12,9 +12,12 @@ function restFocusOn(element: HTMLElement) {
   element.focus({ preventScroll: true });
 }
 
+/** Moving the focus costs another round of styles, which the frame that answers a tap can do without. */
+const afterNextFrame = (work: () => void) => requestAnimationFrame(() => setTimeout(work));
+
 /** Moves focus to the title of the screen in front, unless one of its fields has just taken it. */
 export function focusScreenTitle(): void {
-  requestAnimationFrame(() => {
+  afterNextFrame(() => {
     const { activeElement } = document;
     if (activeElement?.matches('input, textarea, [aria-modal] *') && isShown(activeElement)) return;
     const title = [...document.querySelectorAll('h1')].find(isShown);

@@ -6,17 +6,17 @@ import {
 } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useInsurer } from '../services/deployment';
-import type { RouteName, Routes } from '../services/navigation';
+import type { Routes } from '../services/navigation';
 import { useSession } from '../services/session';
 import { ConfirmProvider, useTheme } from '../ui';
 import { AfterFirstScreen } from './AfterFirstScreen';
 import { linking } from './linking';
 import { DeferredScreen, DeferredSignIn, firstScreens } from './screens';
 import { ScreenStack } from './ScreenStack';
-import { useT } from './strings';
+import { useTitleOf } from './use-title';
 
 export function Navigator() {
-  const t = useT();
+  const titleOf = useTitleOf();
   const insurer = useInsurer();
   const { dark, colors } = useTheme();
   const navigation = useNavigationContainerRef<Routes>();
@@ -39,8 +39,10 @@ export function Navigator() {
       linking={linking}
       theme={{ ...base, colors: { ...base.colors, background: colors.ground } }}
       documentTitle={{
-        formatter: (options, route) =>
-          `${options?.title ?? t(`titles.${(route?.name ?? 'Home') as RouteName}`)} · ${insurer.name}`,
+        formatter(options, route) {
+          const title = (options?.title as string | undefined) ?? (route && titleOf(route));
+          return title && title !== insurer.name ? `${title} · ${insurer.name}` : insurer.name;
+        },
       }}
     >
       <ScreenStack screens={firstScreens} Otherwise={DeferredScreen} SignIn={DeferredSignIn} />

@@ -6,17 +6,18 @@ import { StyleSheet, View } from 'react-native';
 import { focusScreenTitle } from '../platform/screen-focus';
 import { queryClientOf } from '../services/cache';
 import { useInsurer } from '../services/deployment';
-import { routes, useAppNavigation, type RouteName } from '../services/navigation';
+import { routes, type RouteName } from '../services/navigation';
 import { ScreenAccountContext } from '../services/session';
 import { ConcealedContext, ConfirmProvider, Header } from '../ui';
 import { Crashed } from './Crashed';
 import { ErrorBoundary } from './ErrorBoundary';
 import { useT } from './strings';
 import { useScreenAccount } from './use-screen-account';
+import { useTitleOf, type Titled } from './use-title';
 import { useWayBack } from './use-way-back';
 
 interface Props {
-  name: RouteName;
+  route: Titled & { name: RouteName };
   options: NativeStackNavigationOptions;
   SignIn: ComponentType;
   children: ReactNode;
@@ -26,10 +27,10 @@ interface Props {
  * What every screen stands in. Sign In covers a screen without leaving its address or unmounting
  * it, which is how people come back to where they were, with what they had typed.
  */
-export function ScreenFrame({ name, options, SignIn, children }: Props) {
+export function ScreenFrame({ route, options, SignIn, children }: Props) {
   const t = useT();
   const inFront = useIsFocused();
-  const { access } = routes[name];
+  const { access } = routes[route.name];
   const { account, covered } = useScreenAccount(access);
 
   useEffect(() => {
@@ -39,7 +40,7 @@ export function ScreenFrame({ name, options, SignIn, children }: Props) {
   return (
     <>
       {covered && inFront && (
-        <Page name={name} options={{ title: t('titles.SignIn') }} accountId={null}>
+        <Page route={route} options={{ title: t('titles.SignIn') }} accountId={null}>
           <SignIn />
         </Page>
       )}
@@ -47,7 +48,7 @@ export function ScreenFrame({ name, options, SignIn, children }: Props) {
         <View key={account?.id} style={covered ? styles.hidden : styles.shown}>
           <ConcealedContext value={covered}>
             <ScreenAccountContext value={account}>
-              <Page name={name} options={options} accountId={account?.id ?? null}>
+              <Page route={route} options={options} accountId={account?.id ?? null}>
                 {children}
               </Page>
             </ScreenAccountContext>
@@ -62,22 +63,16 @@ interface PageProps extends Omit<Props, 'SignIn'> {
   accountId: string | null;
 }
 
-function Page({ name, options, accountId, children }: PageProps) {
-  const t = useT();
-  const navigation = useAppNavigation();
+function Page({ route, options, accountId, children }: PageProps) {
+  const titleOf = useTitleOf();
   const { phones } = useInsurer();
-  const goBack = useWayBack(name);
+  const goBack = useWayBack(route.name);
 
   return (
     <QueryClientProvider client={queryClientOf(accountId)}>
       <ConfirmProvider>
         {options.headerShown !== false && (
-          <Header
-            title={options.title ?? t(`titles.${name}`)}
-            onBack={goBack}
-            phone={phones.service}
-            right={options.headerRight?.({ canGoBack: navigation.canGoBack() })}
-          />
+          <Header title={options.title ?? titleOf(route)} onBack={goBack} phone={phones.service} />
         )}
         <ErrorBoundary Fallback={Crashed}>{children}</ErrorBoundary>
       </ConfirmProvider>

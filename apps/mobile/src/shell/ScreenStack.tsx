@@ -28,7 +28,7 @@ export function ScreenStack({ screens, Otherwise, SignIn }: Props) {
       // The frame draws the header, because the lock changes it.
       screenOptions={{ header: () => null, animation }}
       screenLayout={({ route, options, children }) => (
-        <ScreenFrame name={route.name} options={options} SignIn={SignIn}>
+        <ScreenFrame route={route} options={options} SignIn={SignIn}>
           {children}
         </ScreenFrame>
       )}
@@ -37,6 +37,7 @@ export function ScreenStack({ screens, Otherwise, SignIn }: Props) {
         <Stack.Screen
           key={name}
           name={name}
+          options={{ headerShown: name !== 'FullScreenCard' }}
           component={(screens[name] ?? Otherwise) as AnyScreen}
         />
       ))}

@@ -1,22 +1,16 @@
 import { useEffect } from 'react';
 import { HomeScreen } from '../features/home';
-import { FullScreenCardScreen, SavedCardsScreen, useSavedCards } from '../features/saved-cards';
+import { FullScreenCardScreen, SavedCardsScreen } from '../features/saved-cards';
 import { useUpdateNeeded } from '../services/deployment';
 import type { RouteName, ScreenProps } from '../services/navigation';
-import { Arriving, useArrived } from '../ui';
+import { Arriving, BlankScreen } from '../ui';
 import { NotFoundScreen, NotLoaded, StillLoading, UpdateNeeded } from './Fallbacks';
 import type { AnyScreen, Screens } from './ScreenStack';
 import { loadDeferred, useDeferred } from './use-deferred';
 
-/** Its footer is the way to a saved card, which does not wait for the tiles. */
 function Home(props: ScreenProps<'Home'>) {
   const parts = useDeferred((loading) => loading.parts);
-  const hasSavedCard = useSavedCards().length > 0;
-  return (
-    <Arriving first={hasSavedCard ? 'header and footer' : 'all'}>
-      <HomeScreen {...props} claims={parts && <parts.GuestClaims />} />
-    </Arriving>
-  );
+  return <HomeScreen {...props} claims={parts && <parts.GuestClaims />} />;
 }
 
 /** The only screens in the entry script. All others are listed in `deferred.ts`. */
@@ -30,14 +24,22 @@ export const firstScreens: Screens = {
 /** These need nothing from the API, so they work in any version. */
 const BUNDLED: RouteName[] = ['AccidentHelp', 'ExchangeDetails', 'Guide'];
 
+function LoadDeferred() {
+  useEffect(() => void loadDeferred(), []);
+  return null;
+}
+
 function WaitingForDeferred() {
   const failed = useDeferred((loading) => loading.failed);
-  // Running the script cannot be interrupted, so the way to a saved card is drawn first.
-  const arrived = useArrived();
-  useEffect(() => {
-    if (arrived) void loadDeferred();
-  }, [arrived]);
-  return failed ? <NotLoaded retry={loadDeferred} /> : <StillLoading />;
+  return (
+    <>
+      {failed ? <NotLoaded retry={loadDeferred} /> : <StillLoading />}
+      {/* Running the script cannot be interrupted, so the way to a saved card is drawn first. */}
+      <Arriving>
+        <LoadDeferred />
+      </Arriving>
+    </>
+  );
 }
 
 export function DeferredScreen(props: ScreenProps<RouteName>) {
@@ -49,7 +51,7 @@ export function DeferredScreen(props: ScreenProps<RouteName>) {
   if (!screens) return <WaitingForDeferred />;
   const Found = (screens[name] ?? NotFoundScreen) as AnyScreen;
   return (
-    <Arriving>
+    <Arriving meanwhile={<BlankScreen />}>
       <Found {...props} />
     </Arriving>
   );

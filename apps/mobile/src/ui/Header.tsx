@@ -1,6 +1,5 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import Phone from 'lucide-react-native/icons/phone';
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
@@ -15,11 +14,9 @@ interface HeaderProps {
   onBack?: () => void;
   /** The number that the phone button calls. */
   phone?: string;
-  /** More buttons, in the colour `onSign`. */
-  right?: ReactNode;
 }
 
-export function Header({ title, onBack, phone, right }: HeaderProps) {
+export function Header({ title, onBack, phone }: HeaderProps) {
   const { t } = useWording();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -40,7 +37,6 @@ export function Header({ title, onBack, phone, right }: HeaderProps) {
         >
           {title}
         </Heading>
-        {right}
         {phone && (
           <IconButton
             icon={Phone}

@@ -1,4 +1,4 @@
-import { createContext, use, useRef, useState, type ReactNode, type Ref } from 'react';
+import { useRef, useState, type ReactNode, type Ref } from 'react';
 import {
   KeyboardAvoidingView,
   RefreshControl,
@@ -7,7 +7,6 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useArrived } from './arrival';
 import { makeStyles } from './theme';
 import { column, space } from './tokens';
 
@@ -25,33 +24,13 @@ interface ScreenProps {
   scrollRef?: Ref<ScrollView>;
 }
 
-/** How much of a screen is drawn so far. */
-type Drawn = 'header' | 'header and footer' | 'all';
-
-const DrawnContext = createContext<Drawn>('all');
-
-interface ArrivingProps {
-  first?: Drawn;
-  children: ReactNode;
-}
-
-/**
- * Answers the tap that opens a screen with its header at once, however much the screen holds.
- * Its queries start in that first frame too, and what is in its `Screen` follows in the next.
- */
-export function Arriving({ first = 'header', children }: ArrivingProps) {
-  return <DrawnContext value={useArrived() ? 'all' : first}>{children}</DrawnContext>;
+/** Stands under the header for the frame in which a screen is arriving. */
+export function BlankScreen() {
+  return <View role="main" aria-busy style={useStyles().screen} />;
 }
 
 /** Everything under the header: it scrolls, and keeps clear of the keyboard and the home bar. */
-export function Screen({ children, ...props }: ScreenProps) {
-  const styles = useStyles();
-  const drawn = use(DrawnContext);
-  if (drawn === 'header') return <View role="main" aria-busy style={styles.screen} />;
-  return <Body {...props}>{drawn === 'all' && children}</Body>;
-}
-
-function Body({ children, footer, fill, onRefresh, scrollRef }: ScreenProps) {
+export function Screen({ children, footer, fill, onRefresh, scrollRef }: ScreenProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();

@@ -1,5 +1,5 @@
 export { useAnnouncement } from './announcement';
-export { useArrived } from './arrival';
+export { Arriving } from './Arriving';
 export { Badge } from './Badge';
 export { Button, IconButton } from './Button';
 export { CallButton, useCall } from './CallButton';
@@ -19,7 +19,7 @@ export { PdfScreen } from './PdfScreen';
 export { PdfView } from './PdfView';
 export { QueryView } from './QueryView';
 export { KeyValue, Row } from './Row';
-export { Arriving, Screen } from './Screen';
+export { BlankScreen, Screen } from './Screen';
 export { ConcealedContext, Sheet } from './Sheet';
 export { Sign } from './Sign';
 export { Inline, Stack } from './Stack';

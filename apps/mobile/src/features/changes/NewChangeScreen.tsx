@@ -2,7 +2,7 @@ import { changeKindNames, changeKinds, type ChangeKind } from '@insurance/domain
 import { offersChange } from '@insurance/domain/change-rules';
 import type { ProblemCode } from '@insurance/domain/problems';
 import { wordingFor } from '@insurance/domain/wording';
-import { useEffect, useLayoutEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 import { useInsurer } from '../../services/deployment';
 import { useLanguage } from '../../services/i18n';
@@ -34,8 +34,6 @@ export function NewChangeScreen({ route, navigation }: ScreenProps<'NewChange'>)
   const query = usePolicy(route.params.policyId);
   // The kind comes from the address bar, where anything can be typed.
   const kind = changeKinds.find((known) => known === route.params.kind) ?? 'address';
-  const title = changeKindNames[kind][language];
-  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   const obstacle = query.data && obstacleTo(kind, query.data);
   if (query.data && !obstacle) return <ChangeForm key={kind} policy={query.data} kind={kind} />;

@@ -1,6 +1,6 @@
 import { placeKinds, searchRadius, type PlaceKind } from '@insurance/domain/place';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import { useLayoutEffect, useState } from 'react';
+import { useState } from 'react';
 import type { ScreenProps } from '../../services/navigation';
 import { Outcome, Screen } from '../../ui';
 import { useLastOrigin, type Origin } from './origin';
@@ -8,12 +8,10 @@ import { OriginPrompt } from './OriginPrompt';
 import { Results } from './Results';
 import { useT } from './strings';
 
-export function FinderScreen({ route, navigation }: ScreenProps<'Finder'>) {
+export function FinderScreen({ route }: ScreenProps<'Finder'>) {
   const t = useT();
   // The kind comes from the address, which anyone can type.
   const kind = placeKinds.find((known) => known === route.params.kind);
-  const title = kind && t(`titles.${kind}`);
-  useLayoutEffect(() => navigation.setOptions({ title }), [navigation, title]);
 
   if (kind) return <Finder key={kind} kind={kind} />;
   return (

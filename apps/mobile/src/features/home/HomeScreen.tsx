@@ -2,11 +2,11 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import Languages from 'lucide-react-native/icons/languages';
 import Phone from 'lucide-react-native/icons/phone';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { useLayoutEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useDeployment } from '../../services/deployment';
 import { chooseLanguage, useLanguage } from '../../services/i18n';
 import type { ScreenProps } from '../../services/navigation';
-import { DemoHint, List, Row, Screen, Stack, Tile, useCall } from '../../ui';
+import { Arriving, DemoHint, List, Row, Screen, Stack, Tile, useCall } from '../../ui';
 import { OpenRequests } from '../open-requests';
 import { SavedCardButton, useSavedCards } from '../saved-cards';
 import { useT } from './strings';
@@ -25,10 +25,8 @@ export function HomeScreen({ navigation, claims }: Props) {
   const hasSavedCard = useSavedCards().length > 0;
   const { navigate } = navigation;
 
-  useLayoutEffect(() => navigation.setOptions({ title: insurer.name }), [navigation, insurer.name]);
-
-  return (
-    <Screen footer={hasSavedCard && <SavedCardButton kind="primary" />}>
+  const content = (
+    <>
       {demo ? <DemoHint message={t('demo', { insurer: insurer.name })} /> : null}
       <OpenRequests />
       <Stack gap="sm">
@@ -65,6 +63,14 @@ export function HomeScreen({ navigation, claims }: Props) {
           onPress={() => void chooseLanguage(otherLanguage)}
         />
       </List>
+    </>
+  );
+
+  if (!hasSavedCard) return <Screen>{content}</Screen>;
+  // The way to a saved card does not wait for the tiles.
+  return (
+    <Screen footer={<SavedCardButton kind="primary" />}>
+      <Arriving>{content}</Arriving>
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { useDraft, useSubmit } from '../../services/forms';
 import { useAppNavigation } from '../../services/navigation';
 import type { ItemOf } from '../../services/outbox';
 import {
+  Arriving,
   Button,
   ErrorNotice,
   Inline,
@@ -120,10 +121,12 @@ export function Wizard({ accountId, refused, onStartOver }: Props) {
         </Notice>
       )}
       <Steps current={position + 1} total={steps.length} title={t(`steps.${step}`)} />
-      {step === 'policy' && <PolicyStep form={form} isGuest={isGuest} />}
-      {step === 'when' && <WhenStep form={form} />}
-      {step === 'what' && <WhatStep form={form} />}
-      {step === 'review' && <ReviewStep form={form} report={report} withPhotos={!refused} />}
+      <Arriving key={step}>
+        {step === 'policy' && <PolicyStep form={form} isGuest={isGuest} />}
+        {step === 'when' && <WhenStep form={form} />}
+        {step === 'what' && <WhatStep form={form} />}
+        {step === 'review' && <ReviewStep form={form} report={report} withPhotos={!refused} />}
+      </Arriving>
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { StatusBar } from 'expo-status-bar';
 import Lock from 'lucide-react-native/icons/lock';
-import { useEffect, useLayoutEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBrightScreen } from '../../platform/bright-screen';
@@ -15,7 +15,6 @@ import { useT } from './strings';
 export function FullScreenCardScreen({ navigation }: ScreenProps<'FullScreenCard'>) {
   const [handed] = useState(handedCard);
 
-  useLayoutEffect(() => navigation.setOptions({ headerShown: false }), [navigation]);
   useEffect(() => {
     // After a reload there is no card in memory, but there may be a saved one.
     if (!handed) navigation.replace('SavedCards');

@@ -7,7 +7,7 @@ import Truck from 'lucide-react-native/icons/truck';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useOnline } from '../../services/online';
-import { Button, ErrorNotice, Inline, List, Loading, Row, Screen, Steps } from '../../ui';
+import { Arriving, Button, ErrorNotice, Inline, List, Loading, Row, Screen, Steps } from '../../ui';
 import { useRequestWords } from '../open-requests';
 import { CallRoadside, RoadsideOffline } from './CallRoadside';
 import { useOnFile, type OnFile } from './on-file';
@@ -55,17 +55,19 @@ function ServiceStep({ onChoose }: { onChoose: (service: Service) => void }) {
     <Screen footer={<CallRoadside />}>
       <Steps current={2} total={3} title={t('roadside.whatHelp')} />
       <RoadsideOffline />
-      <List>
-        {roadsideServices.map((service) => (
-          <Row
-            key={service}
-            icon={icons[service]}
-            title={words.service(service)}
-            detail={t(`roadside.about.${service}`)}
-            onPress={() => onChoose(service)}
-          />
-        ))}
-      </List>
+      <Arriving>
+        <List>
+          {roadsideServices.map((service) => (
+            <Row
+              key={service}
+              icon={icons[service]}
+              title={words.service(service)}
+              detail={t(`roadside.about.${service}`)}
+              onPress={() => onChoose(service)}
+            />
+          ))}
+        </List>
+      </Arriving>
     </Screen>
   );
 }
@@ -108,8 +110,10 @@ function DetailsStep({ everyoneSafe, subtype, onFile, onChangeService }: Details
     <Screen footer={footer}>
       <Steps current={3} total={3} title={words.service(subtype)} />
       {!error && <RoadsideOffline />}
-      <RequestFields kind="roadside" form={form} onFile={onFile} />
-      <Button kind="plain" label={t('roadside.otherService')} onPress={onChangeService} />
+      <Arriving>
+        <RequestFields kind="roadside" form={form} onFile={onFile} />
+        <Button kind="plain" label={t('roadside.otherService')} onPress={onChangeService} />
+      </Arriving>
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 export const en = {
   titles: {
-    Home: 'Home',
     SignIn: 'Sign In',
     Activate: 'Activate Account',
     ResetPassword: 'Reset Password',
@@ -46,6 +45,7 @@ export const en = {
 
     NotFound: 'Page Not Found',
   },
+  finders: { repair: 'Repair Finder', rental: 'Rental Locator', agent: 'Agent Finder' },
   tryAgain: 'Try again',
   goHome: 'Go to the home screen',
   notFound: 'There is nothing at this address.',

@@ -2,7 +2,6 @@ import type { en } from './en';
 
 export const es: typeof en = {
   titles: {
-    Home: 'Inicio',
     SignIn: 'Iniciar sesión',
     Activate: 'Activar cuenta',
     ResetPassword: 'Restablecer contraseña',
@@ -48,6 +47,7 @@ export const es: typeof en = {
 
     NotFound: 'Página no encontrada',
   },
+  finders: { repair: 'Buscar taller', rental: 'Auto de alquiler', agent: 'Buscar agente' },
   tryAgain: 'Reintentar',
   goHome: 'Ir al inicio',
   notFound: 'No hay nada en esta dirección.',

@@ -1,5 +1,4 @@
 export const en = {
-  titles: { repair: 'Repair Finder', rental: 'Rental Locator', agent: 'Agent Finder' },
   noSuchFinder: 'There is no finder at this address',
   ask: {
     repair: 'Where do you need a repair shop?',

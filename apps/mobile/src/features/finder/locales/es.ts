@@ -1,7 +1,6 @@
 import type { en } from './en';
 
 export const es: typeof en = {
-  titles: { repair: 'Buscar taller', rental: 'Auto de alquiler', agent: 'Buscar agente' },
   noSuchFinder: 'No hay ningún buscador en esta dirección',
   ask: {
     repair: '¿Dónde necesita un taller?',

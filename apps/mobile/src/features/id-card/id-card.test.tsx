@@ -6,7 +6,7 @@ import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { http, HttpResponse } from 'msw';
 import { currentQueryClient } from '../../services/cache';
-import { removeAccount, useSession } from '../../services/session';
+import { finishDepartures, onSignOut, removeAccount, useSession } from '../../services/session';
 import {
   API_MARK,
   apiUrl,
@@ -152,6 +152,19 @@ test('signing out without keeping them removes the cards', async () => {
   await withSavedCard();
   await removeAccount('signed-out', false);
   expect(filesOnDevice()).toEqual([]);
+});
+
+test("a sign-out that is finished late leaves the next account's cards alone", async () => {
+  const wipe = jest.fn().mockRejectedValue(new Error('The database is in another tab'));
+  onSignOut({ wipe });
+  await withSavedCard();
+  await removeAccount('signed-out', false);
+  await signInAs({ ...testAccount, id: 'someone-else' });
+  await saveCards('p1', [card]);
+
+  wipe.mockResolvedValue(undefined);
+  await finishDepartures();
+  expect(filesOnDevice()).toEqual(['%PDF-good']);
 });
 
 test('full screen locks the account and brightens the screen until it is closed', async () => {

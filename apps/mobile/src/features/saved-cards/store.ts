@@ -13,7 +13,7 @@ import { translate } from './strings';
 
 export type IdCard = Schemas['IdCard'];
 
-export interface SavedPolicy {
+interface SavedPolicy {
   accountId: string;
   policyId: string;
   updatedAt: string;
@@ -117,5 +117,8 @@ onSignIn(({ id }) => change(saved.get().filter(({ accountId }) => accountId === 
 
 onSignOut({
   offerToKeep: async () => (cardsIn(saved.get()).length > 0 ? translate('keepAtSignOut') : null),
-  wipe: async (_accountId, { keep }) => keep || change([]),
+  // A sign-out that was cut short is finished later, when the cards may be somebody else's.
+  async wipe(accountId, { keep }) {
+    if (!keep) await change(saved.get().filter((policy) => policy.accountId !== accountId));
+  },
 });

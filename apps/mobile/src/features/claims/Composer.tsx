@@ -37,7 +37,8 @@ export function Composer({ lane: { accountId, lane }, refused, latest, onQueued,
   const { submit, busy, error } = useSubmit(form, async (body) => {
     if (refused) await outbox.revise(refused.id, body);
     else await outbox.add({ kind: 'message', id, accountId, lane, body });
-    await draft.clear();
+    // Left open, the sheet could send other words under this key, and the API would refuse them.
+    await draft.clear().catch(() => {});
     onClose();
     onQueued();
   });

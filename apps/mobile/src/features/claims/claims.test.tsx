@@ -184,6 +184,18 @@ describe('the outbox', () => {
     await screen.findByLabelText('Policy number');
   });
 
+  test('a queued message cannot be sent again, though its draft could not be cleared', async () => {
+    const id = await report();
+    await flush();
+    await openClaim(id);
+    press('Send message');
+    fireEvent.changeText(await screen.findByLabelText('Your message'), 'Any news?');
+    jest.spyOn(keyValues, 'writeValue').mockRejectedValueOnce(new Error('Disk full'));
+    press('Send');
+    await waitFor(() => expect(screen.queryByLabelText('Your message')).toBeNull());
+    expect(queued()).toMatchObject([{ body: { body: 'Any news?' } }]);
+  });
+
   test('a refused report holds up no other claim, and is corrected in place', async () => {
     const refused = await report(null, 'First');
     await message(refused, 'Any news?');

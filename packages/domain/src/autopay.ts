@@ -35,7 +35,7 @@ interface Situation {
   announced?: { amount: Cents; chargeOn: CalendarDate };
 }
 
-export type AutopayStep =
+type AutopayStep =
   | { action: 'wait' | 'skip' }
   | { action: 'announce'; amount: Cents; chargeOn: CalendarDate }
   | { action: 'charge'; amount: Cents };

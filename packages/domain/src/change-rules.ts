@@ -15,7 +15,7 @@ interface Member {
 }
 
 /** With the vehicles and drivers that are on it today or are due to join it. */
-export interface ChangeablePolicy {
+interface ChangeablePolicy {
   type: PolicyType;
   status: PolicyStatus;
   vehicles: (Member & { vin: string })[];

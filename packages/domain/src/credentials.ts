@@ -11,7 +11,7 @@ export const CODE_DIGITS = 8;
 export const CODE_MINUTES = 15;
 
 /** Never trimmed: a space is as good a character as any. */
-export const password = z
+const password = z
   .string(fault('required'))
   .min(1, fault('required'))
   .max(LONGEST_PASSWORD, fault('too_long'));

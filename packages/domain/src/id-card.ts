@@ -9,7 +9,7 @@ export interface Period {
 
 /** In the order in which cards are shown. */
 const STANDINGS = ['inForce', 'upcoming', 'expired'] as const;
-export type Standing = (typeof STANDINGS)[number];
+type Standing = (typeof STANDINGS)[number];
 
 export function standingOf({ effective, expires }: Period, today: CalendarDate): Standing {
   if (today > expires) return 'expired';

@@ -4,7 +4,7 @@ import { appVersion, bundledDeployment } from '../platform/installation';
 import { anonymous } from './api';
 import { stored, useStored } from './storage';
 
-export type Deployment = Schemas['Deployment'];
+type Deployment = Schemas['Deployment'];
 
 const deployment = stored<Deployment>('deployment', {
   demo: false,

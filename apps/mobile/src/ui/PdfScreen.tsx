@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { PdfButton } from './PdfButton';
 import { PdfView } from './PdfView';
 import { QueryView, type Query } from './QueryView';
@@ -7,12 +8,19 @@ interface Props {
   query: Query<Uint8Array>;
   title: string;
   filename: string;
+  /** A further button. */
+  children?: ReactNode;
 }
 
 /** A PDF that fills the screen, over the button that shares or saves it. */
-export function PdfScreen({ query, title, filename }: Props) {
+export function PdfScreen({ query, title, filename, children }: Props) {
   const bytes = query.data;
-  const footer = bytes && <PdfButton kind="primary" filename={filename} load={async () => bytes} />;
+  const footer = (bytes || children) && (
+    <>
+      {bytes && <PdfButton kind="primary" filename={filename} load={async () => bytes} />}
+      {children}
+    </>
+  );
 
   return (
     <Screen fill={Boolean(bytes)} footer={footer}>

@@ -16,12 +16,15 @@ export function blankForm(policy: PolicyDetail, kind: ChangeKind) {
   const [first, second] = staying<{ id: string; removedOn: string | null }>(
     kind === 'removeDriver' ? policy.drivers : policy.vehicles,
   );
+  const vehicle = { vin: '', year: '', make: '', model: '' };
+  const driver = { name: '', dob: '', licenceNumber: '', licenceState: policy.state as string };
+  const address = { street: '', zip: '', city: '', state: '' };
   return {
     effectiveDate: todayIn(policy.state),
     leaving: first && !second ? first.id : '',
-    ...{ vin: '', year: '', make: '', model: '' },
-    ...{ name: '', dob: '', licenceNumber: '', licenceState: policy.state as string },
-    ...{ street: '', zip: '', city: '', state: '' },
+    ...vehicle,
+    ...driver,
+    ...address,
   };
 }
 

@@ -8,7 +8,7 @@ export interface Point {
 }
 
 /** The photo's size against the frame's, and where its middle is. */
-export interface Zoom extends Point {
+interface Zoom extends Point {
   scale: number;
 }
 

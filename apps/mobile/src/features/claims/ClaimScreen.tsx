@@ -4,18 +4,19 @@ import { useAccountId } from '../../services/session';
 import { QueryView, Screen } from '../../ui';
 import { SignInPanel } from '../sign-in';
 import { FollowedClaim } from './FollowedClaim';
-import { itemsOf } from './lane';
+import { itemsOf, type Lane } from './lane';
 import { MovedClaim } from './MovedClaim';
 import { following } from './queries';
 import { WaitingReport } from './WaitingReport';
 
+/** What the outbox of one account, or of the guest, holds of a claim. */
 function useOnDevice(accountId: string | null, id: string) {
   const { items, filed: reports, reading } = useOutbox(accountId);
   const filed = reports.find(({ reportId, claim }) => reportId === id || claim.id === id);
-  const lane = filed?.reportId ?? id;
   const unsent = itemsOf(items, id, filed);
   const report = filed ? undefined : unsent.find((item) => item.kind === 'report');
-  return { lane: { accountId, lane, unsent }, filed, report, reading };
+  const lane: Lane = { id: filed?.reportId ?? id, accountId, unsent };
+  return { lane, filed, report, reading };
 }
 
 /** `claimId` is a claim's id, or that of the report from which it comes. */
@@ -24,6 +25,7 @@ export function ClaimScreen({ route }: ScreenProps<'Claim'>) {
   const accountId = useAccountId();
   const guest = useOnDevice(null, claimId);
   const own = useOnDevice(accountId, guest.filed?.claim.id ?? claimId);
+  // A guest's claim is read as the guest's, even after a sign-in, until it has joined the account.
   const isGuests = !accountId || guest.report || guest.filed?.token;
   const { lane, filed, report, reading } = isGuests ? guest : own;
 
@@ -37,12 +39,12 @@ export function ClaimScreen({ route }: ScreenProps<'Claim'>) {
   }
   if (report) return <WaitingReport report={report} lane={lane} />;
   if (filed && !filed.accountId && !filed.token) return <MovedClaim filed={filed} lane={lane} />;
-  if (filed) return <FollowedClaim key={lane.lane} followed={following(filed)} lane={lane} />;
+  if (filed) return <FollowedClaim key={lane.id} followed={following(filed)} lane={lane} />;
   if (!accountId) return <SignInPanel />;
   return (
     <FollowedClaim
-      key={lane.lane}
-      followed={{ claimId: lane.lane, caller: { accountId } }}
+      key={lane.id}
+      followed={{ claimId: lane.id, caller: { accountId } }}
       lane={lane}
     />
   );

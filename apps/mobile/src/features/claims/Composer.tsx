@@ -23,12 +23,12 @@ interface Props {
   onClose: () => void;
 }
 
-export function Composer({ lane: { accountId, lane }, refused, latest, onQueued, onClose }: Props) {
+export function Composer({ lane, refused, latest, onQueued, onClose }: Props) {
   const t = useT();
   const [id] = useState(randomId);
   const draft = storedFor(
-    accountId,
-    `message-draft/${refused?.id ?? lane}`,
+    lane.accountId,
+    `message-draft/${refused?.id ?? lane.id}`,
     refused?.body ?? { body: '' },
   );
   const form = useForm({ resolver: zodResolver(messageFields), defaultValues: draft.get() });
@@ -36,7 +36,7 @@ export function Composer({ lane: { accountId, lane }, refused, latest, onQueued,
 
   const { submit, busy, error } = useSubmit(form, async (body) => {
     if (refused) await outbox.revise(refused.id, body);
-    else await outbox.add({ kind: 'message', id, accountId, lane, body });
+    else await outbox.add({ kind: 'message', id, accountId: lane.accountId, lane: lane.id, body });
     // Left open, the sheet could send other words under this key, and the API would refuse them.
     await draft.clear().catch(() => {});
     onClose();

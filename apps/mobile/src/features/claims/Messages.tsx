@@ -16,12 +16,16 @@ interface Props {
   onEdit: (refused: ItemOf<'message'>) => void;
 }
 
+/** How many of the oldest are folded away. An unread one never is. */
+function hiddenAtFirst(messages: Props['messages']): number {
+  const older = Math.max(0, messages.length - SHOWN_AT_FIRST);
+  const firstUnread = messages.findIndex(({ unread }) => unread);
+  return firstUnread < 0 ? older : Math.min(older, firstUnread);
+}
+
 export function Messages({ messages, newIds, lane, onEdit }: Props) {
   const t = useT();
-  const [hidden, setHidden] = useState(() => {
-    const read = messages.findIndex(({ unread }) => unread);
-    return Math.max(0, Math.min(messages.length - SHOWN_AT_FIRST, read < 0 ? Infinity : read));
-  });
+  const [hidden, setHidden] = useState(() => hiddenAtFirst(messages));
   const unsent = notAmong(
     messages,
     lane.unsent.filter((item) => item.kind === 'message'),

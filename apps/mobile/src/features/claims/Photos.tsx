@@ -14,7 +14,7 @@ interface Props {
   arrived?: { photos: ClaimDetail['photos']; caller: Caller };
 }
 
-export function Photos({ lane: { accountId, lane, unsent }, arrived }: Props) {
+export function Photos({ lane: { id: lane, accountId, unsent }, arrived }: Props) {
   const t = useT();
   const onDevice = notAmong(
     arrived?.photos ?? [],

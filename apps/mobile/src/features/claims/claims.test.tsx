@@ -184,7 +184,7 @@ describe('the outbox', () => {
     await screen.findByLabelText('Policy number');
   });
 
-  test('a queued message cannot be sent again, though its draft could not be cleared', async () => {
+  test('a message’s sheet closes once it is queued, even if its draft stays', async () => {
     const id = await report();
     await flush();
     await openClaim(id);

@@ -2,8 +2,8 @@ import type { FiledReport, Item } from '../../services/outbox';
 
 /** Where in the outbox one claim's items wait, and as whom. */
 export interface Lane {
+  id: string;
   accountId: string | null;
-  lane: string;
   unsent: Item[];
 }
 

@@ -4,7 +4,7 @@ import { warmPdfViewer } from '../../platform/PdfPages';
 import { useLanguage } from '../../services/i18n';
 import type { ScreenProps } from '../../services/navigation';
 import { usePdf } from '../../services/pdf';
-import { Button, PdfButton, PdfView, QueryView, Screen } from '../../ui';
+import { Button, PdfScreen, QueryView, Screen } from '../../ui';
 import { copyIn, useDocument } from './queries';
 import { useT } from './strings';
 
@@ -24,7 +24,7 @@ export function DocumentScreen({ route, navigation }: ScreenProps<'Document'>) {
   if (document.data) return <Viewer document={document.data} />;
   return (
     <Screen>
-      <QueryView query={document}>{() => null}</QueryView>
+      <QueryView query={document} />
     </Screen>
   );
 }
@@ -37,10 +37,9 @@ function Viewer({ document }: { document: Schemas['Document'] }) {
   const hasBoth = copyIn(language, document).pdfUrl !== copyIn('en', document).pdfUrl;
   const { title, pdfUrl } = copyIn(inEnglish ? 'en' : language, document);
   const pdf = usePdf(pdfUrl);
-  const bytes = pdf.data;
-  const footer = (bytes || hasBoth) && (
-    <>
-      {bytes && <PdfButton kind="primary" filename={`${title}.pdf`} load={async () => bytes} />}
+
+  return (
+    <PdfScreen query={pdf} title={title} filename={`${title}.pdf`}>
       {hasBoth && (
         <Button
           compact
@@ -49,12 +48,6 @@ function Viewer({ document }: { document: Schemas['Document'] }) {
           onPress={() => setInEnglish(!inEnglish)}
         />
       )}
-    </>
-  );
-
-  return (
-    <Screen fill={Boolean(bytes)} footer={footer}>
-      <QueryView query={pdf}>{(loaded) => <PdfView bytes={loaded} title={title} />}</QueryView>
-    </Screen>
+    </PdfScreen>
   );
 }

@@ -6,7 +6,7 @@ import { storedFor } from '../../services/storage';
 export type ServiceRequest = Schemas['ServiceRequest'];
 
 /** A request made as a guest: the token that opens it, and how it last stood. */
-export interface Followed {
+interface Followed {
   token: string;
   request: ServiceRequest;
 }

@@ -1,8 +1,9 @@
+import { addressLine } from '@insurance/domain/change';
+import House from 'lucide-react-native/icons/house';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { Button } from '../../ui';
 import { FormDate, useField } from '../../ui/form';
 import { LocationField } from '../location';
-import House from 'lucide-react-native/icons/house';
 import type { Draft } from './draft';
 import { useT } from './strings';
 import { useChosenPolicy } from './use-chosen-policy';
@@ -12,7 +13,7 @@ export function WhenStep({ form: { control } }: { form: UseFormReturn<Draft> }) 
   const { onChange, error, focusOnError } = useField({ control, name: 'where' });
   const [where, policyNumber] = useWatch({ control, name: ['where', 'policyNumber'] });
   const { detail } = useChosenPolicy(policyNumber);
-  const home = detail && `${detail.street}, ${detail.city}, ${detail.state} ${detail.zip}`;
+  const home = detail && addressLine(detail);
 
   return (
     <>

@@ -19,9 +19,10 @@ import {
   useCramped,
 } from '../../ui';
 import { useLocalityNear } from '../location';
-import { firstDraft, removePhotosOf, reportOf, savedDraft, steps, type Draft } from './draft';
+import { firstDraft, removePhotosOf, savedDraft, steps, type Draft } from './draft';
 import { PolicyStep } from './PolicyStep';
 import { correctReport, queueReport } from './queue-report';
+import { reportOf } from './report';
 import { ReviewStep } from './ReviewStep';
 import { checkStep } from './step-rules';
 import { useT } from './strings';

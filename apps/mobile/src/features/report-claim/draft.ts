@@ -1,15 +1,14 @@
-/** The wizard's answers, which are kept on the device at every change, and the report they make. */
+/** The wizard's answers, which are kept on the device at every change. */
 import type { LossType, ReporterRole } from '@insurance/domain/claim';
 import type { Scene } from '@insurance/domain/claim-fields';
-import { describeWhereabouts, nowhere, type Whereabouts } from '@insurance/domain/location';
+import { nowhere, type Whereabouts } from '@insurance/domain/location';
 import type { PolicyType } from '@insurance/domain/policy';
 import type { StateCode } from '@insurance/domain/states';
 import { removePhoto } from '../../platform/photo-files';
 import { randomId } from '../../platform/random';
-import { outbox, type ItemOf, type ReportBody } from '../../services/outbox';
+import { outbox, type ItemOf } from '../../services/outbox';
 import { onSignOut } from '../../services/session';
 import { storedFor } from '../../services/storage';
-import { sceneDetails, tidyScene } from '../accident-help';
 
 export const steps = ['policy', 'when', 'what', 'review'] as const;
 export type Step = (typeof steps)[number];
@@ -72,39 +71,10 @@ onSignOut({ wipe: (accountId) => removePhotosOf(savedDraft(accountId).get()) });
 export const usesSceneNotes = ({ policyType, scene }: Pick<Draft, 'policyType' | 'scene'>) =>
   policyType === 'auto' && !scene.otherParties;
 
-function sceneOf(draft: Draft): Scene {
-  const scene = usesSceneNotes(draft) ? sceneDetails.get() : draft.scene;
-  const { policeReportNumber, policeDepartment } = scene;
-  return draft.policyType === 'auto' ? tidyScene(scene) : { policeReportNumber, policeDepartment };
-}
-
-/** `near` is the town at the draft's position, where the API could be asked. */
-export function reportOf(
-  draft: Draft,
-  isGuest: boolean,
-  near?: { city: string; state: string },
-): ReportBody {
-  const { policyNumber, lossAt, where, vehicleText, description, reporterName, reporterPhone } =
-    draft;
-  return {
-    policyNumber,
-    lossAt,
-    locationText: (near ? `${near.city}, ${near.state}: ` : '') + describeWhereabouts(where),
-    lat: where.position?.lat,
-    lng: where.position?.lng,
-    lossType: draft.lossType ?? 'other',
-    vehicleId: draft.vehicleId || undefined,
-    vehicleText,
-    description,
-    injuries: draft.injuries === true,
-    scene: sceneOf(draft),
-    ...(isGuest && { reporterName, reporterPhone, reporterRole: draft.reporterRole ?? 'other' }),
-  };
-}
-
 /** A refused report, back in the wizard. Its photos stay in the outbox. */
 function draftOf({ id, body }: ItemOf<'report'>): Draft {
   const { lat, lng, locationText, writtenAt: _writtenAt, ...answers } = body;
+  // Undoes `describeWhereabouts`, which puts the landmark in brackets after the place.
   const [, place = '', landmark = ''] = /^(.*?)(?: \((.*)\))?$/s.exec(locationText) ?? [];
   const position =
     typeof lat === 'number' && typeof lng === 'number' ? { lat, lng, accuracyM: null } : null;
@@ -112,6 +82,7 @@ function draftOf({ id, body }: ItemOf<'report'>): Draft {
     ...newDraft(),
     ...answers,
     id,
+    // A report does not name its kind of policy, but only an auto report lists other parties.
     policyType: body.scene?.otherParties ? 'auto' : 'home',
     where: { position, address: position ? '' : place, landmark },
   };

@@ -1,30 +1,18 @@
-import { unwrap } from '@insurance/api-client';
 import { formatPosition } from '@insurance/domain/location';
 import { useIsFocused } from '@react-navigation/native';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useDeployment } from '../../services/deployment';
 import type { ScreenProps } from '../../services/navigation';
-import {
-  Button,
-  CallButton,
-  Card,
-  ConsoleLink,
-  DemoHint,
-  ErrorNotice,
-  KeyValue,
-  QueryView,
-  Screen,
-  useConfirm,
-} from '../../ui';
+import { CallButton, Card, ConsoleLink, DemoHint, KeyValue, QueryView, Screen } from '../../ui';
 import { PushOffer } from '../notifications';
 import {
   accountRequestsQuery,
-  apiFor,
   requestQuery,
   useRequestWords,
   type ServiceRequest,
 } from '../open-requests';
+import { CancelButton } from './CancelButton';
 import { RequestProgress } from './RequestProgress';
 import { useT } from './strings';
 
@@ -95,39 +83,5 @@ function Particulars({ request }: { request: ServiceRequest }) {
         ) : null,
       )}
     </Card>
-  );
-}
-
-function CancelButton({ id }: { id: string }) {
-  const t = useT();
-  const confirm = useConfirm();
-  const client = useQueryClient();
-  const cancel = useMutation({
-    mutationFn: () =>
-      unwrap(apiFor(id).POST('/service-requests/{id}/cancel', { params: { path: { id } } })),
-    onSettled: () => client.invalidateQueries({ queryKey: requestQuery(id).queryKey }),
-  });
-
-  async function askAndCancel() {
-    const isSure = await confirm({
-      title: t('cancel.question'),
-      message: t('cancel.effect'),
-      confirmLabel: t('cancel.yes'),
-      cancelLabel: t('cancel.no'),
-      danger: true,
-    });
-    if (isSure) cancel.mutate();
-  }
-
-  return (
-    <>
-      <ErrorNotice error={cancel.error} />
-      <Button
-        kind="danger"
-        label={t('cancel.button')}
-        busy={cancel.isPending}
-        onPress={() => void askAndCancel()}
-      />
-    </>
   );
 }

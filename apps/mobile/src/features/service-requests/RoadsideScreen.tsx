@@ -42,7 +42,9 @@ export function RoadsideScreen() {
   }
   return (
     <DetailsStep
-      {...{ everyoneSafe, subtype, onFile }}
+      everyoneSafe={everyoneSafe}
+      subtype={subtype}
+      onFile={onFile}
       onChangeService={() => setSubtype(undefined)}
     />
   );

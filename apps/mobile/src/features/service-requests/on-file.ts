@@ -3,7 +3,7 @@ import { useQueries, useQuery } from '@tanstack/react-query';
 import { useAccount } from '../../services/session';
 import { policiesQuery, policyQuery } from '../policy';
 
-export interface OwnVehicle {
+interface OwnVehicle {
   id: string;
   name: string;
   policyNumber: string;

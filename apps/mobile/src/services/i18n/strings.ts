@@ -15,10 +15,7 @@ type KeyOf<Tree> = {
     : `${Key}.${KeyOf<Tree[Key]>}`;
 }[keyof Tree & string];
 
-export type Translate<Tree> = (
-  key: KeyOf<Tree>,
-  values?: Record<string, string | number>,
-) => string;
+type Translate<Tree> = (key: KeyOf<Tree>, values?: Record<string, string | number>) => string;
 
 const i18n = createInstance({
   lng: 'en',

@@ -38,7 +38,10 @@ export const outboxTables = (query: Query) => ({
       `INSERT OR IGNORE INTO outbox (id, account_id, lane, kind, body, queued_at)
         VALUES ${items.map(() => '(?, ?, ?, ?, ?, ?)').join(', ')}`,
       items.flatMap(({ id, accountId, lane, kind, body }) => [
-        ...[id, accountId, lane, kind],
+        id,
+        accountId,
+        lane,
+        kind,
         JSON.stringify(body),
         new Date().toISOString(),
       ]),

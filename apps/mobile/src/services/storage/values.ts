@@ -2,7 +2,7 @@ import { useSyncExternalStore } from 'react';
 import { readValues, watchValues, writeValue } from '../../platform/key-values';
 
 /** A small JSON value on the device. A change shows at once, and is on disk when its promise is. */
-export interface Stored<Value> {
+interface Stored<Value> {
   get(): Value;
   set(value: Value): Promise<void>;
   clear(): Promise<void>;

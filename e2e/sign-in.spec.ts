@@ -69,6 +69,18 @@ test('2. Biometric sign-in replaces password', async ({ page, server }) => {
   await expect(title(page)).toHaveText('Dashboard');
   await expect(text(page, policy.number)).toBeVisible();
 
+  await test.step('Sign In has the toggle from then on, even after signing out', async () => {
+    await button(page, 'Settings').click();
+    await button(page, 'Sign out').click();
+    await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+    await button(page, /^Sign In/).click();
+    await expect(biometricsSwitch(page)).not.toBeChecked();
+    await biometricsSwitch(page).click();
+    await fillSignIn(page, email);
+    await button(page, 'Settings').click();
+    await expect(biometricsSwitch(page)).toBeChecked();
+  });
+
   await test.step('offline too', async () => {
     await expect.poll(holds(page, policy.number)).toBe(true);
     await goOffline(page);

@@ -190,6 +190,7 @@ describe('settings', () => {
     await customer.patch('/me', { role: 'admin' });
     await customer.patch('/me', { language: 'es' });
     await customer.patch('/me', { remindersEnabled: false, customerId: 'C-1' });
+    await customer.put('/push-token', { token: 'ExpoPushToken[mine]' });
     const { id, email, name } = customer.user;
 
     expect((await customer.get('/me')).body).toEqual({
@@ -199,6 +200,8 @@ describe('settings', () => {
       language: 'es',
       notificationsEnabled: true,
       remindersEnabled: false,
+      biometricEnabled: false,
+      pushToken: 'ExpoPushToken[mine]',
     });
     expect((await customer.get('/policies')).body).toHaveLength(1);
   });

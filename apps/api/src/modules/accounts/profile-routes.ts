@@ -1,15 +1,16 @@
 import { deletionFields, passwordChangeFields } from '@insurance/domain/credentials';
 import { languages } from '@insurance/domain/language';
-import { eq } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../../context';
 import { isGiven, prepared } from '../../db/prepared';
-import { users } from '../../db/schema/users';
+import { pushTokens } from '../../db/schema/notices';
+import { sessions, users } from '../../db/schema/users';
 import type { Api } from '../../http/api';
 import { customerOf } from '../../http/caller';
 import { giveBack, spend, type Limit } from '../../http/limits';
-import { found, Problem } from '../../http/problem';
+import { Problem } from '../../http/problem';
 import { noContent } from '../../http/wire';
 import { hashNewPassword, passwordMatches } from '../sessions';
 import { deleteAccount, setPassword } from './accounts';
@@ -21,21 +22,41 @@ const preferences = z.object({
 });
 
 const profileSchema = preferences
-  .extend({ id: z.string(), email: z.string(), name: z.string() })
+  .extend({
+    id: z.string(),
+    email: z.string(),
+    name: z.string(),
+    biometricEnabled: z.boolean().describe('For this session'),
+    pushToken: z.string().nullable().describe('For this device'),
+  })
   .meta({ id: 'Profile' });
 
 const wrongPasswords: Limit = { name: 'confirm-password', tries: 5, minutes: 15 };
 
-const userById = prepared('user_by_id', (db) =>
-  db.select().from(users).where(isGiven(users.id, 'id')),
+const userOfSession = prepared('user_of_session', (db) =>
+  db
+    .select({
+      ...getTableColumns(users),
+      biometricEnabled: sql<boolean>`${sessions.rememberedUntil} is not null`,
+      pushToken: pushTokens.token,
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(
+      pushTokens,
+      and(eq(pushTokens.device, sessions.device), eq(pushTokens.userId, users.id)),
+    )
+    .where(isGiven(sessions.id, 'sessionId')),
 );
 
 export function profileRoutes(api: Api, context: Context) {
   const { db, insurer } = context;
 
   async function userOf(request: FastifyRequest) {
-    const [user] = await userById(db, { id: customerOf(request).userId });
-    return found(user);
+    const [user] = await userOfSession(db, { sessionId: customerOf(request).sessionId });
+    // The session may have ended since the request was let in.
+    if (!user) throw new Problem('unauthorized');
+    return user;
   }
 
   /** An unlocked phone in the wrong hands is not enough to take or destroy the account. */

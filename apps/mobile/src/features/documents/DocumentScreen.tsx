@@ -42,7 +42,6 @@ function Viewer({ document }: { document: Schemas['Document'] }) {
     <PdfScreen query={pdf} title={title} filename={`${title}.pdf`}>
       {hasBoth && (
         <Button
-          compact
           kind="plain"
           label={t(inEnglish ? 'inSpanish' : 'inEnglish')}
           onPress={() => setInEnglish(!inEnglish)}

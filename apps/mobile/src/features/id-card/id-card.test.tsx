@@ -6,6 +6,7 @@ import { printAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
 import { http, HttpResponse } from 'msw';
 import { currentQueryClient } from '../../services/cache';
+import { chooseLanguage } from '../../services/i18n';
 import { finishDepartures, onSignOut, removeAccount, useSession } from '../../services/session';
 import {
   API_MARK,
@@ -133,6 +134,18 @@ test('a sync renews the saved card and its PDF, and withdraws them with the cove
   await act(() => currentQueryClient().invalidateQueries({ queryKey: ['policies'] }));
   await screen.findByText(/was withdrawn/);
   await waitFor(() => expect(filesOnDevice()).toEqual([]));
+});
+
+test('after a switch to Spanish, the next sync saves the PDF that has both languages', async () => {
+  await withSavedCard();
+  answerPdf(body('%PDF-both'));
+  await refreshSavedCards('p1', [card]);
+  expect(filesOnDevice()).toEqual(['%PDF-good']);
+
+  await chooseLanguage('es');
+  await refreshSavedCards('p1', [card]);
+  await chooseLanguage(null);
+  expect(filesOnDevice()).toEqual(['%PDF-both']);
 });
 
 test('cards kept at sign-out open from the guest home, until someone else signs in', async () => {

@@ -17,7 +17,7 @@ export const es: typeof en = {
   autopay: {
     title: 'Pague siempre a tiempo',
     about:
-      'Pagamos la póliza {{number}} en cada fecha de vencimiento y le avisamos antes. Puede cancelar con un toque.',
+      'Pagaremos la póliza {{number}} en cada fecha de vencimiento y le avisaremos antes. Puede cancelar con un toque.',
     howMuch: 'Cuánto',
     plans: { minimum: 'El pago mínimo', full: 'El saldo pendiente total' },
     now: 'Ahora {{amount}}',

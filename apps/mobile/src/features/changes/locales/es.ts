@@ -56,7 +56,7 @@ export const es: typeof en = {
     policy: 'Póliza',
     effective: 'Fecha de inicio',
     sent: 'Solicitud enviada',
-    pricing: 'Calculamos el precio',
+    pricing: 'Cálculo del precio',
     pricingHelp: 'Le avisaremos en cuanto esté listo.',
     staleHelp: 'Su póliza cambió después de la cotización, así que estamos preparando otra.',
     yourTurn: 'Usted decide si acepta',

@@ -18,13 +18,13 @@ export const es: typeof en = {
   },
   paperless: {
     label: 'Sin papel',
-    on: 'Le avisamos por correo electrónico cuando hay un documento nuevo.',
-    off: 'Le enviamos los documentos nuevos por correo postal.',
+    on: 'Le avisaremos por correo electrónico cuando haya un documento nuevo.',
+    off: 'Le enviaremos los documentos nuevos por correo postal.',
     email: 'Correo de entrega',
     noEmail: 'Aún no hay',
     emailFirst: 'Primero, su correo',
     emailHelp:
-      'La entrega sin papel necesita un correo electrónico. Ahí enviamos avisos, nunca los documentos.',
+      'La entrega sin papel necesita un correo electrónico. Ahí enviaremos avisos, nunca los documentos.',
     next: 'Continuar',
     save: 'Guardar',
     terms: 'Consentimiento para la entrega electrónica',

@@ -10,6 +10,10 @@ export const es: typeof en = {
     chip: 'Vidrio astillado',
     crack: 'Vidrio agrietado',
   },
-  statuses: { sent: 'Enviada', dispatched: 'Asignada', done: 'Completada' },
+  statuses: {
+    sent: 'Solicitud enviada',
+    dispatched: 'Proveedor asignado',
+    done: 'Servicio completado',
+  },
   arrival: '{{provider}}, llegada prevista: {{time}}',
 };

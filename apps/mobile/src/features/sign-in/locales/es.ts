@@ -53,7 +53,7 @@ export const es: typeof en = {
       'Escriba el número de una de sus pólizas. Enviaremos un código al correo que figura en ella.',
     policyNumber: 'Número de póliza',
     policyHint: 'Aparece en su tarjeta de seguro y en su factura.',
-    sent: 'Si {{subject}} es una de nuestras pólizas, escribimos al correo que figura en ella.',
+    sent: 'Si {{subject}} es una de nuestras pólizas, ya escribimos al correo que figura en ella.',
     finish: 'Activar cuenta',
   },
   reset: {

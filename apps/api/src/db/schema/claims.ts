@@ -24,6 +24,9 @@ const tsvector = customType<{ data: string }>({ dataType: () => 'tsvector' });
 /** A customer may still write after a claim is closed, and that needs an answer too. */
 export const needsWork = sql`(status <> 'closed' or awaiting_reply)`;
 
+/** Every beginning of every search word. A migration defines the function. */
+export const searchBeginnings = sql`word_beginnings(search_words)`;
+
 export const claims = pgTable(
   'claims',
   {
@@ -92,7 +95,8 @@ export const claims = pgTable(
     index('claims_new')
       .on(table.rank, table.createdAt, table.id)
       .where(sql`status = 'reported'`),
-    index().using('gin', table.searchWords),
+    // Every search reads through the entries that are not yet merged, so few may wait.
+    index('claims_search').using('gin', searchBeginnings).with({ gin_pending_list_limit: 128 }),
   ],
 );
 

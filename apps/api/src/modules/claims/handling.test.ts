@@ -1,7 +1,10 @@
 import { addDays, dateIn } from '@insurance/domain/dates';
+import { eq } from 'drizzle-orm';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { claims } from '../../db/schema/claims';
 import { startApi } from '../../testing';
+import { searchWords } from './search';
 import { guestClaim } from './testing/claims';
 
 const api = await startApi();
@@ -89,6 +92,30 @@ test('search takes numbers and names as people type them, and any text as text',
     }),
     { numRuns: 15 },
   );
+});
+
+test('a search finds the same claims whether its words are rare or on every claim', async () => {
+  const { claim } = await guestClaim(api);
+  const [row] = await api.db.select().from(claims).where(eq(claims.id, claim.id));
+  const copies = Array.from({ length: 1000 }, (_, n) => ({
+    ...row,
+    id: undefined,
+    number: `ZQ-${7000 + n}`,
+    status: 'closed',
+    createdAt: new Date(n),
+    searchWords: searchWords({ numbers: [`ZQ-${7000 + n}`], names: ['Hailford'] }),
+  }));
+  await api.db.insert(claims).values(copies);
+  const numbersFor = async (q: string) =>
+    (await handler.get(`/staff/claims?view=all&limit=2&q=${q}`)).body.items.map(
+      ({ number }) => number,
+    );
+
+  for (const q of ['z', 'ZQ-7', 'hail zq']) {
+    expect(await numbersFor(q), q).toEqual(['ZQ-7999', 'ZQ-7998']);
+  }
+  expect(await numbersFor('ZQ-704')).toEqual(['ZQ-7049', 'ZQ-7048']);
+  expect(await numbersFor('h z 7041')).toEqual(['ZQ-7041']);
 });
 
 test('a claim moves one step at a time, and each step is audited and in the feed', async () => {

@@ -2,9 +2,9 @@
  * The queue's search, on PostgreSQL's own text index. Words are cut here, not by its parser, which
  * would read the dash of a policy number as a minus sign and would keep accents.
  */
-import { inArray, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Database } from '../../db/engine';
-import { claims } from '../../db/schema/claims';
+import { claims, searchBeginnings } from '../../db/schema/claims';
 
 const LONGEST_WORD = 60;
 const MOST_QUERY_WORDS = 8;
@@ -34,23 +34,30 @@ export function searchWords({ numbers = [], names = [] }: { numbers?: Texts; nam
   return [...new Set(words)].join(' ');
 }
 
-/** Every typed word must begin a word of the claim, or all of them run together must. */
-function matches(typed: string) {
-  const words = wordsOf(typed).slice(0, MOST_QUERY_WORDS);
-  if (words.length === 0) return sql`false`;
-  const query = `(${words.map((word) => `${word}:*`).join(' & ')}) | ${truncate(words.join(''))}:*`;
-  return sql`${claims.searchWords} @@ ${query}::tsquery`;
+/** Every typed word must match, or all of them run together must. */
+function queryFor(words: string[], suffix: '' | ':*') {
+  const each = words.map((word) => word + suffix).join(' & ');
+  return sql`${`(${each}) | ${truncate(words.join(''))}${suffix}`}::tsquery`;
 }
 
 /**
- * The condition for a search. PostgreSQL takes any prefix for a common one, and would walk all
- * claims in the list's order to find a rare one, so few matches are fetched from the index first.
+ * The condition for a search, in which each typed word begins a word of the claim.
+ *
+ * PostgreSQL's own prefix match reads all that each word matches, so the `PA` of a policy number
+ * would cost as much as there are claims. The index holds beginnings as whole words instead, and
+ * among those it goes by the rarest. Only where matches are many is the list read in its own
+ * order, which soon fills a page.
  */
 export async function searchFor(db: Database, typed: string) {
-  const condition = matches(typed);
+  const words = wordsOf(typed).slice(0, MOST_QUERY_WORDS);
+  if (words.length === 0) return sql`false`;
+
   const { rows } = await db.execute<{ id: string }>(sql`
-    with found as materialized (select id from ${claims} where ${condition})
+    with found as materialized (
+      select id from ${claims} where ${searchBeginnings} @@ ${queryFor(words, '')}
+    )
     select id from found limit ${FEW_MATCHES}`);
   const ids = rows.map(({ id }) => id);
-  return ids.length < FEW_MATCHES ? inArray(claims.id, ids) : condition;
+  if (ids.length < FEW_MATCHES) return sql`${claims.id} = any(${sql.param(ids)})`;
+  return sql`${claims.searchWords} @@ ${queryFor(words, ':*')}`;
 }

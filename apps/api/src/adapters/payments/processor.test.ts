@@ -253,7 +253,11 @@ describe('Stripe alone', () => {
     fake.refundAtDashboard(failed).status = 'failed';
     fake.refundAtDashboard(twice);
     fake.dispute(twice, 'debit_not_authorized');
-    expect(await stripe.readCharge(partly)).toMatchObject({ state: 'accepted', needsReview: true });
+    expect(await stripe.readCharge(partly)).toMatchObject({
+      state: 'accepted',
+      partRefunded: 100,
+      needsReview: false,
+    });
     expect(await stripe.readCharge(failed)).toMatchObject({ state: 'accepted' });
     expect(await stripe.readCharge(twice)).toMatchObject({ state: 'returned', needsReview: true });
   });

@@ -31,7 +31,7 @@ export interface Confirmation {
 
 /** No money moves after `declined` or `cancelled`, whatever anyone does with the charge. */
 export type Charge = {
-  /** Money went back in a way that the ledger has no entry for, such as in part or twice. */
+  /** Money went back in a way that the ledger has no entry for, such as twice, or by a dispute of a part. */
   needsReview?: boolean;
 } & (
   | { state: 'unconfirmed' | 'processing' | 'cancelled' | 'refunded' }
@@ -41,6 +41,8 @@ export type Charge = {
       state: 'accepted';
       /** A bank debit is accepted days before it clears. */
       hasCleared: boolean;
+      /** The sum of its refunds so far, where that is less than all of it. */
+      partRefunded?: Cents;
       /** When to look again, in case news of a return gets lost. */
       recheckAt?: Date;
     }

@@ -1,3 +1,4 @@
+import { cents } from '@insurance/domain/money';
 import { index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { createdAt, id, money } from './columns';
 import { policyId } from './policies';
@@ -15,7 +16,12 @@ export const ledgerEntries = pgTable(
     amount: money().notNull(),
     /** What it adds to the minimum due. */
     minimum: money().notNull(),
+    /** A part refund's running total, which tells it from the payment's other refunds. */
+    partRefunded: money().notNull().default(cents(0)),
     at: createdAt(),
   },
-  (table) => [index().on(table.policyId, table.at), unique().on(table.sourceId, table.kind)],
+  (table) => [
+    index().on(table.policyId, table.at),
+    unique('ledger_entries_once').on(table.sourceId, table.kind, table.partRefunded),
+  ],
 );

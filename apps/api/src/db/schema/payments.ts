@@ -1,5 +1,6 @@
 import { autopayPlans } from '@insurance/domain/autopay';
 import { languages } from '@insurance/domain/language';
+import { cents } from '@insurance/domain/money';
 import { paymentMethods, paymentSources, paymentStages } from '@insurance/domain/payment';
 import { refusalCodes } from '@insurance/domain/refusals';
 import { isNotNull, sql } from 'drizzle-orm';
@@ -102,6 +103,8 @@ export const payments = pgTable(
     /** When to ask the processor next. Null once nothing more is expected. */
     checkAt: instant(),
     refundRequestedAt: instant(),
+    /** What has gone back while the rest of the payment stood. It never falls. */
+    partRefunded: money().notNull().default(cents(0)),
     /** The processor's record differs in a way that only a person can settle. */
     needsReview: boolean().notNull().default(false),
     receiptSent: boolean().notNull().default(false),

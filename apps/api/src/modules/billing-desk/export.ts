@@ -21,6 +21,7 @@ const columns = {
   refusalCode: 'refusal',
   reversedAt: 'reversed_at',
   processorId: 'processor_id',
+  partRefunded: 'part_refunded',
 };
 
 async function* pagesOf(context: Context, date: CalendarDate) {

@@ -5,13 +5,14 @@ import { payments } from '../../db/schema/payments';
 import type { Caller } from '../../http/caller';
 import { Problem } from '../../http/problem';
 import { audit } from '../audit';
-import { briefly, loadPayment, tryToAdvance } from '../payments';
+import { briefly, loadPayment, standingAmount, tryToAdvance } from '../payments';
 import { orUnavailable } from '../saved-methods';
 
 /** The wish is stored first, so that a refund is finished even if this process is not. */
 export async function refundPayment(context: Context, admin: Caller, id: string, reason: string) {
   const { db, processor } = context;
-  const { stage, chargeId, amount } = (await loadPayment(db, id)).payment;
+  const { payment } = await loadPayment(db, id);
+  const { stage, chargeId } = payment;
   if (stage === 'refunded') return;
   if (stage !== 'authorised' || !chargeId) throw new Problem('not_refundable');
 
@@ -32,7 +33,8 @@ export async function refundPayment(context: Context, admin: Caller, id: string,
       )
       .returning({ id: payments.id });
     if (first.length === 0) return;
-    await audit(transaction, admin, 'payment.refunded', id, { amount: toDecimal(amount), reason });
+    const amount = toDecimal(standingAmount(payment));
+    await audit(transaction, admin, 'payment.refunded', id, { amount, reason });
   });
   await briefly(tryToAdvance(context, id));
 }

@@ -105,7 +105,7 @@ export function billingDeskRoutes(api: Api, context: Context) {
     {
       config: forAdmins,
       schema: {
-        summary: 'Refund all of a payment, which makes that amount due again',
+        summary: 'Refund all that is left of a payment, which makes that amount due again',
         body: staffReason,
         ...onePayment,
       },

@@ -44,7 +44,7 @@ export async function balanceOf(db: Database, policyId: string): Promise<Balance
   return toBalance(only(await balanceOfPolicy(db, { policyId })));
 }
 
-/** A source has one entry of each kind at most, so a repeat fails rather than counts twice. */
+/** Part refunds aside, a source has one entry of each kind, so a repeat fails rather than counts twice. */
 export async function appendEntry(
   transaction: Transaction,
   entry: Omit<typeof ledgerEntries.$inferInsert, 'id'>,

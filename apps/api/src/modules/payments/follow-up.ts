@@ -1,6 +1,7 @@
 /** What is left to do about a payment once the processor has answered. */
 import type { Charge } from '../../adapters/payments';
 import type { Context } from '../../context';
+import { unpostedRefund } from './part-refund';
 import type { PaymentRow } from './payments';
 
 const SHORTEST_WAIT_MS = 1000;
@@ -24,7 +25,13 @@ function checkAfter(payment: PaymentRow, charge: Charge): Date | null {
 function differs(seen: PaymentRow, charge: Charge): boolean {
   const hasEnded = seen.stage !== 'pending' && seen.stage !== 'authorised';
   const shouldHoldNoMoney = hasEnded || seen.refundRequestedAt !== null;
-  return charge.needsReview === true || (shouldHoldNoMoney && charge.state === 'accepted');
+  // The customer has been promised that money, so it is for a person to send it again.
+  const hasRefundFailed = unpostedRefund(seen, charge) < 0;
+  return (
+    charge.needsReview === true ||
+    hasRefundFailed ||
+    (shouldHoldNoMoney && charge.state === 'accepted')
+  );
 }
 
 /** `seen` is how the payment stood before the processor was asked, and `payment` how it stands now. */

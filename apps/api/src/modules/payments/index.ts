@@ -15,6 +15,7 @@ export {
   pendingPaymentOn,
   describePayment,
   selectPayments,
+  standingAmount,
   type PaymentOnPolicy,
 } from './payments';
 export { briefly, challengesJob, tryToAdvance } from './resolver';

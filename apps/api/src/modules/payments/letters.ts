@@ -1,12 +1,12 @@
 import { maskPolicyNumber } from '@insurance/domain/bill';
 import { describeInstrument } from '@insurance/domain/instrument';
 import type { Language, Translated } from '@insurance/domain/language';
-import { formatMoney } from '@insurance/domain/money';
+import { formatMoney, type Cents } from '@insurance/domain/money';
 import { refusals } from '@insurance/domain/refusals';
 import type { Letter } from '../notices';
 import type { PaymentOnPolicy } from './payments';
 
-interface Reader {
+export interface Reader {
   /** A guest is told no more than Express Pay showed them. */
   isMasked: boolean;
   publicUrl: string;
@@ -67,6 +67,25 @@ export function refundLetter(row: PaymentOnPolicy, reader: Reader): Translated<L
     es: {
       subject: 'Se reembolsó su pago',
       text: `${it.es} fue reembolsado y ya no cuenta para la factura. El dinero puede tardar hasta 10 días hábiles en llegar.`,
+    },
+  };
+}
+
+export function partRefundLetter(
+  row: PaymentOnPolicy,
+  reader: Reader,
+  refund: Cents,
+): Translated<Letter> {
+  const { it } = partsOf(row, reader);
+  const amount = formatMoney(refund);
+  return {
+    en: {
+      subject: 'Part of your payment was refunded',
+      text: `${it.en} was refunded in part: ${amount} no longer counts toward the bill. The money can take up to 10 business days to arrive.`,
+    },
+    es: {
+      subject: 'Se reembolsó parte de su pago',
+      text: `${it.es} fue reembolsado en parte: el monto de ${amount} ya no cuenta para la factura. El dinero puede tardar hasta 10 días hábiles en llegar.`,
     },
   };
 }

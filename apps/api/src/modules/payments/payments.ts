@@ -1,6 +1,6 @@
 import { maskPolicyNumber } from '@insurance/domain/bill';
 import type { Language } from '@insurance/domain/language';
-import { toDecimal } from '@insurance/domain/money';
+import { cents, toDecimal } from '@insurance/domain/money';
 import { outcomeAt, statusAt, wasAuthorised } from '@insurance/domain/payment';
 import { refusals } from '@insurance/domain/refusals';
 import { and, eq } from 'drizzle-orm';
@@ -64,6 +64,10 @@ export async function visiblePayment(db: Database, request: FastifyRequest, id: 
   return found(isHolder || isPayer(request, row.payment) ? row : undefined);
 }
 
+/** What a refund or a return would still take back. */
+export const standingAmount = ({ amount, partRefunded }: PaymentRow) =>
+  cents(amount - partRefunded);
+
 export function describePayment(
   { payment, policy }: PaymentOnPolicy,
   { language = 'en', isMasked = false }: { language?: Language; isMasked?: boolean } = {},
@@ -74,6 +78,7 @@ export function describePayment(
     policyId,
     policyNumber: isMasked ? maskPolicyNumber(policy.number) : policy.number,
     amount: toDecimal(payment.amount),
+    partRefunded: toDecimal(payment.partRefunded),
     method,
     brand,
     last4,

@@ -10,6 +10,7 @@ export const paymentFields = z.object({
   policyId: z.string(),
   policyNumber: z.string().describe('Masked for a guest'),
   amount: moneyOut,
+  partRefunded: moneyOut.describe('What went back while the rest of it stood'),
   ...instrumentFields,
   source: z.enum(paymentSources),
   reference: z.string(),

@@ -1,6 +1,6 @@
 /** A payment's last step: writing down what the processor said, once. */
 import { isDeepStrictEqual } from 'node:util';
-import { cents } from '@insurance/domain/money';
+import { cents, toDecimal } from '@insurance/domain/money';
 import { isReversal, ledgerEffectOf, stepsTo, type PaymentStage } from '@insurance/domain/payment';
 import { endsMethod } from '@insurance/domain/refusals';
 import { eq } from 'drizzle-orm';
@@ -15,7 +15,8 @@ import { keepMethod, retireMethod } from '../saved-methods';
 import { forgiveTry } from './declines';
 import { followUp } from './follow-up';
 import { tellOfEnding } from './notices';
-import { describePayment, type PaymentOnPolicy, type PaymentRow } from './payments';
+import { postPartRefund, unpostedRefund } from './part-refund';
+import { describePayment, standingAmount, type PaymentOnPolicy, type PaymentRow } from './payments';
 import { receiptJob } from './receipt';
 
 const stageFor: Record<Charge['state'], PaymentStage> = {
@@ -43,7 +44,7 @@ async function enterStage(context: Context, transaction: Transaction, row: Payme
 
   const effect = ledgerEffectOf(stage);
   if (effect) {
-    const amount = cents(effect.sign * payment.amount);
+    const amount = cents(effect.sign * standingAmount(payment));
     await appendEntry(transaction, {
       policyId,
       sourceId: id,
@@ -52,13 +53,15 @@ async function enterStage(context: Context, transaction: Transaction, row: Payme
       minimum: amount,
     });
   }
-  await publish(transaction, `payment.${stage}`, describePayment(row));
+  const reversal = isReversal(stage) && { reversedAmount: toDecimal(standingAmount(payment)) };
+  await publish(transaction, `payment.${stage}`, { ...describePayment(row), ...reversal });
 }
 
 /** Most webhooks tell what is already known, and need no lock to be dismissed. */
 function isOldNews(context: Context, seen: PaymentRow, charge: Charge, found: PaymentStage) {
   const after = { ...seen, ...followUp(context, seen, seen, charge) };
-  return stepsTo(seen.stage, found).length === 0 && isDeepStrictEqual(after, seen);
+  const movesMoney = stepsTo(seen.stage, found).length > 0 || unpostedRefund(seen, charge) > 0;
+  return !movesMoney && isDeepStrictEqual(after, seen);
 }
 
 /** `seen` is how the payment stood when the processor was asked, which may be out of date by now. */
@@ -91,12 +94,18 @@ export async function settle(
       payment = { ...payment, stage, reversedAt, refusal: stage === 'authorised' ? null : refusal };
       await enterStage(context, transaction, { payment, policy });
     }
-    const { stage, reversedAt } = payment;
+    const refund = unpostedRefund(payment, charge);
+    if (refund > 0) {
+      payment = { ...payment, partRefunded: cents(payment.partRefunded + refund) };
+      await postPartRefund(context, transaction, { payment, policy }, refund);
+    }
+    const { stage, reversedAt, partRefunded } = payment;
     await transaction
       .update(payments)
       .set({
         stage,
         reversedAt,
+        partRefunded,
         refusal: payment.refusal,
         ...followUp(context, payment, seen, charge),
       })

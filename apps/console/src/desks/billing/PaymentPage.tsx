@@ -85,7 +85,7 @@ function Details({ payment }: { payment: Detail }) {
 }
 
 function PaymentFacts(payment: Detail) {
-  const { policyNumber, reversedAt } = payment;
+  const { policyNumber, partRefunded, reversedAt } = payment;
   return (
     <Facts
       facts={{
@@ -98,6 +98,7 @@ function PaymentFacts(payment: Detail) {
         Method: describeInstrument(payment, 'en'),
         Through: sourceNames[payment.source],
         Made: showInstant(payment.createdAt),
+        'Refunded in part': Number(partRefunded) > 0 && showMoney(partRefunded),
         [payment.outcome === 'refunded' ? 'Refunded' : 'Returned']:
           reversedAt && showInstant(reversedAt),
         Reason: payment.refusalReason,

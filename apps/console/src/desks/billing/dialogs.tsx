@@ -1,7 +1,8 @@
 import { describeInstrument } from '@insurance/domain/instrument';
+import { cents, formatMoney, fromDecimal } from '@insurance/domain/money';
 import { autopayCancellation, staffReason } from '@insurance/domain/payment-forms';
 import { api, unwrap } from '../../services';
-import { ReasonDialog, showMoney } from '../../ui';
+import { ReasonDialog } from '../../ui';
 import type { StaffPayment } from './naming';
 
 interface DialogProps {
@@ -10,7 +11,9 @@ interface DialogProps {
 }
 
 export function RefundDialog({ payment, onClose }: DialogProps) {
-  const amount = showMoney(payment.amount);
+  const amount = formatMoney(
+    cents(fromDecimal(payment.amount) - fromDecimal(payment.partRefunded)),
+  );
   const params = { path: { id: payment.id } };
   return (
     <ReasonDialog

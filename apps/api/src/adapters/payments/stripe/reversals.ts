@@ -1,3 +1,4 @@
+import { cents } from '@insurance/domain/money';
 import type Stripe from 'stripe';
 import type { Charge } from '../processor';
 import { isBankDebit, refusalFor } from './translate';
@@ -29,7 +30,7 @@ export async function judgeSucceeded(
   const dispute = charge.disputed ? await findReturn(stripe, intent) : undefined;
   const refunded = charge.amount_refunded > 0 ? await sumRefunds(stripe, intent) : 0;
   const givenBack = refunded + (dispute?.amount ?? 0);
-  const needsReview = givenBack !== 0 && givenBack !== intent.amount;
+  const needsReview = dispute !== undefined && givenBack !== intent.amount;
 
   if (dispute && givenBack >= intent.amount) {
     return { state: 'returned', refusal: refusalFor(dispute.reason) ?? 'disputed', needsReview };
@@ -38,5 +39,11 @@ export async function judgeSucceeded(
 
   const lastReturn = new Date(intent.created * 1000 + RETURN_PERIOD_MS);
   const recheckAt = isBankDebit(intent) && lastReturn > new Date() ? lastReturn : undefined;
-  return { state: 'accepted', hasCleared: true, recheckAt, needsReview };
+  return {
+    state: 'accepted',
+    hasCleared: true,
+    partRefunded: cents(refunded),
+    recheckAt,
+    needsReview,
+  };
 }

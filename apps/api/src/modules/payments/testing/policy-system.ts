@@ -3,8 +3,6 @@ import { fromDecimal, toDecimal } from '@insurance/domain/money';
 import type { TestApi } from '../../../testing';
 import { importBills } from '.';
 
-const SIGNS = { 'payment.authorised': -1, 'payment.returned': 1, 'payment.refunded': 1 };
-
 /** The insurer's own books. It bills, learns of payments from the feed alone, and sends files. */
 export function policySystem(api: TestApi, policies) {
   const accounts = new Map(
@@ -19,7 +17,9 @@ export function policySystem(api: TestApi, policies) {
   async function readFeed(): Promise<Date> {
     const { body } = await api.integration.get(`/feed?cursor=${cursor}&limit=1000`);
     for (const { type, data } of body.items) {
-      if (SIGNS[type]) accounts.get(data.policyId).paid -= SIGNS[type] * fromDecimal(data.amount);
+      const account = accounts.get(data.policyId);
+      if (type === 'payment.authorised') account.paid += fromDecimal(data.amount);
+      if (data.reversedAmount) account.paid -= fromDecimal(data.reversedAmount);
     }
     cursor = body.nextCursor;
     return body.asOf ? new Date(body.asOf) : readFeed();

@@ -10,6 +10,7 @@ import { documentsModule } from './documents';
 import { expressPayModule } from './express-pay';
 import { feedModule } from './feed';
 import { feedbackModule } from './feedback';
+import { filesModule } from './files';
 import { geocodingModule } from './geocoding';
 import { idCardsModule } from './id-cards';
 import { importsModule } from './imports';
@@ -30,6 +31,7 @@ export const modules: Module[] = [
   deploymentModule,
   sessionsModule,
   noticesModule,
+  filesModule,
   policiesModule,
   importsModule,
   idCardsModule,

@@ -75,7 +75,7 @@ export async function acceptQuote(
     db.transaction(async (transaction) => {
       const record = await lockRequest(transaction, id);
       const { policy, row } = record;
-      if (row.status === 'accepted') return { isRepeat: true };
+      if (row.status === 'accepted') return;
       requireAcceptable(record, quote.id);
       requireAllowed(context, request, await withMembers(transaction, policy), effectiveDate);
 
@@ -90,7 +90,6 @@ export async function acceptQuote(
         movePending: request.kind === 'address',
       });
       await reviewPolicy(transaction, policy.id);
-      return { isRepeat: false };
     }),
   );
   return describeRequest(await findRequest(db, id));

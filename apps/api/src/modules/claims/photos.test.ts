@@ -1,9 +1,10 @@
-import { readdir, readFile } from 'node:fs/promises';
+import { readdir, readFile, rename } from 'node:fs/promises';
 import { join } from 'node:path';
 import { crc32 } from 'node:zlib';
 import sharp from 'sharp';
-import { expect, test } from 'vitest';
-import { startApi } from '../../testing';
+import { expect, test, vi } from 'vitest';
+import { startApi, travel } from '../../testing';
+import { sweepFilesJob } from '../files/deletion';
 import { guestClaim } from './testing/claims';
 
 const api = await startApi();
@@ -24,8 +25,12 @@ async function stored({ guest }, url: string) {
   return { ...(await sharp(bytes).metadata()), bytes };
 }
 
-const filesOf = ({ claim }) =>
-  readdir(join(api.context.settings.DATA_DIR, 'files/claims', claim.id));
+const store = join(api.context.settings.DATA_DIR, 'files');
+
+async function filesOf({ claim }) {
+  await api.runJobs();
+  return readdir(join(store, 'claims', claim.id));
+}
 
 test('a PNG or WebP that calls itself a JPEG is stored as one, with a thumbnail', async () => {
   const filed = await guestClaim(api);
@@ -129,4 +134,33 @@ test("a photo opens only with its own claim's token, or for staff", async () => 
   expect((await other.guest.get(`${other.path}/photos/${photo.id}`)).status).toBe(404);
   expect((await upload({ ...filed, guest: other.guest }, bytes)).status).toBe(404);
   expect((await (await api.handler()).get(photo.url)).status).toBe(200);
+});
+
+test('what an upload that died has left is swept away, and can no longer become a photo', async () => {
+  const filed = await guestClaim(api);
+  const bytes = await picture().jpeg().toBuffer();
+  await upload(filed, bytes);
+  const kept = await filesOf(filed);
+
+  // It stalls with the photo stored and the thumbnail not yet moved into place.
+  const { put } = api.context.files;
+  const resumers = [];
+  const stalling = vi.spyOn(api.context.files, 'put').mockImplementation(async (key, ...file) => {
+    await put(key, ...file);
+    if (key.includes('thumb')) await rename(join(store, key), join(store, `${key}.part`));
+    await new Promise((resume) => resumers.push(resume));
+  });
+  const stalled = upload(filed, bytes);
+  await vi.waitUntil(() => resumers.length === 2, { timeout: 30_000 });
+  stalling.mockRestore();
+
+  await api.runPeriodic(sweepFilesJob);
+  expect(await filesOf(filed)).toHaveLength(4);
+  travel({ minutes: 61 });
+  await api.runPeriodic(sweepFilesJob);
+  expect(await filesOf(filed)).toEqual(kept);
+
+  for (const resume of resumers) resume();
+  expect((await stalled).status).toBe(503);
+  expect((await filed.guest.get(filed.path)).body.photos).toHaveLength(1);
 });

@@ -6,6 +6,7 @@ import { only, type Database, type Transaction } from '../../db/engine';
 import { claimPhotos } from '../../db/schema/claims';
 import { createOnce, type Attempt } from '../../http/idempotency';
 import { found, Problem } from '../../http/problem';
+import { keepFiles, withStoredFiles } from '../files';
 import { publishClaim } from './announce';
 import { lockClaim, reviseClaim } from './claims';
 import { describePhoto, photoKeys } from './describe';
@@ -28,14 +29,14 @@ async function recordPhoto(transaction: Transaction, values: typeof claimPhotos.
   await lockClaim(transaction, values.claimId);
   await refuseIfFull(transaction, values.claimId);
   const photo = only(await transaction.insert(claimPhotos).values(values).returning());
+  await keepFiles(transaction, Object.values(photoKeys(photo.claimId, photo.id)));
   await publishClaim(transaction, 'photo_added', await reviseClaim(transaction, values.claimId), {
     photo: claimPhotoSchema.parse(describePhoto(photo)),
   });
 }
 
-/** The files are stored before their row, so that no row ever points at nothing. */
 export async function addPhoto(
-  { db, files }: Context,
+  context: Context,
   claimId: string,
   bytes: Uint8Array,
   attempt?: Attempt,
@@ -44,20 +45,13 @@ export async function addPhoto(
   const { full, thumbnail, width, height } = await preparePicture(bytes);
   const id = randomUUID();
   const keys = photoKeys(claimId, id);
-  await Promise.all([
-    files.put(keys.full, full, 'image/jpeg'),
-    files.put(keys.thumbnail, thumbnail, 'image/jpeg'),
-  ]);
-  const discardFiles = () => Promise.allSettled(Object.values(keys).map(files.delete));
-
+  const files = [
+    { storageKey: keys.full, bytes: full, type: 'image/jpeg' },
+    { storageKey: keys.thumbnail, bytes: thumbnail, type: 'image/jpeg' },
+  ];
   const values = { id, claimId, width, height, idempotencyKey: attempt?.key };
-  try {
-    const made = await createOnce(db, attempt, (tx) => recordPhoto(tx, values), id);
-    if (made.isRepeat) await discardFiles();
-    return made.id;
-  } catch (error) {
-    // After any other failure the row may have been committed, and then it needs its files.
-    if (error instanceof Problem) await discardFiles();
-    throw error;
-  }
+  const made = await withStoredFiles(context, files, () =>
+    createOnce(context.db, attempt, (transaction) => recordPhoto(transaction, values), id),
+  );
+  return made.id;
 }

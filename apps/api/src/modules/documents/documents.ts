@@ -8,7 +8,8 @@ import type { Database, Transaction } from '../../db/engine';
 import { documents } from '../../db/schema/documents';
 import { policies } from '../../db/schema/policies';
 import { API_PREFIX } from '../../http/api';
-import { found, Problem } from '../../http/problem';
+import { found } from '../../http/problem';
+import { keepFiles, withStoredFiles } from '../files';
 import { languageOfCustomer, selectLanguage, sendMail } from '../notices';
 import type { PolicyRow } from '../policies';
 import { newDocumentLetter } from './notice';
@@ -57,26 +58,20 @@ export function describeForStaff({ document, policy, language }: DocumentRecord)
   };
 }
 
-/**
- * Stores a PDF and then runs the transaction that points to it, so that no document is ever without
- * its file. The file goes again if that was refused or a repeat. After any other failure it stays,
- * since the commit may have happened.
- */
-export async function withStoredPdf<Result extends { isRepeat: boolean }>(
-  { files }: Context,
-  pdf: Uint8Array,
+/** Stores a PDF, which stays only if `commit` passes its key to `addDocument`. */
+export function withStoredPdf<Result>(
+  context: Context,
+  bytes: Uint8Array,
   commit: (storageKey: string) => Promise<Result>,
 ): Promise<Result> {
   const storageKey = `documents/${randomUUID()}.pdf`;
-  await files.put(storageKey, pdf, 'application/pdf');
-  try {
-    const result = await commit(storageKey);
-    if (result.isRepeat) await files.delete(storageKey);
-    return result;
-  } catch (error) {
-    if (error instanceof Problem) await files.delete(storageKey);
-    throw error;
-  }
+  const file = { storageKey, bytes, type: 'application/pdf' };
+  return withStoredFiles(context, [file], () => commit(storageKey));
+}
+
+export function filesOf(document: Pick<NewDocument, 'storageKey' | 'spanishStorageKey'>) {
+  const { storageKey, spanishStorageKey } = document;
+  return spanishStorageKey ? [storageKey, spanishStorageKey] : [storageKey];
 }
 
 interface Copy {
@@ -89,7 +84,7 @@ type StoredCopies = Pick<
 >;
 
 /** The same for a document that is written here, so that it follows a later change of language. */
-export function withStoredCopies<Result extends { isRepeat: boolean }>(
+export function withStoredCopies<Result>(
   context: Context,
   { en, es }: Translated<Copy>,
   commit: (stored: StoredCopies) => Promise<Result>,
@@ -117,6 +112,7 @@ export async function addDocument(
     issuedAt: document.issuedAt ?? todayIn(policy.state),
     delivery: to ? 'emailed' : onPaper,
   });
+  await keepFiles(transaction, filesOf(document));
   if (!to) return;
 
   const language = await languageOfCustomer(transaction, policy.customerId);

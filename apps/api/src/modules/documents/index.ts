@@ -3,7 +3,6 @@ import { seedDemoDocuments } from './demo';
 import { documentRoutes } from './routes';
 import { staffDocumentRoutes } from './staff-routes';
 import { uploadRoutes } from './upload';
-import { deleteFileJob } from './withdraw';
 
 export { addDocument, withStoredCopies } from './documents';
 
@@ -14,6 +13,5 @@ export const documentsModule: Module = {
     staffDocumentRoutes(api, context);
     await api.register(async (scope) => uploadRoutes(scope.withTypeProvider(), context));
   },
-  jobs: [deleteFileJob],
   seedDemo: seedDemoDocuments,
 };

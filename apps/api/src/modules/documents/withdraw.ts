@@ -4,14 +4,9 @@ import type { Context } from '../../context';
 import { documents } from '../../db/schema/documents';
 import type { Caller } from '../../http/caller';
 import { Problem } from '../../http/problem';
-import type { Job } from '../../module';
 import { audit } from '../audit';
-import { findDocument } from './documents';
-
-export const deleteFileJob: Job<{ storageKey: string }> = {
-  name: 'delete-document-file',
-  run: ({ files }, { storageKey }) => files.delete(storageKey),
-};
+import { deleteFileJob } from '../files';
+import { filesOf, findDocument } from './documents';
 
 /** Takes back an upload, such as one that went to the wrong policy. What was made here is a record. */
 export function withdrawDocument({ db, jobs }: Context, caller: Caller, id: string) {
@@ -21,8 +16,8 @@ export function withdrawDocument({ db, jobs }: Context, caller: Caller, id: stri
     if (!isUpload(kind)) throw new Problem('document_kept');
 
     await transaction.delete(documents).where(eq(documents.id, id));
-    for (const storageKey of [document.storageKey, document.spanishStorageKey]) {
-      if (storageKey) await jobs.enqueue(transaction, deleteFileJob, { storageKey });
+    for (const storageKey of filesOf(document)) {
+      await jobs.enqueue(transaction, deleteFileJob, { storageKey });
     }
     await audit(transaction, caller, 'document.removed', id, {
       policyNumber: policy.number,

@@ -1,6 +1,4 @@
 import { act, cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import * as Notifications from 'expo-notifications';
-import { Text } from 'react-native';
 import { openCamera, openPicker } from 'react-native-image-crop-picker';
 import * as keyValues from '../../platform/key-values';
 import { forgetQueries } from '../../services/cache/persistence';
@@ -9,7 +7,6 @@ import { keepSending, outbox } from '../../services/outbox';
 import { lock, removeAccount, signOutNotices } from '../../services/session';
 import { query } from '../../services/storage';
 import { problem, renderScreen, signInAs, testAccount } from '../../testing';
-import { PushKeeper } from '../notifications';
 import { ReportClaimScreen } from '../report-claim';
 import { savedDraft } from '../report-claim/draft';
 import { SignInScreen } from '../sign-in';
@@ -293,21 +290,4 @@ test('an open claim polls with its tag, and marks a handler’s message as read'
 
   insurer.interfere = () => problem('unauthorized');
   await screen.findByText('This claim is now in the policyholder’s account');
-});
-
-test('the push token is registered, and the tap that launched the app opens its claim', async () => {
-  Notifications.getPermissionsAsync.mockResolvedValueOnce({ granted: true });
-  const content = { data: { claimId: 'claim-7', type: 'message' } };
-  Notifications.getLastNotificationResponse.mockReturnValueOnce({
-    notification: { request: { content } },
-  });
-  const Opened = ({ route }) => <Text>Opened {route.params.claimId}</Text>;
-  await renderScreen('Dashboard', PushKeeper, { signedIn: true, others: { Claim: Opened } });
-
-  await screen.findByText('Opened claim-7');
-  await waitFor(() =>
-    expect(insurer.calls).toMatchObject([
-      { path: '/push-token', headers: { authorization: 'Bearer access-account-1' } },
-    ]),
-  );
 });

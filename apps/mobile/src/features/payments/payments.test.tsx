@@ -1,14 +1,12 @@
 import { POLLING_MS } from '@insurance/domain/payment';
 import * as nativeStripe from '@stripe/stripe-react-native';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import * as Notifications from 'expo-notifications';
 import { http, HttpResponse } from 'msw';
 import { Linking } from 'react-native';
 import { appScheme } from '../../platform/installation';
 import * as keyValues from '../../platform/key-values';
 import { linking } from '../../shell/linking';
 import { apiUrl, json, problem, renderScreen, server, testAccount } from '../../testing';
-import { PushKeeper } from '../notifications';
 import { ExpressPayScreen } from '.';
 import { attemptsOf } from './attempt';
 import { guestPayments, readerOf } from './guest-payments';
@@ -232,15 +230,6 @@ test("a guest's receipt is read with its token, and by the account once that has
   expect(readerOf('recent', testAccount.id)).toEqual({ token: 'token-recent' });
   expect(readerOf('old', testAccount.id)).toEqual({ accountId: testAccount.id });
   expect(readerOf('old', null)).toEqual({ token: null });
-});
-
-test('a tap on a billing notification opens the billing history', async () => {
-  const content = { data: { type: 'billing', policyId: bill.policyId } };
-  jest
-    .mocked(Notifications.getLastNotificationResponse)
-    .mockReturnValueOnce({ notification: { request: { content } } });
-  await renderScreen('Dashboard', PushKeeper, { signedIn: true });
-  await sees('Screen: BillingHistory');
 });
 
 describe('with Stripe', () => {

@@ -212,6 +212,18 @@ test('saved methods, autopay, paying in three taps, and a refund', async ({
     await button(admin, 'Turn autopay off').click();
     await expect(shown(admin, 'Autopay is off')).toBeVisible();
 
+    await button(admin, 'Remove a saved method').click();
+    await admin.getByLabel('Policy number').fill(policy.number);
+    await button(admin, 'Find methods').click();
+    await expect(admin.getByLabel('Card or account')).toBeFocused();
+    await admin.getByLabel('Reason').fill('Revoked by phone');
+    await look(admin, 'billing-remove-method');
+    await button(admin, 'Remove method').click();
+    await expect(shown(admin, 'Method removed')).toBeVisible();
+    await expect(button(admin, 'Remove a saved method')).toBeFocused();
+    const left = await server.call('GET', '/payment-methods', undefined, token);
+    expect(left).not.toContainEqual(expect.objectContaining({ id: savedMethodId }));
+
     await admin.getByRole('link', { name: reference }).click();
     await button(admin, 'Refund').click();
     await admin.getByLabel('Reason').fill('Paid on the wrong policy');

@@ -108,3 +108,6 @@ export const autopayRequest = z.object({
 export const staffReason = z.object({ reason: text(500) });
 
 export const autopayCancellation = staffReason.extend({ policyNumber });
+
+/** Whose saved methods staff are looking for. */
+export const holderLookup = z.object({ policyNumber });

@@ -110,6 +110,23 @@ export async function stopAutopay(
   return true;
 }
 
+/** Stops autopay on every policy that pays with this method. */
+export async function stopAutopaysWith(
+  context: Context,
+  transaction: Transaction,
+  methodId: string,
+) {
+  const paysWithIt = eq(autopays.savedMethodId, methodId);
+  const standing = await transaction
+    .select()
+    .from(autopays)
+    .where(paysWithIt)
+    .orderBy(autopays.policyId);
+  for (const { policyId } of standing) {
+    await stopAutopay(context, transaction, await lockPolicy(transaction, policyId), 'cancelled');
+  }
+}
+
 async function nextPayment(
   { db, insurer }: Context,
   policy: PolicyRow,

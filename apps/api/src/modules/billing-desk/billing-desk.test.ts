@@ -1,3 +1,4 @@
+import { AUTHORISATION_VERSION } from '@insurance/domain/authorisation';
 import { parse } from 'csv-parse/sync';
 import { eq } from 'drizzle-orm';
 import { expect, test, vi } from 'vitest';
@@ -5,7 +6,7 @@ import { auditEntries } from '../../db/schema/audit';
 import { payments } from '../../db/schema/payments';
 import { startApi, travel } from '../../testing';
 import { resolverJob } from '../payments/resolver';
-import { amountDue, failOnce, pay } from '../payments/testing';
+import { amountDue, failOnce, pay, paymentsOn, saveMethod, subjectsTo } from '../payments/testing';
 
 const api = await startApi();
 const { db, processor } = api.context;
@@ -147,4 +148,42 @@ test("a day's export is that day in the insurer's zone, whole, and safe in Excel
   expect((await api.integration.get('/staff/payments/export?date=2020-01-01')).body).toContain(
     'reference,created_at',
   );
+});
+
+test('staff remove a bank account that its holder revokes, and nothing more is drawn from it', async () => {
+  const [customer, handler] = [await api.customer(), await api.handler()];
+  const { policy } = customer;
+  const [card, bank] = [
+    await saveMethod(customer),
+    await saveMethod(customer, 'test_bank', 'bank'),
+  ];
+  const autopay = `/policies/${policy.id}/autopay`;
+  const means = { savedMethodId: bank.id, authorisationVersion: AUTHORISATION_VERSION };
+  expect((await customer.put(autopay, { plan: 'full', ...means })).status).toBe(200);
+  failOnce(processor, 'confirmCharge', 'before');
+  await pay(customer, { method: 'bank', ...means });
+  const forgetting = vi.spyOn(processor, 'forgetMethod');
+
+  const list = async (number: string) =>
+    (await handler.get(`/staff/payment-methods?policyNumber=${number}`)).body;
+  expect((await list('PA-NONE')).code).toBe('policy_number_unknown');
+  expect((await list(policy.number.toLowerCase())).methods).toEqual(
+    [card, bank].map(({ id, method, brand, last4 }) => ({ id, method, brand, last4 })),
+  );
+  const remove = () =>
+    handler.post(`/staff/payment-methods/${bank.id}/remove`, { reason: 'Revoked by phone' });
+  expect([(await remove()).status, (await remove()).status]).toEqual([204, 404]);
+
+  expect((await customer.get('/payment-methods')).body).toMatchObject([{ id: card.id }]);
+  expect((await customer.get(autopay)).body).toEqual({ autopay: null });
+  travel({ minutes: 1 });
+  await api.runPeriodic(resolverJob);
+  expect(await paymentsOn(api, policy)).toMatchObject([{ stage: 'cancelled' }]);
+  expect(await subjectsTo(api, policy.holderEmail)).toEqual(
+    expect.arrayContaining(['Autopay is off', 'We removed a payment method']),
+  );
+  expect(forgetting).toHaveBeenCalledWith('test_bank');
+  expect(
+    await db.select().from(auditEntries).where(eq(auditEntries.subjectId, bank.id)),
+  ).toMatchObject([{ action: 'saved_method.removed', detail: { reason: 'Revoked by phone' } }]);
 });

@@ -5,11 +5,14 @@ import { savedMethodRoutes } from './routes';
 import { setupNewsJob } from './setup';
 
 export { consentOf, findAuthorisation, recordAuthorisation, type Consent } from './authorisations';
+export { mailOwner, removalLetter } from './letters';
 export {
   keepMethod,
+  methodsOf,
   processorCustomer,
   readyMethod,
   refuseIfFull,
+  removeMethod,
   retireMethod,
   type SavedMethod,
 } from './methods';

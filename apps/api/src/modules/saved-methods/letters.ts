@@ -61,3 +61,16 @@ export function expiryLetter(context: Context, card: SavedMethod): Translated<Le
     },
   };
 }
+
+export function removalLetter(context: Context, method: SavedMethod): Translated<Letter> {
+  return {
+    en: {
+      subject: 'We removed a payment method',
+      text: `As you asked, we removed your ${describeInstrument(method, 'en')} and will start no more payments with it. One that was already charged still goes through.\n\nTo manage your payment methods:\n${linkOf(context)}`,
+    },
+    es: {
+      subject: 'Eliminamos un método de pago',
+      text: `Como lo pidió, eliminamos su ${describeInstrument(method, 'es')} y no iniciaremos más pagos con ese método. Un pago que ya se cobró sigue su curso.\n\nPara administrar sus métodos de pago:\n${linkOf(context)}`,
+    },
+  };
+}

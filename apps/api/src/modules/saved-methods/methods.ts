@@ -83,18 +83,18 @@ export const forgetMethodJob: Job<{ token: string }> = {
   run: ({ processor }, { token }) => processor.forgetMethod(token),
 };
 
-export function removeMethod({ db, jobs }: Context, customerId: string, id: string) {
-  return db.transaction(async (transaction) => {
-    const { token } = await ownMethod(transaction, customerId, id);
-    if ((await transaction.$count(autopays, eq(autopays.savedMethodId, id))) > 0) {
-      throw new Problem('method_in_use');
-    }
-    await transaction
-      .update(savedMethods)
-      .set({ status: 'removed' })
-      .where(eq(savedMethods.id, id));
-    await jobs.enqueue(transaction, forgetMethodJob, { token });
-  });
+export async function removeMethod(
+  { jobs }: Context,
+  transaction: Transaction,
+  customerId: string,
+  id: string,
+) {
+  const { token } = await ownMethod(transaction, customerId, id);
+  if ((await transaction.$count(autopays, eq(autopays.savedMethodId, id))) > 0) {
+    throw new Problem('method_in_use');
+  }
+  await transaction.update(savedMethods).set({ status: 'removed' }).where(eq(savedMethods.id, id));
+  await jobs.enqueue(transaction, forgetMethodJob, { token });
 }
 
 /** The processor's name for a customer, made on first use. */

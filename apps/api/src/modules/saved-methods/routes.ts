@@ -157,7 +157,10 @@ export function savedMethodRoutes(api: Api, context: Context) {
       },
     },
     async (request, reply) => {
-      await removeMethod(context, customerOf(request).customerId, request.params.id);
+      const { customerId } = customerOf(request);
+      await db.transaction((transaction) =>
+        removeMethod(context, transaction, customerId, request.params.id),
+      );
       return reply.status(204).send();
     },
   );

@@ -27,6 +27,7 @@ import {
 } from '../../ui';
 import { CancelAutopayDialog } from './dialogs';
 import { PaymentStatus, sourceNames, type StaffPayment } from './naming';
+import { RemoveMethodDialog } from './RemoveMethodDialog';
 
 const columns: Column<StaffPayment>[] = [
   { title: 'Reference', noWrap: true, cell: (payment) => payment.reference },
@@ -59,7 +60,8 @@ export function PaymentList() {
   const [view, setView] = useUrlChoice('view', ['all', 'stuck', ...paymentStatuses]);
   const [search, setSearch] = useUrlState('q');
   const [typedDay, setDay] = useUrlState('date');
-  const [isStoppingAutopay, setStoppingAutopay] = useState(false);
+  const [dialog, setDialog] = useState<'autopay' | 'method'>();
+  const closeDialog = () => setDialog(undefined);
   const date = isCalendarDate(typedDay) ? typedDay : undefined;
   const query = {
     q: search.slice(0, 100) || undefined,
@@ -83,8 +85,11 @@ export function PaymentList() {
       about={`Payments, newest first. Days are counted in ${timeZone}.`}
       actions={
         <>
-          <Button variant="default" onClick={() => setStoppingAutopay(true)}>
+          <Button variant="default" onClick={() => setDialog('autopay')}>
             Stop autopay
+          </Button>
+          <Button variant="default" onClick={() => setDialog('method')}>
+            Remove a saved method
           </Button>
           <Button
             variant="default"
@@ -120,7 +125,8 @@ export function PaymentList() {
         linkTo={(payment) => `/billing/${payment.id}`}
         empty={view === 'stuck' && !search && !date ? 'Nothing is stuck.' : 'No payment matches.'}
       />
-      {isStoppingAutopay && <CancelAutopayDialog onClose={() => setStoppingAutopay(false)} />}
+      {dialog === 'autopay' && <CancelAutopayDialog onClose={closeDialog} />}
+      {dialog === 'method' && <RemoveMethodDialog onClose={closeDialog} />}
     </Page>
   );
 }

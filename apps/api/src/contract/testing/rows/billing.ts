@@ -74,6 +74,11 @@ export const billingRows: Row[] = [
     return { body: { policyNumber: scene.policyNumber, ...reason } };
   }],
 
+  ['GET /staff/payment-methods', backOffice, async (scene) => {
+    await scene.card();
+    return { query: { policyNumber: scene.policyNumber } };
+  }],
+  ['POST /staff/payment-methods/{id}/remove', backOffice, on('card', reason)],
   ['GET /staff/payments', backOffice, listing('payment')],
   ['GET /staff/payments/export', backOffice, listing('payment', { date: dateIn() })],
   ['GET /staff/payments/{id}', backOffice, on('payment')],

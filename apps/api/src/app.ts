@@ -7,7 +7,7 @@ import { guardRoutes } from './http/access';
 import { API_PREFIX, type Api } from './http/api';
 import { serveAppLinks } from './http/app-links';
 import { replyWithProblem } from './http/errors';
-import { documentRoutes, serveReference } from './http/openapi';
+import { collectOperations, serveReference } from './http/openapi';
 import { securePages, servePages } from './http/pages';
 import { Problem } from './http/problem';
 import { serialiseReplies } from './http/serialise';
@@ -55,7 +55,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     done();
   });
 
-  await documentRoutes(app);
+  await collectOperations(app);
   await app.register((api: Api) => serveApi(api, context), { prefix: API_PREFIX });
   await app.register(async (pages) => {
     await securePages(pages, context.settings);

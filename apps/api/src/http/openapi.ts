@@ -36,7 +36,7 @@ const describeOperation: SwaggerTransform = (operation) => {
 };
 
 /** Builds the OpenAPI document from the schemas of the routes that are added after this call. */
-export async function documentRoutes(app: FastifyInstance) {
+export async function collectOperations(app: FastifyInstance) {
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',

@@ -222,11 +222,9 @@ test('a guest whose lookup has expired is asked to find the bill again', async (
 });
 
 test("a guest's receipt is read with its token, and by the account once that has expired", async () => {
-  const paidAgo = (id, days) => {
-    const createdAt = new Date(Date.now() - days * 86_400_000).toISOString();
-    return { id, token: `token-${id}`, createdAt };
-  };
-  await guestPayments.set([paidAgo('recent', 89), paidAgo('old', 91)]);
+  const daysAgo = (days: number) => new Date(Date.now() - days * 86_400_000).toISOString();
+  const paid = (id, days) => ({ id, token: `token-${id}`, createdAt: daysAgo(days) });
+  await guestPayments.set([paid('recent', 89), paid('old', 91)]);
   expect(readerOf('recent', testAccount.id)).toEqual({ token: 'token-recent' });
   expect(readerOf('old', testAccount.id)).toEqual({ accountId: testAccount.id });
   expect(readerOf('old', null)).toEqual({ token: null });

@@ -7,8 +7,9 @@ import type { Settings } from './settings';
  * fields named here reach the log.
  */
 function describeError(error: unknown): object {
-  if (error instanceof DrizzleQueryError)
+  if (error instanceof DrizzleQueryError) {
     return { ...describeError(error.cause), query: error.query };
+  }
   if (!(error instanceof Error)) return { type: typeof error };
   const withoutAddresses = (text = '') => text.replace(/[^\s<>"/]+@[^\s<>"/]+/g, '[address]');
   return {

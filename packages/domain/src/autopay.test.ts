@@ -40,8 +40,9 @@ test('autopay takes no more than is due or was announced, never early, and after
         expect(amount).toBeGreaterThanOrEqual(100);
         expect(amount).toBeLessThanOrEqual(Math.min(limit, bill.amountDue, announced.amount));
         expect(today >= dueDate).toBe(true);
-        if (announced.amount !== 12000)
+        if (announced.amount !== 12000) {
           expect(daysBetween(announced.on, today)).toBeGreaterThanOrEqual(10);
+        }
       },
     ),
     { numRuns: 500 },

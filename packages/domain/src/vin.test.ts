@@ -44,8 +44,9 @@ test('exactly one check digit fits, and a mistyped digit breaks it', () => {
           .map((check) => withAt(unchecked, 8, check))
           .filter(checkDigitHolds);
         expect(fitting).toHaveLength(1);
-        if (at !== 8)
+        if (at !== 8) {
           expect(checkDigitHolds(withAt(fitting[0], at, String((digit + slip) % 10)))).toBe(false);
+        }
       },
     ),
   );

@@ -64,7 +64,8 @@ function toFault({
   message?: string;
 }): Fault {
   const field = instancePath.slice(1).replaceAll('/', '.');
-  if (isProblemCode(message))
+  if (isProblemCode(message)) {
     return { field, code: message, message: describeProblem(message, 'en') };
+  }
   return { field, code: 'invalid', message };
 }

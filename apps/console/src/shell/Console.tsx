@@ -10,12 +10,13 @@ const InvitationPage = lazy(() => import('./InvitationPage'));
 export function Console() {
   const session = useSession();
   const isSignedIn = Boolean(session?.accessToken);
-  if (useMatch('/invitation'))
+  if (useMatch('/invitation')) {
     return (
       <Suspense>
         <InvitationPage />
       </Suspense>
     );
+  }
 
   return (
     <>

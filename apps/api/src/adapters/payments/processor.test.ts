@@ -92,8 +92,9 @@ describe.each(subjects)(
         await processor.readCharge(id),
         await processor.cancelCharge(id),
       );
-      for (const charge of answers)
+      for (const charge of answers) {
         expect(charge).toMatchObject({ state: 'accepted', hasCleared: true });
+      }
     });
 
     test('a decline has its reason, and is final', async () => {
@@ -104,8 +105,9 @@ describe.each(subjects)(
         await processor.readCharge(id),
         await processor.refundCharge(id),
       ];
-      for (const charge of answers)
+      for (const charge of answers) {
         expect(charge).toEqual({ state: 'declined', refusal: 'insufficient_funds' });
+      }
     });
 
     test('a canceled charge can be neither confirmed nor authenticated', async () => {
@@ -114,11 +116,13 @@ describe.each(subjects)(
         await open(processor, tokens.challenged),
       ];
       const { clientSecret } = await confirm(waiting);
-      for (const id of [unconfirmed, waiting])
+      for (const id of [unconfirmed, waiting]) {
         expect(await processor.cancelCharge(id)).toEqual({ state: 'cancelled' });
+      }
       await answerChallenge(clientSecret, true);
-      for (const id of [unconfirmed, waiting])
+      for (const id of [unconfirmed, waiting]) {
         expect(await confirm(id)).toEqual({ state: 'cancelled' });
+      }
     });
 
     test.each([

@@ -86,8 +86,9 @@ describe('codes', () => {
     async function answers(path: string, subject: object) {
       const stranger = api.visitor();
       const replies = [];
-      for (let count = 0; count < 4; count++)
+      for (let count = 0; count < 4; count++) {
         replies.push(await stranger.post(`${path}/code`, subject));
+      }
       await api.runJobs();
       replies.push(
         await stranger.post(path, { ...subject, code: '00000000', password: 'x'.repeat(20) }),
@@ -145,8 +146,9 @@ describe('passwords', () => {
       'XiomaraQuattlebaum',
       user.email,
     ];
-    for (const password of guessable)
+    for (const password of guessable) {
       expect(await refusalOf(password), password).toBe('password_guessable');
+    }
 
     const phrase = 'él camina junto al río frío ';
     expect((await send({ password: phrase })).status).toBe(200);
@@ -220,8 +222,9 @@ describe('settings', () => {
     const path = `/me/devices/${listed[0].id}`;
     expect((await (await api.customer()).delete(path)).status).toBe(404);
     expect((await here.delete(path)).status).toBe(204);
-    for (const { body } of tabs)
+    for (const { body } of tabs) {
       expect((await tablet.withToken(body.accessToken).get('/me')).status).toBe(401);
+    }
     expect((await here.get('/me/devices')).body).toMatchObject([{ current: true }]);
   });
 

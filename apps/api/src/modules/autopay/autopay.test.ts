@@ -241,8 +241,9 @@ test('staff cancel it for a customer who calls, and are told when there is none'
     handler.post('/staff/autopay/cancel', { policyNumber, reason: 'Asked by phone' });
 
   expect((await cancel(customer.policy.number.toLowerCase())).status).toBe(204);
-  for (const number of [customer.policy.number, 'PA-NONE'])
+  for (const number of [customer.policy.number, 'PA-NONE']) {
     expect((await cancel(number)).body.code).toBe('autopay_not_on');
+  }
   await runAfter(10);
   expect(await taken(customer)).toEqual([]);
   expect(await subjectsTo(customer)).toContain('Autopay is off');
@@ -271,10 +272,11 @@ test('a reminder comes once before a due date, unless it is paid, on autopay or 
     travel({ days });
     await Promise.all([api.runPeriodic(reminderJob), api.runPeriodic(reminderJob)]);
     const counts = [];
-    for (const customer of all)
+    for (const customer of all) {
       counts.push(
         (await subjectsTo(customer)).filter((title) => title.includes('due soon')).length,
       );
+    }
     return counts;
   };
   expect(await reminded(14)).toEqual([0, 0, 0, 0]);

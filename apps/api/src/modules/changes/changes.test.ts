@@ -242,8 +242,9 @@ test("a repeat is the same request, and another customer's is not found", async 
   const { id } = (await me.ask('addVehicle', car, {}, { key: 'k' })).body;
   await me.quote(id);
   expect((await other.get(`/change-requests/${id}`)).status).toBe(404);
-  for (const step of ['accept', 'decline', 'withdraw'])
+  for (const step of ['accept', 'decline', 'withdraw']) {
     expect((await other.answer(id, step)).status).toBe(404);
+  }
   expect((await other.ask('address', home, { policyId: me.policy.id })).status).toBe(404);
   expect((await other.get(`/change-requests?policyId=${me.policy.id}`)).body.items).toEqual([]);
   expect((await me.post(`/staff/change-requests/${id}/quote`, { premiumDelta: '0' })).status).toBe(

@@ -39,8 +39,9 @@ export async function reviewPolicy(transaction: Transaction, policyId: string) {
     const { id } = record.row;
     const { isStale, outcome } = standingOf(record);
     if (isStale) await updateRequest(transaction, id, 'stale', { needsQuote: true });
-    if (outcome === 'expired')
+    if (outcome === 'expired') {
       await updateRequest(transaction, id, 'expired', columnsAfter('expire'));
+    }
   }
 }
 

@@ -116,8 +116,9 @@ describe('following', () => {
     await poll();
     expect(await poll()).toBe('unchanged');
 
-    for (let time = 0; time < 2; time++)
+    for (let time = 0; time < 2; time++) {
       await guest.post(`${path}/messages`, { body: 'Hello' }, { key: 'm' });
+    }
     const first = await handler.post(`/staff${path}/messages`, { body: 'One' });
     await handler.post(`/staff${path}/messages`, { body: 'Two' });
     expect(await poll()).toMatchObject({
@@ -190,8 +191,9 @@ describe('joining an account', () => {
     expect((await holder.post(`${elsewhere.path}/join`)).status).toBe(404);
     expect((await device.withToken(stranger.token).post(`${path}/join`)).status).toBe(404);
 
-    for (let time = 0; time < 2; time++)
+    for (let time = 0; time < 2; time++) {
       expect((await holder.post(`${path}/join`)).status).toBe(200);
+    }
     expect(ids((await holder.get('/claims')).body.items)).toEqual([claim.id]);
     expect((await device.withToken(claim.token).get(path)).status).toBe(401);
 

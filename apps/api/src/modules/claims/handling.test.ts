@@ -78,8 +78,9 @@ test('search takes numbers and names as people type them, and any text as text',
     'PEÑA jos',
   ];
   for (const q of [...numbers, ...others]) expect(await search(q), q).toContain(claim.id);
-  for (const q of ['siobhan smith', "') | a:* --"])
+  for (const q of ['siobhan smith', "') | a:* --"]) {
     expect(await search(q), q).not.toContain(claim.id);
+  }
 
   const anyText = fc
     .string({ unit: 'grapheme', minLength: 1, maxLength: 30 })

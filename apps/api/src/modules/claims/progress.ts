@@ -31,8 +31,9 @@ function checkUpdate({ insurer }: Context, claim: ClaimRow, update: ClaimUpdate)
   if (!note && (outcome || saysNothing)) throw new Problem('required', { field: 'note' });
 
   const isSettling = status === 'settled' && claim.status !== 'settled';
-  if (isSettling && amountPaid === undefined)
+  if (isSettling && amountPaid === undefined) {
     throw new Problem('required', { field: 'amountPaid' });
+  }
   if (amountPaid !== undefined && status !== 'settled' && claim.status !== 'settled') {
     throw new Problem('invalid', { field: 'amountPaid' });
   }

@@ -39,8 +39,9 @@ describe('documents', () => {
       { id: older.id },
     ]);
     expect((await me.get(pdfUrl)).bytes.equals(pdf)).toBe(true);
-    for (const path of [pdfUrl, list, `/documents/${id}`])
+    for (const path of [pdfUrl, list, `/documents/${id}`]) {
       expect((await other.get(path)).status).toBe(404);
+    }
     expect((await api.visitor().get(pdfUrl)).status).toBe(401);
 
     await api.integration.delete(`/staff/documents/${older.id}`);
@@ -90,8 +91,9 @@ describe('documents', () => {
       const me = await api.customer({ type });
       const { id, pdfUrl } = (await letter(me, { key: 'k' })).body;
       const text = (await readPdf((await me.get(pdfUrl)).bytes)).join();
-      for (const fact of ['First Bank', 'L-77', me.policy.number, subject])
+      for (const fact of ['First Bank', 'L-77', me.policy.number, subject]) {
         expect(text).toContain(fact);
+      }
       expect((await letter(me, { key: 'k' })).body.id).toBe(id);
       expect((await api.integration.delete(`/staff/documents/${id}`)).body.code).toBe(
         'document_kept',
@@ -149,7 +151,8 @@ test('paperless needs an email and consent, records it, and then sends notices i
 
   // Only a real withdrawal is free of the limit.
   let reply;
-  for (let n = 0; n < 30; n++)
+  for (let n = 0; n < 30; n++) {
     reply = await set({ paperless: false, deliveryEmail: `${n}@example.com` });
+  }
   expect(reply.code).toBe('rate_limited');
 });

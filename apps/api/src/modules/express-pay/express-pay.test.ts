@@ -64,8 +64,9 @@ describe('the lookup', () => {
 
   test('a new device id does not reset a guesser', async () => {
     const [target, other] = [await api.addPolicy(), await api.addPolicy()];
-    for (let n = 0; n < 20; n++)
+    for (let n = 0; n < 20; n++) {
       await lookUp(api.visitor(), target.number.toLowerCase(), `${10000 + n}`);
+    }
     expect((await lookUp(api.visitor(), target.number)).status).toBe(429);
 
     const guesser = api.visitor();
@@ -142,8 +143,9 @@ describe('paying as a guest', () => {
     expect((await pay(holder)).body.status).toBe('authorised');
 
     const codes = [];
-    for (let n = 0; n < 26; n++)
+    for (let n = 0; n < 26; n++) {
       codes.push(await codeOf(await guestFor(api, await api.addPolicy(), newDeviceAt(guest))));
+    }
     expect(codes).toEqual([...Array(25).fill(undefined), 'too_many_declines']);
   });
 });

@@ -84,8 +84,9 @@ describe('policies', () => {
       ...book.flatMap(({ id }) => [pay(id, 100), pay(id, 100)]),
     ]);
     for (const result of results) expect(result.created).toBe(0);
-    for (const { policy_number } of book)
+    for (const { policy_number } of book) {
       expect((await stored(policy_number)).amountDue).toBe('236.00');
+    }
   });
 });
 

@@ -40,8 +40,9 @@ describe('the rules', () => {
 
     const receipt = await customer.get(body.pdfUrl, { headers: { 'accept-language': 'es' } });
     const [page] = await readPdf(receipt.bytes);
-    for (const part of ['Recibo de pago', '$25.50', body.reference, '王'])
+    for (const part of ['Recibo de pago', '$25.50', body.reference, '王']) {
       expect(page).toContain(part);
+    }
     expect(await api.mailTo(customer.policy.holderEmail)).toMatchObject([
       { attachmentNames: [`${body.reference}.pdf`] },
     ]);

@@ -97,8 +97,9 @@ test(`${PAYMENTS} payments through every kind of trouble end with Stripe and the
   expect(-ledger.total).toBe(takings.reduce((total, { kept }) => total + kept, 0));
 
   const keptOn = new Map();
-  for (const { policyId, reference } of rows)
+  for (const { policyId, reference } of rows) {
     keptOn.set(policyId, (keptOn.get(policyId) ?? 0) + (keptFor.get(reference) ?? 0));
+  }
   await insurer.readFeed();
   for (const { id, due } of await balances()) {
     const { billed, paid } = insurer.accounts.get(id);
@@ -135,8 +136,9 @@ test("3-D Secure returns to the payer's app, and never to a web page", async () 
   const returnUrl = 'com.example.insurance://safepay';
   const card = { method: 'card', paymentToken: 'pm_card_threeDSecure2Required__1', returnUrl };
   const replies = [await pay(customer, card), await customer.post('/payment-methods', card)];
-  for (const { body } of replies)
+  for (const { body } of replies) {
     expect(stripe.find(body.clientSecret.split('_secret_')[0])).toMatchObject({ returnUrl });
+  }
   const toPage = await pay(customer, { ...card, returnUrl: 'https://example.com/a.b://safepay' });
   expect(toPage.body).toMatchObject({ errors: [{ field: 'returnUrl' }] });
 });

@@ -161,8 +161,9 @@ test('a repeat gives the same request with a working token, even past the rate l
   expect(twin.body.id).toBe(first.body.id);
 
   const statuses = [];
-  for (let count = 0; count < 10; count++)
+  for (let count = 0; count < 10; count++) {
     statuses.push((await visitor.post('/service-requests', tow)).status);
+  }
   expect(statuses.at(-1)).toBe(429);
 
   const { body } = await send();

@@ -16,8 +16,9 @@ export function ClaimActions({ claim }: { claim: Schemas['StaffClaim'] }) {
   const [move, setMove] = useState<Move>();
   const next = nextStatus(claim.status);
   const moves: Move[] = [];
-  if (canCloseEarly(claim.status))
+  if (canCloseEarly(claim.status)) {
     moves.push({ title: 'Close early', status: 'closed', isEarly: true });
+  }
   if (next) {
     moves.push({ title: 'Post update', status: claim.status });
     moves.push({ title: moveTitles[next] ?? next, status: next });

@@ -127,8 +127,9 @@ test('a quote that was replaced is shown afresh, not accepted unseen', async () 
   server.use(
     http.get(apiUrl('/change-requests/r1'), () => json(current)),
     http.post(apiUrl('/change-requests/r1/accept'), ({ request }) => {
-      if (request.url.endsWith('quoteId=q2'))
+      if (request.url.endsWith('quoteId=q2')) {
         return json((current = { ...current, status: 'accepted' }));
+      }
       current = { ...quoted, quote: quoteOf('q2', '75.00') };
       return problem('quote_replaced');
     }),

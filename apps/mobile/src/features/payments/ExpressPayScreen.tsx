@@ -44,8 +44,9 @@ function Bills({ flow, lookup, onLookup }: BillsProps) {
   const [policyId, setPolicyId] = useState(bills.length === 1 ? bills[0]?.policyId : undefined);
   const bill = bills.find((candidate) => candidate.policyId === policyId);
 
-  if (problemCodeOf(error) === 'unauthorized')
+  if (problemCodeOf(error) === 'unauthorized') {
     return <LookupForm cause={error} onFound={onLookup} />;
+  }
 
   const links = (
     <List>

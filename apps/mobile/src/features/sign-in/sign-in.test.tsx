@@ -223,8 +223,9 @@ test('an open account is hidden from the app switcher, and locked after 15 minut
 
   const later = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 15 * 60_000);
   await act(async () => {
-    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls)
+    for (const [, listener] of jest.mocked(AppState.addEventListener).mock.calls) {
       listener('active');
+    }
   });
   later.mockRestore();
 

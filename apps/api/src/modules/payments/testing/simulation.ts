@@ -103,8 +103,9 @@ export function simulation(api: TestApi, stripe: FakeStripe, die: (sides: number
           if (stripe.find(id).status !== 'succeeded') return;
           if (kept > 1 && die(3) === 0) return stripe.refundAtDashboard(id, 1 + die(kept - 1));
           // A dispute on top of a refund gives back too much, which is for a person to settle.
-          if (kept === amount && die(2) === 0)
+          if (kept === amount && die(2) === 0) {
             return stripe.dispute(id, pick(['insufficient_funds', 'debit_not_authorized']));
+          }
           await admin.post(`/staff/payments/${await idOf(reference)}/refund`, {
             reason: 'Simulated',
           });

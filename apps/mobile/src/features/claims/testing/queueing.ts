@@ -28,8 +28,9 @@ export function pickerGives(count: number) {
   const images = Array.from({ length: count }, (_, index) => ({
     path: `/tmp/picked-${index}.jpg`,
   }));
-  for (const { path } of images)
+  for (const { path } of images) {
     files.set(`file://${path}`, new TextEncoder().encode(`bytes of ${path}`));
+  }
   openPicker.mockResolvedValueOnce(images);
 }
 

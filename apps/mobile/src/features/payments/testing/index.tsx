@@ -63,8 +63,9 @@ export function servePayments({ owed = {}, methods = [savedVisa] } = {}) {
       if (api.loses === 'requests') return HttpResponse.error();
       if (!api.made.has(key) && onlyAsks) return problem('not_found');
       if (!api.made.has(key)) api.made.set(key, order);
-      if (JSON.stringify(api.made.get(key)) !== JSON.stringify(order))
+      if (JSON.stringify(api.made.get(key)) !== JSON.stringify(order)) {
         return problem('idempotency_key_reused');
+      }
       return api.loses ? HttpResponse.html('<h1>Guest Wi-Fi</h1>') : json(present(order), 201);
     }),
     http.get(apiUrl('/payments/:id'), () => {

@@ -54,8 +54,9 @@ export async function startFakeStripe() {
 
   /** The reply, or how there is none. */
   async function answer(request: IncomingMessage) {
-    if (request.headers.authorization !== `Bearer ${SECRET_KEY}`)
+    if (request.headers.authorization !== `Bearer ${SECRET_KEY}`) {
       return { ...SERVER_ERROR, status: 401 };
+    }
     const { pathname, search } = new URL(request.url, 'http://stripe');
     const params = Object.fromEntries(new URLSearchParams(search || (await text(request))));
     const id = pathname.split('/')[3];

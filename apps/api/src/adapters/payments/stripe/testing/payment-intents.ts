@@ -15,8 +15,9 @@ export function paymentIntents({ find, add, addIntent, all, emit }: Account) {
     const isCard = method.type === 'card';
     charge(intent, isCard ? 'succeeded' : 'pending');
     Object.assign(intent, { status: isCard ? 'succeeded' : 'processing', next_action: null });
-    if (intent.setup_future_usage)
+    if (intent.setup_future_usage) {
       Object.assign(method, { customer: intent.customer, hasMandate: true });
+    }
     emit(`payment_intent.${intent.status}`, intent);
     return intent;
   }
@@ -76,8 +77,9 @@ export function paymentIntents({ find, add, addIntent, all, emit }: Account) {
       }
       intent.returnUrl = params.return_url;
       const method = find(intent.payment_method);
-      if (method.type !== 'card' && !method.hasMandate && !hasOnlineMandate(params))
+      if (method.type !== 'card' && !method.hasMandate && !hasOnlineMandate(params)) {
         throw invalid();
+      }
       if (method.isUnverified) return awaitAction(intent, 'verify_with_microdeposits');
       if (method.challenges && !params.off_session) return awaitAction(intent, 'use_stripe_sdk');
       const error = method.challenges ? { code: 'authentication_required' } : method.declines;

@@ -43,12 +43,14 @@ export function setupIntents({ find, add, addIntent, emit }: Account) {
 
     // The codes and amounts are those of Stripe's test mode.
     'POST /v1/setup_intents/:id/verify_microdeposits'(params, intent) {
-      if (!intent.next_action?.verify_with_microdeposits)
+      if (!intent.next_action?.verify_with_microdeposits) {
         throw invalid('setup_intent_unexpected_state');
+      }
       const proof = params.descriptor_code ?? `${params['amounts[0]']} ${params['amounts[1]']}`;
       if (proof === 'SM11AA' || proof === '32 45') return succeed(intent);
-      if (proof !== 'SM33CC')
+      if (proof !== 'SM33CC') {
         throw invalid('payment_method_microdeposit_verification_descriptor_code_mismatch');
+      }
       const code = 'payment_method_microdeposit_verification_attempts_exceeded';
       fail(intent, { code });
       throw invalid(code);

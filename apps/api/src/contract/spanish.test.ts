@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { demoPassword } from '@insurance/domain/demo';
+import { describeProblem } from '@insurance/domain/problems';
 import { expect, test } from 'vitest';
 import { readPdf } from '../adapters/pdf/testing';
 import { demoTexts } from '../demo-texts';
-import { guestClaim } from '../modules/claims/testing/claims';
+import { guestClaim, guestReport } from '../modules/claims/testing/claims';
 import { startApi } from '../testing';
 
 const api = await startApi({ demo: true });
@@ -109,4 +110,11 @@ test('staff learn the language of an account as it is now, and of a guest as the
 test('a refusal is worded for its reader, since an older app may not know its code', async () => {
   const { body } = await api.visitor().get('/policies', inSpanish);
   expect(body).toMatchObject({ code: 'unauthorized', detail: 'Inicie sesión para continuar.' });
+});
+
+test('a field at fault is explained in the reader’s language', async () => {
+  const { body } = await device.post('/claims', guestReport({ reporterPhone: '12' }), inSpanish);
+  const [{ field, code, message }] = body.errors;
+  expect(field).toBe('reporterPhone');
+  expect(message).toBe(describeProblem(code, 'es'));
 });

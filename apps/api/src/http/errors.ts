@@ -1,4 +1,5 @@
 import { STATUS_CODES } from 'node:http';
+import type { Language } from '@insurance/domain/language';
 import { describeProblem, isProblemCode, type ProblemCode } from '@insurance/domain/problems';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import type { z } from 'zod';
@@ -19,12 +20,13 @@ export function replyWithProblem(
   request: FastifyRequest,
   reply: FastifyReply,
 ) {
-  const problem = error instanceof Problem ? error : translate(error);
+  const language = languageOf(request);
+  const problem = error instanceof Problem ? error : translate(error, language);
   if (problem.code === 'internal_error') request.log.error({ err: error }, 'request failed');
 
   const { code, status } = problem;
   const { values, field, errors, retryAfterSeconds } = problem.particulars;
-  const message = describeProblem(code, languageOf(request), values);
+  const message = describeProblem(code, language, values);
   const document: z.infer<typeof problemSchema> = {
     type: 'about:blank',
     title: STATUS_CODES[status] ?? 'Error',
@@ -39,12 +41,12 @@ export function replyWithProblem(
   return reply.status(status).type('application/problem+json').send(JSON.stringify(document));
 }
 
-function translate(error: FastifyError): Problem {
+function translate(error: FastifyError, language: Language): Problem {
   if (error.validation) {
     // An id of the wrong shape names no record.
     if (error.validationContext === 'params') return new Problem('not_found');
     return new Problem('invalid_request', {
-      errors: error.validation.slice(0, MOST_FAULTS).map(toFault),
+      errors: error.validation.slice(0, MOST_FAULTS).map((issue) => toFault(issue, language)),
     });
   }
   if (lostToContention(error)) return new Problem('unavailable', { retryAfterSeconds: 5 });
@@ -56,16 +58,19 @@ function translate(error: FastifyError): Problem {
   );
 }
 
-function toFault({
-  instancePath,
-  message = '',
-}: {
-  instancePath: string;
-  message?: string;
-}): Fault {
+function toFault(
+  {
+    instancePath,
+    message = '',
+  }: {
+    instancePath: string;
+    message?: string;
+  },
+  language: Language,
+): Fault {
   const field = instancePath.slice(1).replaceAll('/', '.');
   if (isProblemCode(message)) {
-    return { field, code: message, message: describeProblem(message, 'en') };
+    return { field, code: message, message: describeProblem(message, language) };
   }
   return { field, code: 'invalid', message };
 }

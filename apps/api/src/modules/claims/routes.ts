@@ -7,7 +7,7 @@ import { attemptOf, createOnce, madeEarlier } from '../../http/idempotency';
 import { pageOf, pageQuery } from '../../http/paging';
 import { found } from '../../http/problem';
 import { idParams } from '../../http/wire';
-import { issueGuestToken } from '../sessions';
+import { guestTokenOf } from '../sessions';
 import { claimFor, claimsOf, getClaim, lockClaim } from './claims';
 import { describeClaim, describeClaimInFull } from './describe';
 import { joinableClaims, joinAccount } from './joining';
@@ -21,7 +21,9 @@ const filedClaimSchema = claimDetailSchema
   })
   .meta({ id: 'FiledClaim' });
 
-export function claimRoutes(api: Api, { db, insurer }: Context) {
+export function claimRoutes(api: Api, context: Context) {
+  const { db, insurer } = context;
+
   api.post(
     '/claims',
     {
@@ -51,7 +53,7 @@ export function claimRoutes(api: Api, { db, insurer }: Context) {
         return { ...describeClaim(claim), events: [], messages: [], photos: [] };
       }
 
-      const token = await issueGuestToken(db, 'claim', [claim.id]);
+      const token = await guestTokenOf(context, 'claim', claim.id);
       return { ...(await describeClaimInFull(db, claim)), token };
     },
   );

@@ -9,7 +9,7 @@ import { deviceOf } from '../../http/caller';
 import { addressOf } from '../../http/limits';
 import { Problem } from '../../http/problem';
 import { billSchema, describeBill } from '../payments';
-import { issueGuestToken } from '../sessions';
+import { issueBillsToken } from '../sessions';
 import { lookUpPolicies } from './lookup';
 
 const TOKEN_MS = 60 * 60_000;
@@ -41,7 +41,7 @@ export function expressPayRoutes(api: Api, { db }: Context) {
       const ids = matched.map(({ id }) => id);
       return {
         maskedName: maskName(matched[0].holderName),
-        token: await issueGuestToken(db, 'bills', ids, new Date(Date.now() + TOKEN_MS)),
+        token: await issueBillsToken(db, ids, new Date(Date.now() + TOKEN_MS)),
         bills: await Promise.all(matched.map((policy) => describeBill(db, request, policy))),
       };
     },

@@ -7,7 +7,7 @@ import { languageOf } from '../../http/caller';
 import { Problem } from '../../http/problem';
 import { fileOut, idParams, sendFile } from '../../http/wire';
 import { orUnavailable } from '../saved-methods';
-import { issueGuestToken } from '../sessions';
+import { guestTokenOf } from '../sessions';
 import { cancelPayment } from './advance';
 import { isPayer, loadPayment, describePayment, visiblePayment } from './payments';
 import { renderReceipt } from './receipt-pdf';
@@ -55,7 +55,7 @@ export function paymentRoutes(api: Api, context: Context) {
       const token =
         request.caller.kind === 'customer'
           ? undefined
-          : await issueGuestToken(db, 'bills', [id], new Date(Date.now() + GUEST_RECEIPT_MS));
+          : await guestTokenOf(context, 'bills', id, new Date(Date.now() + GUEST_RECEIPT_MS));
       return reply.status(201).send({ ...(await describe(request, id, true)), token });
     },
   );

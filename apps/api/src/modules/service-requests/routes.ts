@@ -10,7 +10,7 @@ import { attemptOf, createOnce, madeEarlier } from '../../http/idempotency';
 import { addressOf, spend, type Limit } from '../../http/limits';
 import { pageOf, pageQuery } from '../../http/paging';
 import { idParams } from '../../http/wire';
-import { issueGuestToken } from '../sessions';
+import { guestTokenOf } from '../sessions';
 import { areaOf, createRequest } from './create';
 import { cancel } from './progress';
 import { describeRequest, ownRequest, requestsOf } from './requests';
@@ -54,7 +54,7 @@ export function serviceRequestRoutes(api: Api, context: Context) {
         createRequest(transaction, customer ? { customer } : guest, { ...asked, id }),
       );
       const row = only(await db.select().from(serviceRequests).where(eq(serviceRequests.id, id)));
-      const token = customer ? undefined : await issueGuestToken(db, 'service-request', [id]);
+      const token = customer ? undefined : await guestTokenOf(context, 'service-request', id);
       return reply.status(201).send({ ...describeRequest(row), token });
     },
   );

@@ -167,6 +167,7 @@ test('a repeat gives the same request with a working token, even past the rate l
   expect(statuses.at(-1)).toBe(429);
 
   const { body } = await send();
+  expect(body.token, 'a repeat stores no further token').toBe(first.body.token);
   expect(
     (await visitor.withToken(body.token).get(`/service-requests/${first.body.id}`)).status,
   ).toBe(200);

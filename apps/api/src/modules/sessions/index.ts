@@ -5,7 +5,7 @@ import { sweepJob } from './sweep';
 
 export { authenticatorOf, newSealedSecret, spendCode } from './authenticator';
 export { hashNewPassword } from './blocklist';
-export { issueGuestToken, revokeGuestTokens } from './guest-tokens';
+export { guestTokenOf, issueBillsToken, revokeGuestTokens } from './guest-tokens';
 export { callerIdentifier } from './identify';
 export { hashPassword, passwordMatches } from './passwords';
 export { deviceName, sessionSchema } from './schemas';

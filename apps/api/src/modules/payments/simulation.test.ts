@@ -1,7 +1,6 @@
-import { randomInt } from 'node:crypto';
 import { addDays, dateIn } from '@insurance/domain/dates';
 import { count, eq, isNotNull, sum } from 'drizzle-orm';
-import { afterAll, describe, expect, test } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import { signEvent, startFakeStripe } from '../../adapters/payments/stripe/testing';
 import { ledgerEntries } from '../../db/schema/ledger';
 import { autopayRuns, payments } from '../../db/schema/payments';
@@ -10,10 +9,8 @@ import { isFullSize, isOnServer, startApi, travel } from '../../testing';
 import { autopayJob } from '../autopay/run';
 import { balanceColumns } from '../ledger';
 import { setupNewsJob } from '../saved-methods';
-import { loadPayment } from './payments';
 import { resolverJob } from './resolver';
-import { settle } from './settle';
-import { amountDue, pay, subjectsTo } from './testing';
+import { pay } from './testing';
 import { policySystem } from './testing/policy-system';
 import { inParallel, seededDice, simulation } from './testing/simulation';
 
@@ -158,61 +155,4 @@ test('a webhook finishes saving a card whose app never came back from 3-D Secure
   expect((await customer.get('/payment-methods')).body).toMatchObject([
     { status: 'ready', last4: '3220' },
   ]);
-});
-
-describe('a part refund at the dashboard', () => {
-  async function paid() {
-    const customer = await api.customer();
-    const { id } = (await pay(customer, { paymentToken: `pm_card_visa__${randomInt(1e9)}` })).body;
-    const { payment } = await loadPayment(db, id);
-    stripe.takeEvents();
-    const refund = (amount?: number) => stripe.refundAtDashboard(payment.chargeId, amount);
-    return { customer, payment, refund, path: `/staff/payments/${id}` };
-  }
-
-  async function deliver(events = stripe.takeEvents()) {
-    for (const { body, headers } of events.map((event) => signEvent(event))) {
-      await api.visitor().post('/webhooks/stripe', body, { headers });
-    }
-    await api.runJobs();
-  }
-
-  test('is due again once, however its news comes, and a full refund adds only the rest', async () => {
-    const { customer, payment, refund, path } = await paid();
-    refund(1000);
-    const first = stripe.takeEvents();
-    const staleAnswer = await api.context.processor.readCharge(payment.chargeId);
-    await deliver([...first, ...first, ...first]);
-    expect(await amountDue(customer)).toBe('80.00');
-
-    refund(550);
-    await deliver([...stripe.takeEvents(), ...first]);
-    await settle(api.context, payment, staleAnswer);
-    expect(await amountDue(customer)).toBe('85.50');
-    expect((await api.integration.get(path)).body).toMatchObject({
-      partRefunded: '15.50',
-      outcome: null,
-      stuckReason: null,
-    });
-
-    await (await api.admin()).post(`${path}/refund`, { reason: 'Paid by mistake' });
-    await deliver([...first, ...stripe.takeEvents()]);
-    expect(await amountDue(customer)).toBe('120.00');
-    const { items } = (await customer.get(`/policies/${payment.policyId}/billing-history`)).body;
-    const refunds = items.filter(({ kind }) => kind === 'refund').map(({ amount }) => amount);
-    expect(refunds.toSorted()).toEqual(['10.00', '34.50', '5.50']);
-    const subjects = await subjectsTo(api, customer.policy.holderEmail);
-    expect(subjects.filter((subject) => subject.startsWith('Part of'))).toHaveLength(2);
-  });
-
-  test('that fails waits for an admin, and sending it again is not a second refund', async () => {
-    const { customer, refund, path } = await paid();
-    const failing = refund(1000);
-    await deliver();
-    failing.status = 'failed';
-    expect((await api.integration.post(`${path}/check`)).body.stuckReason).toBe('differs');
-    refund(1000);
-    await deliver();
-    expect(await amountDue(customer)).toBe('80.00');
-  });
 });

@@ -1,6 +1,6 @@
 /**
  * Whether the API seems reachable. It is a hint for wording and for when to retry, and never a
- * reason to refuse: the system is often wrong, so every answer from the API overrules it.
+ * reason to refuse: the system is often wrong, so an answer from the API overrules it.
  */
 import { send } from '@insurance/api-client';
 import { AppState } from 'react-native';
@@ -11,10 +11,28 @@ import { watchNetwork } from '../platform/network';
 const PROBE_EVERY_MS = 10_000;
 
 const useStatus = create(() => ({ online: true }));
+let failures = 0;
 
 export const useOnline = () => useStatus((status) => status.online);
 export const isOnline = () => useStatus.getState().online;
 export const reportOnline = (online: boolean) => useStatus.setState({ online });
+
+/**
+ * For a call about to be sent. Its answer overrules only what failed before it: where a proxy blocks
+ * one path, a neighbor's answer would otherwise have every call retried at once, without end.
+ */
+export function watchCall() {
+  const failuresBefore = failures;
+  return {
+    answered() {
+      if (failures === failuresBefore) reportOnline(true);
+    },
+    failed() {
+      failures += 1;
+      reportOnline(false);
+    },
+  };
+}
 
 export function onReconnect(listener: () => void): () => void {
   return useStatus.subscribe((now, before) => {

@@ -147,6 +147,21 @@ describe('network', () => {
     expect(isOnline()).toBe(false);
   });
 
+  test('while one path is blocked, the answer to a call beside it starts no new round', async () => {
+    const slow = heldReply();
+    server.use(
+      http.get(apiUrl('/policies'), slow.handle),
+      http.get(apiUrl('/claims'), () => HttpResponse.html('Blocked', { status: 403 })),
+    );
+    const policies = getPolicies();
+    await slow.arrived;
+    await failureOf(api.GET('/claims'));
+    slow.send(json([]));
+
+    expect(await policies).toEqual([]);
+    expect(isOnline()).toBe(false);
+  });
+
   test('"Try again" shows at 15 s, without the globals that phones lack', async () => {
     const nodeOnly = [jest.spyOn(AbortSignal, 'timeout'), jest.spyOn(AbortSignal, 'any')];
     const silence = heldReply();

@@ -1,7 +1,7 @@
 import { ApiError, createApiClient, send } from '@insurance/api-client';
 import { apiOrigin } from '../../platform/installation';
 import { currentLanguage } from '../i18n';
-import { reportOnline } from '../online';
+import { watchCall } from '../online';
 import { idleMs } from '../session';
 import { deviceId } from './device';
 
@@ -19,13 +19,14 @@ export function headersWith(token: string | null | undefined): Record<string, st
 
 export async function sendWith(token: string | null, request: Request, timeoutMs?: number) {
   for (const [name, value] of Object.entries(headersWith(token))) request.headers.set(name, value);
+  const call = watchCall();
   try {
     const response = await send(request, timeoutMs);
-    reportOnline(true);
+    call.answered();
     return response;
   } catch (error) {
     const unreachable = error instanceof ApiError && error.failure === 'unreachable';
-    if (unreachable && !request.signal.aborted) reportOnline(false);
+    if (unreachable && !request.signal.aborted) call.failed();
     throw error;
   }
 }

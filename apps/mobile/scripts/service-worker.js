@@ -19,6 +19,7 @@ self.addEventListener('install', (event) => {
 });
 
 self.addEventListener('message', (event) => {
+  if (event.data === 'claim') event.waitUntil(self.clients.claim());
   if (event.data === 'keep-pdf-viewer') event.waitUntil(Promise.all(PDF_VIEWER.map(keptOrFetched)));
 });
 

@@ -16,7 +16,7 @@ createRoot(document.getElementById('root') as HTMLElement).render(
     <MantineProvider theme={theme} cssVariablesResolver={colorVariables} defaultColorScheme="auto">
       <QueryClientProvider client={queryClient}>
         <BrowserRouter basename="/console" useTransitions={false}>
-          <Notifications position="top-center" containerWidth={320} />
+          <Notifications position="bottom-right" containerWidth={320} />
           <Console />
         </BrowserRouter>
       </QueryClientProvider>

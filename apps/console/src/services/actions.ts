@@ -20,6 +20,13 @@ function announce(message: string) {
   notifications.show({ message, role: 'status', ...look });
 }
 
+/** A button often gives way to its own result, and the browser then drops the focus. */
+function catchLostFocus() {
+  if (document.activeElement === document.body) {
+    document.querySelector('h1')?.focus({ preventScroll: true });
+  }
+}
+
 /**
  * A write, after which everything on screen is read again. `header` holds an Idempotency-Key that
  * stays the same while the same input is tried again, so a lost reply does nothing twice.
@@ -46,6 +53,10 @@ export function useAction<Input = void, Result = unknown>(
       if (error instanceof ApiError && !error.isTemporary) unanswered.current = undefined;
       form?.setErrors(faultsOf(error));
     },
-    onSettled: () => queryClient.invalidateQueries({ predicate: ({ meta }) => !meta?.isFile }),
+    async onSettled() {
+      await queryClient.invalidateQueries({ predicate: ({ meta }) => !meta?.isFile });
+      // Queued behind the query cache's own timer, which draws the result.
+      setTimeout(() => requestAnimationFrame(catchLostFocus));
+    },
   });
 }

@@ -1,4 +1,5 @@
-import { Anchor, Box, Button, Flex, NavLink, Stack, Text } from '@mantine/core';
+import { Anchor, Box, Burger, Button, Flex, Group, NavLink, Stack, Text } from '@mantine/core';
+import { useDisclosure } from '@mantine/hooks';
 import { useQuery } from '@tanstack/react-query';
 import { LogOut } from 'lucide-react';
 import { NavLink as RouterLink, useNavigate } from 'react-router';
@@ -19,6 +20,8 @@ async function signOut() {
 export function Frame({ user }: { user: Schemas['User'] }) {
   const desks = desksFor(user);
   const navigate = useNavigate();
+  // Only a narrow window folds the menu away.
+  const [isMenuOpen, menu] = useDisclosure();
   const leaving = useAction(signOut);
   useShortcuts(
     desks.slice(0, 9).map(({ path }, place) => [`${place + 1}`, () => void navigate(`/${path}`)]),
@@ -36,50 +39,68 @@ export function Frame({ user }: { user: Schemas['User'] }) {
         <Anchor className="skip-link" href="#content">
           Skip to content
         </Anchor>
-        <Sign />
-        <Flex
-          component="nav"
-          aria-label="Desks"
-          direction={{ base: 'row', sm: 'column' }}
-          wrap="wrap"
-          gap={2}
-          flex={1}
-        >
-          {desks.map(({ path, title, icon: Icon }) => (
-            <NavLink
-              key={path}
-              component={RouterLink}
-              to={`/${path}`}
-              label={title}
-              leftSection={<Icon size={17} />}
-              w="auto"
-              py={6}
-              bdrs={6}
-              fw={500}
-            />
-          ))}
-        </Flex>
-        <Box px="xs">
-          <Text fw={600}>{user.name}</Text>
-          <Text size="xs" c="dimmed">
-            {showName(user.role)}
-          </Text>
-        </Box>
-        <Flex gap="xs">
-          <Button
-            flex={1}
-            variant="default"
-            size="xs"
-            leftSection={<LogOut size={14} />}
-            onClick={() => leaving.mutate()}
-          >
-            Sign out
-          </Button>
-          <Shortcuts />
-        </Flex>
+        <Group wrap="nowrap" gap="sm">
+          <Box flex={1}>
+            <Sign />
+          </Box>
+          <Burger
+            hiddenFrom="sm"
+            size="sm"
+            p="xs"
+            w="auto"
+            h="auto"
+            aria-label="Menu"
+            aria-expanded={isMenuOpen}
+            opened={isMenuOpen}
+            onClick={menu.toggle}
+          />
+        </Group>
+        <Stack gap="sm" flex={1} visibleFrom={isMenuOpen ? undefined : 'sm'}>
+          <Stack component="nav" aria-label="Desks" gap={2} flex={1}>
+            {desks.map(({ path, title, icon: Icon }) => (
+              <NavLink
+                key={path}
+                component={RouterLink}
+                to={`/${path}`}
+                label={title}
+                leftSection={<Icon size={17} />}
+                py={6}
+                bdrs={6}
+                fw={500}
+                onClick={menu.close}
+              />
+            ))}
+          </Stack>
+          <Box px="xs">
+            <Text fw={600}>{user.name}</Text>
+            <Text size="xs" c="dimmed">
+              {showName(user.role)}
+            </Text>
+          </Box>
+          <Flex gap="xs">
+            <Button
+              flex={1}
+              variant="default"
+              size="xs"
+              leftSection={<LogOut size={14} />}
+              onClick={() => leaving.mutate()}
+            >
+              Sign out
+            </Button>
+            <Shortcuts />
+          </Flex>
+        </Stack>
       </Stack>
 
-      <Box component="main" id="content" flex={1} miw={0} p={{ base: 'sm', sm: 'lg' }}>
+      <Box
+        component="main"
+        id="content"
+        flex={1}
+        miw={0}
+        px={{ base: 'sm', sm: 'lg' }}
+        pt={{ base: 'sm', sm: 'lg' }}
+        pb="5rem"
+      >
         <OpenDesk desks={desks} />
       </Box>
     </Flex>

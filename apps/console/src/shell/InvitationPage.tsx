@@ -1,13 +1,13 @@
 import { SHORTEST_PASSWORD } from '@insurance/domain/credentials';
 import { enrollmentFields } from '@insurance/domain/staff';
-import { Anchor, Button, Code, Group, Stack, Text, TextInput } from '@mantine/core';
+import { Anchor, Code, Group, Stack, Text, TextInput } from '@mantine/core';
 import { useForm } from '@mantine/form';
 import { useQuery } from '@tanstack/react-query';
 import { QRCodeSVG } from 'qrcode.react';
 import { Link, useLocation, useNavigate } from 'react-router';
 import { api, unwrap, useAction, validateWith, type Schemas } from '../services';
 import { setSession } from '../services/session';
-import { Entrance, Loading, ProblemAlert } from '../ui';
+import { BusyButton, Entrance, Loading, ProblemAlert } from '../ui';
 import { CodeInput } from './CodeInput';
 
 function Enrollment({
@@ -46,7 +46,7 @@ function Enrollment({
           autoFocus
           {...form.getInputProps('password')}
         />
-        <Group wrap="nowrap" my="xs">
+        <Group justify="center" my="xs">
           <QRCodeSVG
             value={invitation.otpauthUri}
             size={148}
@@ -54,16 +54,16 @@ function Enrollment({
             title="QR code for your authenticator app"
             style={{ flex: 'none' }}
           />
-          <Stack gap="xs" miw={0}>
+          <Stack gap="xs" flex="1 1 9rem" miw={0}>
             <Text>Scan this with an authenticator app, or type the key.</Text>
             <Code>{invitation.secret.match(/.{1,4}/g)?.join(' ')}</Code>
           </Stack>
         </Group>
         <CodeInput {...form.getInputProps('code')} />
         <ProblemAlert error={accepting.error} />
-        <Button type="submit" mt="xs" loading={accepting.isPending}>
+        <BusyButton type="submit" mt="xs" isBusy={accepting.isPending}>
           Finish and sign in
-        </Button>
+        </BusyButton>
       </Stack>
     </form>
   );

@@ -1,7 +1,7 @@
-import { ActionIcon, Modal, Stack, Switch } from '@mantine/core';
+import { ActionIcon, Stack, Switch } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { Keyboard } from 'lucide-react';
-import { Facts, useShortcutsOn } from '../ui';
+import { Dialog, Facts, useShortcutsOn } from '../ui';
 
 const shortcuts = {
   '1 to 9': 'Go to a desk, in the order of the menu',
@@ -19,16 +19,18 @@ export function Shortcuts() {
       <ActionIcon variant="default" size={30} aria-label="Keyboard shortcuts" onClick={open}>
         <Keyboard size={16} />
       </ActionIcon>
-      <Modal opened={isOpen} onClose={close} title={<b>Keyboard shortcuts</b>}>
-        <Stack>
-          <Facts facts={shortcuts} />
-          <Switch
-            label="Use single keys"
-            checked={areOn}
-            onChange={({ target }) => setOn(target.checked)}
-          />
-        </Stack>
-      </Modal>
+      {isOpen && (
+        <Dialog title="Keyboard shortcuts" onClose={close}>
+          <Stack>
+            <Facts facts={shortcuts} />
+            <Switch
+              label="Use single keys"
+              checked={areOn}
+              onChange={({ target }) => setOn(target.checked)}
+            />
+          </Stack>
+        </Dialog>
+      )}
     </>
   );
 }

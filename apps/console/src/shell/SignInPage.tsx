@@ -14,7 +14,7 @@ import {
   type Schemas,
 } from '../services';
 import { setSession } from '../services/session';
-import { Entrance, ProblemAlert } from '../ui';
+import { BusyButton, Entrance, ProblemAlert } from '../ui';
 import { CodeInput } from './CodeInput';
 
 interface Credentials {
@@ -75,9 +75,9 @@ export function SignInPage({ expired }: { expired?: Schemas['User'] }) {
           />
           {asksForCode && <CodeInput autoFocus {...form.getInputProps('code')} />}
           {!lacksCode && <ProblemAlert error={signingIn.error} />}
-          <Button type="submit" mt="xs" loading={signingIn.isPending}>
+          <BusyButton type="submit" mt="xs" isBusy={signingIn.isPending}>
             Sign in
-          </Button>
+          </BusyButton>
         </Stack>
       </form>
       {deployment.demo && (

@@ -1,5 +1,8 @@
-import { Button, Group, Modal, Stack } from '@mantine/core';
-import { useEffect, useState, type FormEvent, type ReactNode } from 'react';
+import { Button, Group, Stack } from '@mantine/core';
+import type { FormEvent, ReactNode } from 'react';
+import { describeError, faultsOf } from '../services/problems';
+import { BusyButton } from './BusyButton';
+import { Dialog } from './Dialog';
 import { ProblemAlert } from './states';
 
 interface Props {
@@ -14,15 +17,13 @@ interface Props {
   children: ReactNode;
 }
 
-/** Open for as long as it is drawn. Put `data-autofocus` on the first field. */
+/** Put `data-autofocus` on the first field. */
 export function FormDialog(props: Props) {
   const { title, submitLabel, action, onSubmit, onClose, isGrave, children } = props;
-  // The dialog goes away without ever being closed, so Mantine does not hand the focus back.
-  const [opener] = useState(document.activeElement as HTMLElement | null);
-  useEffect(() => () => opener?.focus(), [opener]);
+  const isToldByField = Object.values(faultsOf(action.error)).includes(describeError(action.error));
 
   return (
-    <Modal opened onClose={onClose} title={<b>{title}</b>} closeOnClickOutside={false}>
+    <Dialog title={title} onClose={onClose} closeOnClickOutside={false}>
       <form
         noValidate
         onSubmit={(event) => {
@@ -32,17 +33,17 @@ export function FormDialog(props: Props) {
       >
         <Stack gap="sm">
           {children}
-          <ProblemAlert error={action.error} />
+          {!isToldByField && <ProblemAlert error={action.error} />}
           <Group justify="flex-end" gap="xs" mt="xs">
             <Button variant="default" onClick={onClose}>
               Cancel
             </Button>
-            <Button type="submit" color={isGrave ? 'red' : undefined} loading={action.isPending}>
+            <BusyButton type="submit" color={isGrave ? 'red' : undefined} isBusy={action.isPending}>
               {submitLabel}
-            </Button>
+            </BusyButton>
           </Group>
         </Stack>
       </form>
-    </Modal>
+    </Dialog>
   );
 }

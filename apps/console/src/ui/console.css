@@ -1,3 +1,8 @@
+/* Keeps what has the focus clear of a notification. */
+html {
+  scroll-padding-bottom: 5rem;
+}
+
 body {
   background: var(--ground);
   font-size: var(--mantine-font-size-sm);
@@ -8,6 +13,11 @@ body {
 :root :is(a, button, [tabindex='0'], .mantine-focus-auto):focus-visible {
   outline: 2px solid var(--accent);
   outline-offset: 1px;
+}
+
+:root :is(input, select, textarea).mantine-Input-input:focus-visible {
+  outline: 2px solid var(--input-bd);
+  outline-offset: -1px;
 }
 
 h1:focus {
@@ -43,6 +53,18 @@ body:has(.entrance) [data-portal] {
   border: 1px solid var(--line);
   border-radius: 10px;
   background: var(--mantine-color-body);
+}
+
+/* Side by side while each has room for its text, however large that is. */
+.columns {
+  display: flex;
+  flex-wrap: wrap;
+  gap: var(--mantine-spacing-md);
+
+  > * {
+    flex: 1 1 24rem;
+    min-width: 0;
+  }
 }
 
 .toned {
@@ -118,7 +140,7 @@ body:has(.entrance) [data-portal] {
 
 .two-lines > * {
   display: block;
-  max-width: 190px;
+  max-width: 12rem;
   overflow: hidden;
   text-overflow: ellipsis;
   white-space: nowrap;
@@ -190,4 +212,29 @@ body:has(.entrance) [data-portal] {
 
 [role='status']:empty {
   margin-top: calc(-1 * var(--stack-gap, 0px));
+}
+
+/* A dialog's header stays put, and must not cover what has the focus. */
+.mantine-Modal-content {
+  border: 1px solid var(--line);
+  scroll-padding-top: 5rem;
+}
+
+@media (prefers-reduced-motion: reduce) {
+  *,
+  ::before,
+  ::after {
+    transition: none !important;
+  }
+
+  /* A spinner glows in place of turning. */
+  :root .mantine-Loader-root::after {
+    animation: glow 1s infinite alternate;
+  }
+}
+
+@keyframes glow {
+  to {
+    opacity: 0.4;
+  }
 }

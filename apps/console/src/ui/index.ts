@@ -1,3 +1,5 @@
+export { BusyButton } from './BusyButton';
+export { Dialog } from './Dialog';
 export { Entrance, Sign } from './Entrance';
 export { Facts } from './Facts';
 export { Choice, SearchBox } from './filters';

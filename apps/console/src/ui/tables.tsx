@@ -1,6 +1,7 @@
-import { Button, Center } from '@mantine/core';
+import { Center } from '@mantine/core';
 import { useRef, type MouseEvent, type ReactNode } from 'react';
 import { Link, type To } from 'react-router';
+import { BusyButton } from './BusyButton';
 import { useShortcuts } from './shortcuts';
 import { Empty, Loaded, type Query } from './states';
 
@@ -98,13 +99,13 @@ export function PagedTable<Row extends object>(props: TableProps<Row> & { pages:
       <Loaded query={pages}>{(rows) => <DataTable {...table} rows={rows} />}</Loaded>
       {pages.hasNextPage && (
         <Center>
-          <Button
+          <BusyButton
             variant="default"
-            loading={pages.isFetchingNextPage}
+            isBusy={pages.isFetchingNextPage}
             onClick={() => pages.fetchNextPage()}
           >
             Show more
-          </Button>
+          </BusyButton>
         </Center>
       )}
     </>

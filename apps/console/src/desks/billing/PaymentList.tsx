@@ -15,6 +15,7 @@ import {
   useUrlState,
 } from '../../services';
 import {
+  BusyButton,
   Choice,
   Page,
   PagedTable,
@@ -91,14 +92,14 @@ export function PaymentList() {
           <Button variant="default" onClick={() => setDialog('method')}>
             Remove a saved method
           </Button>
-          <Button
+          <BusyButton
             variant="default"
             leftSection={<Download size={16} />}
-            loading={download.isPending}
+            isBusy={download.isPending}
             onClick={() => download.mutate()}
           >
             Export {showDate(exportDay)} as CSV
-          </Button>
+          </BusyButton>
         </>
       }
     >

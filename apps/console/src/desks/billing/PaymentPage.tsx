@@ -1,11 +1,20 @@
 import type { Schemas } from '@insurance/api-client';
 import { describeInstrument } from '@insurance/domain/instrument';
-import { Anchor, Button, SimpleGrid, Text } from '@mantine/core';
+import { Anchor, Button, Text } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Link, useParams } from 'react-router';
 import { api, unwrap, useAction, useUser } from '../../services';
-import { Facts, Loaded, Page, Panel, ProblemAlert, showInstant, showMoney } from '../../ui';
+import {
+  BusyButton,
+  Facts,
+  Loaded,
+  Page,
+  Panel,
+  ProblemAlert,
+  showInstant,
+  showMoney,
+} from '../../ui';
 import { RefundDialog, ReviewDialog } from './dialogs';
 import { PaymentStatus, sourceNames, stuckReasons } from './naming';
 
@@ -33,9 +42,9 @@ function Details({ payment }: { payment: Detail }) {
 
   const actions = (
     <>
-      <Button variant="default" loading={check.isPending} onClick={() => check.mutate()}>
+      <BusyButton variant="default" isBusy={check.isPending} onClick={() => check.mutate()}>
         Ask the processor
-      </Button>
+      </BusyButton>
       {isAdmin && stuckReason === 'differs' && (
         <Button onClick={() => setDialog('review')}>Mark reviewed</Button>
       )}
@@ -60,7 +69,7 @@ function Details({ payment }: { payment: Detail }) {
           <Text>{stuckReasons[stuckReason].advice}</Text>
         </Panel>
       )}
-      <SimpleGrid cols={{ base: 1, md: 2 }}>
+      <div className="columns">
         <Panel title="Payment">
           <PaymentFacts {...payment} />
           {isRefundable && !isAdmin && <Text c="dimmed">An admin can refund it.</Text>}
@@ -77,7 +86,7 @@ function Details({ payment }: { payment: Detail }) {
             />
           </Panel>
         )}
-      </SimpleGrid>
+      </div>
       {dialog === 'refund' && <RefundDialog payment={payment} onClose={close} />}
       {dialog === 'review' && <ReviewDialog payment={payment} onClose={close} />}
     </Page>

@@ -1,4 +1,4 @@
-import { Grid, Stack } from '@mantine/core';
+import { Stack } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { useParams } from 'react-router';
 import { api, unwrap, type Schemas } from '../../services';
@@ -28,22 +28,18 @@ function ClaimFile({ claim }: { claim: Schemas['StaffClaim'] }) {
       }
       actions={<ClaimActions claim={claim} />}
     >
-      <Grid>
-        <Grid.Col span={{ base: 12, md: 7.5 }}>
-          <Stack>
-            <ReportPanel claim={claim} />
-            <Photos photos={claim.photos} claimNumber={claim.number} />
-            <Conversation claim={claim} />
-          </Stack>
-        </Grid.Col>
-        <Grid.Col span={{ base: 12, md: 4.5 }}>
-          <Stack>
-            <HandlerPanel claim={claim} />
-            <ReporterPanel claim={claim} />
-            <PolicyPanel claim={claim} />
-          </Stack>
-        </Grid.Col>
-      </Grid>
+      <div className="columns">
+        <Stack flex="5 1 28rem">
+          <ReportPanel claim={claim} />
+          <Photos photos={claim.photos} claimNumber={claim.number} />
+          <Conversation claim={claim} />
+        </Stack>
+        <Stack flex="3 1 18rem">
+          <HandlerPanel claim={claim} />
+          <ReporterPanel claim={claim} />
+          <PolicyPanel claim={claim} />
+        </Stack>
+      </div>
     </Page>
   );
 }

@@ -1,9 +1,9 @@
 import { LONGEST_MESSAGE } from '@insurance/domain/claim';
-import { Button, Group, Stack, Textarea } from '@mantine/core';
+import { Group, Stack, Textarea } from '@mantine/core';
 import { useSessionStorage } from '@mantine/hooks';
 import { useRef, useState, type ReactNode } from 'react';
 import { api, unwrap, useAction, useUser, type Schemas } from '../../services';
-import { Choice, ProblemAlert, useShortcuts, withLanguage } from '../../ui';
+import { BusyButton, Choice, ProblemAlert, useShortcuts, withLanguage } from '../../ui';
 
 const kinds = {
   reply: {
@@ -74,9 +74,9 @@ export function Composer({ claim: { id: claimId, language }, children }: Props) 
         />
         <Group gap="xs" ml="auto">
           {children}
-          <Button loading={writing.isPending} onClick={send}>
+          <BusyButton isBusy={writing.isPending} onClick={send}>
             {kinds[kind].send}
-          </Button>
+          </BusyButton>
         </Group>
       </Group>
     </Stack>

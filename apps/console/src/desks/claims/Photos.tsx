@@ -1,8 +1,8 @@
-import { Button, Group, Modal, SimpleGrid, Text, UnstyledButton } from '@mantine/core';
+import { Button, Group, SimpleGrid, Text, UnstyledButton } from '@mantine/core';
 import { getHotkeyHandler } from '@mantine/hooks';
 import { ChevronLeft, ChevronRight, Download } from 'lucide-react';
 import { downloadFile, useAction, useUrlState, type Schemas } from '../../services';
-import { Panel, PrivateImage, ProblemAlert } from '../../ui';
+import { Dialog, Panel, PrivateImage, ProblemAlert } from '../../ui';
 
 export function Photos({
   photos,
@@ -32,14 +32,9 @@ export function Photos({
         </SimpleGrid>
       )}
       {photo && (
-        <Modal
-          opened
+        <Dialog
           size="70rem"
-          title={
-            <b aria-live="polite">
-              Photo {shown} of {photos.length}
-            </b>
-          }
+          title={`Photo ${shown} of ${photos.length}`}
           onClose={() => setShown('')}
           onKeyDown={getHotkeyHandler([
             ['ArrowLeft', () => show(place - 1)],
@@ -71,7 +66,7 @@ export function Photos({
               Next
             </Button>
           </Group>
-        </Modal>
+        </Dialog>
       )}
     </Panel>
   );

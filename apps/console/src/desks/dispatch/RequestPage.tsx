@@ -1,11 +1,12 @@
 import { formatPosition } from '@insurance/domain/location';
 import { canBe } from '@insurance/domain/service';
-import { Anchor, Button, SimpleGrid, Text } from '@mantine/core';
+import { Anchor, Button, Text } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useParams } from 'react-router';
 import { api, unwrap, useAction } from '../../services';
 import {
+  BusyButton,
   Facts,
   LanguageMark,
   Loaded,
@@ -55,9 +56,9 @@ function Details({ request }: { request: ServiceRequest }) {
         {status === 'sent' ? 'Dispatch' : 'Change provider or time'}
       </Button>
       {canBe('completed', status) && (
-        <Button loading={complete.isPending} onClick={() => complete.mutate()}>
+        <BusyButton isBusy={complete.isPending} onClick={() => complete.mutate()}>
           Complete
-        </Button>
+        </BusyButton>
       )}
     </>
   );
@@ -75,11 +76,11 @@ function Details({ request }: { request: ServiceRequest }) {
       actions={actions}
     >
       <ProblemAlert error={complete.error} />
-      <SimpleGrid cols={{ base: 1, md: 2 }}>
+      <div className="columns">
         <Where {...request} />
         <Caller {...request} />
         <Progress {...request} />
-      </SimpleGrid>
+      </div>
       {dialog === 'dispatch' && <DispatchDialog request={request} onClose={close} />}
       {dialog === 'cancel' && <CancelDialog request={request} onClose={close} />}
     </Page>

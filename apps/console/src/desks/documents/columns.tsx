@@ -1,8 +1,8 @@
 import { isUpload } from '@insurance/domain/documents';
-import { ActionIcon, Anchor, Button, Group, Text } from '@mantine/core';
+import { ActionIcon, Anchor, Group, Text } from '@mantine/core';
 import { AtSign, Check, Clock, Trash2 } from 'lucide-react';
 import { api, downloadFile, unwrap, useAction, type Schemas } from '../../services';
-import { LanguageMark, ProblemAlert, showDate, Status, type Column } from '../../ui';
+import { BusyButton, LanguageMark, ProblemAlert, showDate, Status, type Column } from '../../ui';
 
 export type StaffDocument = Schemas['StaffDocument'];
 
@@ -55,15 +55,15 @@ function MarkMailed({ id, title }: StaffDocument) {
   );
   return (
     <>
-      <Button
+      <BusyButton
         variant="default"
         size="xs"
         aria-label={`Mark mailed: ${title}`}
-        loading={mark.isPending}
+        isBusy={mark.isPending}
         onClick={() => mark.mutate()}
       >
         Mark mailed
-      </Button>
+      </BusyButton>
       <ProblemAlert error={mark.error} />
     </>
   );

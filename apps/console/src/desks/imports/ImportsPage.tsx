@@ -1,5 +1,5 @@
 import type { paths } from '@insurance/api-client';
-import { Anchor, Button, Fieldset, Group, Input, Stack, Text } from '@mantine/core';
+import { Anchor, Fieldset, Group, Input, Stack, Text } from '@mantine/core';
 import { CircleCheck } from 'lucide-react';
 import { useState } from 'react';
 import {
@@ -12,6 +12,7 @@ import {
   type Schemas,
 } from '../../services';
 import {
+  BusyButton,
   Choice,
   DataTable,
   Facts,
@@ -80,14 +81,14 @@ export default function ImportsPage() {
   const faults = problemOf(error)?.errors ?? [];
 
   const button = (label: string, dryRun: boolean) => (
-    <Button
+    <BusyButton
       variant={dryRun ? 'default' : 'filled'}
-      disabled={!file || isPending}
-      loading={isPending && upload.dryRun === dryRun}
+      disabled={!file || (isPending && upload.dryRun !== dryRun)}
+      isBusy={isPending && upload.dryRun === dryRun}
       onClick={() => file && importing.mutate({ file, dryRun })}
     >
       {label}
-    </Button>
+    </BusyButton>
   );
 
   return (

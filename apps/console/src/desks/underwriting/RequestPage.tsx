@@ -2,7 +2,7 @@ import { titleOf } from '@insurance/domain/change';
 import { formatDelta, priceDetailsOf } from '@insurance/domain/change-details';
 import { isOpen } from '@insurance/domain/change-flow';
 import type { Language } from '@insurance/domain/language';
-import { Button, SimpleGrid, Stack, Text } from '@mantine/core';
+import { Button, Stack, Text } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useParams } from 'react-router';
@@ -56,13 +56,13 @@ function Details({ request, policy, language }: DetailsProps) {
       back={{ to: '/underwriting', label: 'Underwriting' }}
       actions={actions}
     >
-      <SimpleGrid cols={{ base: 1, md: 2 }} style={{ alignItems: 'start' }}>
+      <div className="columns" style={{ alignItems: 'start' }}>
         <Stack>
           <RequestPanel request={request} policy={policy} />
           {quote && <QuotePanel quote={quote} isStale={isStale} />}
         </Stack>
         <PolicyPanel policy={policy} />
-      </SimpleGrid>
+      </div>
       {dialog === 'quote' && (
         <QuoteDialog request={request} language={language} terms={policy.terms} onClose={close} />
       )}

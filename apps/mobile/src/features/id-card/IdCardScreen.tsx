@@ -10,7 +10,7 @@ import { CallButton, Choice, Outcome, QueryView, Screen, type Glyph } from '../.
 import { usePolicies, type Policy } from '../policy';
 import { CardDeck, SavedCopyBanner, useSavedPolicies } from '../saved-cards';
 import { hasDigitalCards, idCardsQuery } from './queries';
-import { SaveCards } from './Saving';
+import { useSaveCards } from './Saving';
 import { useT } from './strings';
 
 export function IdCardScreen({ route, navigation }: ScreenProps<'IdCard'>) {
@@ -64,6 +64,7 @@ function Cards({ policyId, vehicleId, picker }: CardsProps) {
   const online = useOnline();
   const query = useQuery(idCardsQuery(policyId));
   const saved = useSavedPolicies().find((policy) => policy.policyId === policyId);
+  const saving = useSaveCards(policyId);
   const cards = query.data ?? saved?.cards ?? [];
 
   if (cards.length === 0) {
@@ -86,10 +87,12 @@ function Cards({ policyId, vehicleId, picker }: CardsProps) {
       above={
         <>
           {isCopy && <SavedCopyBanner updatedAt={updatedAt} />}
+          {saving.result}
           {picker}
         </>
       }
-      below={() => <SaveCards key={policyId} policyId={policyId} />}
+      beside={saving.button}
+      below={() => saving.standing}
     />
   );
 }

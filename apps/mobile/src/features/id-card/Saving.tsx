@@ -13,6 +13,8 @@ import { useT } from './strings';
 function useSaving(policyIds: string[]) {
   const client = useQueryClient();
   return useMutation({
+    // Another policy starts afresh.
+    mutationKey: ['save-cards', ...policyIds],
     async mutationFn() {
       for (const id of policyIds) await saveCards(id, await client.fetchQuery(idCardsQuery(id)));
     },
@@ -27,32 +29,29 @@ function Saved({ quiet }: { quiet: boolean }) {
   );
 }
 
-/** Under a card: the way to save it, or that it is saved. */
-export function SaveCards({ policyId }: { policyId: string }) {
+/** What the ID card's screen shows of saving. Its button and the result are in view without scrolling. */
+export function useSaveCards(policyId: string) {
   const t = useT();
   const saving = useSaving([policyId]);
-  const isSaved = useSavedPolicies().some((policy) => policy.policyId === policyId);
+  const isKept = useSavedPolicies().some((policy) => policy.policyId === policyId);
+  const isSaved = isKept && !saving.isPending;
 
-  if (isSaved && !saving.isPending) {
-    return (
+  return {
+    button: !isSaved && (
+      <Button kind="secondary" label={t('save')} busy={saving.isPending} onPress={saving.mutate} />
+    ),
+    result: isSaved ? (
+      saving.isSuccess && <Saved quiet={false} />
+    ) : (
+      <ErrorNotice error={saving.error} />
+    ),
+    standing: isSaved && (
       <>
-        <Saved quiet={!saving.isSuccess} />
+        {!saving.isSuccess && <Saved quiet />}
         <RemoveButton policyId={policyId} />
       </>
-    );
-  }
-  return (
-    <>
-      <ErrorNotice error={saving.error} />
-      <Button
-        kind="secondary"
-        icon={Download}
-        label={t('save')}
-        busy={saving.isPending}
-        onPress={saving.mutate}
-      />
-    </>
-  );
+    ),
+  };
 }
 
 /** Stays on the dashboard from the first sign-in on this device until it has been answered. */

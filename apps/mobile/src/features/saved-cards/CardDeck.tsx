@@ -5,7 +5,17 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useFormat, useLanguage } from '../../services/i18n';
 import { useAppNavigation } from '../../services/navigation';
-import { Button, Choice, ErrorNotice, PdfButton, PdfView, QueryView, Screen } from '../../ui';
+import {
+  Button,
+  Choice,
+  ErrorNotice,
+  PdfButton,
+  PdfView,
+  QueryView,
+  Screen,
+  SideBySide,
+  Stack,
+} from '../../ui';
 import { cardPdfQuery, loadCardPdf } from './card-pdf';
 import { CardFace } from './CardFace';
 import { handOver } from './hand-over';
@@ -13,6 +23,7 @@ import { StandingBadge } from './StandingBadge';
 import type { IdCard } from './store';
 import { useT } from './strings';
 import { useToday } from './today';
+import { VehiclePicker } from './VehiclePicker';
 
 const STATE_FORM_HEIGHT = 440;
 
@@ -22,11 +33,13 @@ interface Props {
   /** The vehicle to show first. */
   vehicleId?: string;
   above: ReactNode;
+  /** A button to stand beside the one for full screen. */
+  beside?: ReactNode;
   below: (card: IdCard) => ReactNode;
 }
 
 /** A screen that shows one card at a time, starting with one that is in force. */
-export function CardDeck({ cards, vehicleId: firstId, above, below }: Props) {
+export function CardDeck({ cards, vehicleId: firstId, above, beside, below }: Props) {
   const t = useT();
   const format = useFormat();
   const language = useLanguage();
@@ -59,16 +72,20 @@ export function CardDeck({ cards, vehicleId: firstId, above, below }: Props) {
       footer={
         <>
           <ErrorNotice error={fullScreen.error} />
-          <Button icon={Maximize} label={t('fullScreen')} onPress={() => fullScreen.mutate(card)} />
+          <SideBySide>
+            {beside}
+            <Button
+              icon={beside ? undefined : Maximize}
+              label={t('fullScreen')}
+              onPress={() => fullScreen.mutate(card)}
+            />
+          </SideBySide>
         </>
       }
     >
-      {above}
-      {firstOfEachVehicle.length > 1 && (
-        <Choice
-          segmented
-          hideLabel
-          label={t('whichVehicle')}
+      <Stack gap="sm">
+        {above}
+        <VehiclePicker
           options={firstOfEachVehicle.map(({ id, vehicle }) => ({
             value: id,
             label: vehicle.name,
@@ -76,8 +93,8 @@ export function CardDeck({ cards, vehicleId: firstId, above, below }: Props) {
           value={ofVehicle[0]?.id}
           onChange={setChosenId}
         />
-      )}
-      {card.form === 'state' ? <StateForm key={card.id} card={card} /> : <CardFace card={card} />}
+        {card.form === 'state' ? <StateForm key={card.id} card={card} /> : <CardFace card={card} />}
+      </Stack>
       {ofVehicle.length > 1 && (
         <Choice
           label={t('whichTerm')}

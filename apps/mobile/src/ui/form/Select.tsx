@@ -12,6 +12,7 @@ export interface SelectProps<Value extends string> extends FieldProps {
   options: readonly { value: Value; label: string }[];
   value: Value | '' | null | undefined;
   onChange: (value: Value) => void;
+  hideLabel?: boolean;
 }
 
 /** One of many, picked from a sheet. */
@@ -29,7 +30,7 @@ export function Select<Value extends string>(props: SelectProps<Value>) {
   }
 
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={props.hideLabel ? undefined : label} hint={hint} error={error}>
       {() => (
         <>
           <Tappable

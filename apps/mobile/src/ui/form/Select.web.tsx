@@ -33,7 +33,7 @@ export function Select<Value extends string>(props: SelectProps<Value>) {
   );
 
   return (
-    <Field label={label} hint={hint} error={error}>
+    <Field label={props.hideLabel ? undefined : label} hint={hint} error={error}>
       {(describedBy) => (
         <View style={styles.frame}>
           {createElement('select', {
@@ -42,7 +42,8 @@ export function Select<Value extends string>(props: SelectProps<Value>) {
             'aria-label': label,
             'aria-invalid': Boolean(error),
             'aria-describedby': describedBy,
-            style: [box, text, styles.select, { appearance: 'none' }],
+            // The padding of `box` would otherwise beat that of the style sheet.
+            style: [StyleSheet.flatten([box, text, styles.select]), { appearance: 'none' }],
             children,
           })}
           <View style={styles.chevron}>

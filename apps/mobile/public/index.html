@@ -23,6 +23,17 @@
       #root {
         display: flex;
       }
+      /* A spinner glows in place of turning. */
+      @media (prefers-reduced-motion: reduce) {
+        [role='progressbar'] > div {
+          animation: glow 1s infinite alternate;
+        }
+      }
+      @keyframes glow {
+        to {
+          opacity: 0.4;
+        }
+      }
     </style>
   </head>
   <body>

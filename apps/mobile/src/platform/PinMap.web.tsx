@@ -7,6 +7,12 @@ setWorkerUrl('/vendor/maplibre-gl-worker.mjs');
 /** Half the width of a fingertip. */
 const TOUCH_REACH = 22;
 
+/** The library draws its controls for a light map only, and without the app's focus ring. */
+const CONTROLS = `
+  @media (prefers-color-scheme: dark) { .maplibregl-ctrl { filter: invert(0.88); } }
+  .maplibregl-ctrl button:focus-visible { outline: 2px solid #14191b; outline-offset: -2px; }
+`;
+
 /** The place under a touch, or else one close by. */
 function placeAt(map: Map, { x, y }: Point) {
   const within = (reach: number) =>
@@ -88,6 +94,7 @@ export function PinMap(props: PinMapProps) {
   return (
     <div aria-busy={!loaded} style={{ display: 'flex', flex: 1, color: '#14191b' }}>
       <link rel="stylesheet" href="/vendor/maplibre-gl.css" />
+      <style>{CONTROLS}</style>
       <div ref={container} style={{ flex: 1, minWidth: 0, overflow: 'hidden' }} />
     </div>
   );

@@ -8,6 +8,9 @@ import { Text } from './Text';
 import { makeStyles } from './theme';
 import { radius, space } from './tokens';
 
+/** More segments than this go in two columns, as rows of their own widths look ragged. */
+const MOST_IN_A_ROW = 5;
+
 export interface Option<Value> {
   value: Value;
   label: string;
@@ -58,6 +61,7 @@ export function Choice<Value extends string | number | boolean>(props: ChoicePro
                 style={[
                   styles.option,
                   segmented ? styles.segment : styles.card,
+                  segmented && options.length > MOST_IN_A_ROW && styles.half,
                   chosen && (segmented ? styles.chosenSegment : styles.chosenCard),
                 ]}
               >
@@ -111,6 +115,7 @@ const useStyles = makeStyles(({ colors }) => ({
     paddingHorizontal: space.sm,
     borderColor: colors.lineStrong,
   },
+  half: { minWidth: '48%' },
   chosenSegment: { borderColor: colors.accent, backgroundColor: colors.accent },
   radio: {
     width: 24,

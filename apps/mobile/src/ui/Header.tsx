@@ -4,9 +4,10 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { useCall } from './CallButton';
+import { useLargestScale } from './large-text';
 import { Heading } from './Text';
 import { makeStyles } from './theme';
-import { column, space } from './tokens';
+import { column, space, TOUCH_TARGET, typeScale } from './tokens';
 import { useWording } from './wording';
 
 interface HeaderProps {
@@ -21,6 +22,9 @@ export function Header({ title, onBack, phone }: HeaderProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const call = useCall();
+  const buttons = [onBack, phone].filter(Boolean).length;
+  const margins = buttons * TOUCH_TARGET + space.xl;
+  const largest = useLargestScale(title, typeScale.heading.fontSize, margins);
   const safe = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
 
   return (
@@ -32,7 +36,7 @@ export function Header({ title, onBack, phone }: HeaderProps) {
         <Heading
           level={1}
           color="onSign"
-          maxFontSizeMultiplier={1.6}
+          maxFontSizeMultiplier={largest}
           style={[styles.title, !onBack && styles.first]}
         >
           {title}

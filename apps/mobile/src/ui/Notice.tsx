@@ -63,7 +63,7 @@ export function DemoHint({ message, children }: { message: string; children?: Re
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  notice: { padding: space.md, gap: space.sm, borderRadius: radius.control },
+  notice: { padding: space.md, gap: space.md, borderRadius: radius.control },
   demo: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.lineStrong },
   grow: { flex: 1 },
 }));

@@ -133,7 +133,7 @@ export function OfflineNotice({ message, children }: { message?: string; childre
 }
 
 const useStyles = makeStyles(() => ({
-  state: { paddingVertical: space.xl },
+  state: { paddingTop: space.lg, paddingBottom: space.sm },
   marker: {
     width: 68,
     height: 68,

@@ -1,10 +1,11 @@
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { useLargestScale } from './large-text';
 import { useTheme, type Color } from './theme';
 import { typeScale } from './tokens';
 import { useSpokenLocale } from './wording';
 
-/** An amount is large already, and one that breaks over two lines is misread. */
-const LARGEST_DISPLAY_SCALE = 1.25;
+/** The padding of a screen and of a sign on it, on both sides. */
+const AROUND_A_FIGURE = 70;
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
@@ -18,7 +19,6 @@ export function Text({ variant = 'body', color = 'ink', center, style, ...props 
   return (
     <NativeText
       accessibilityLanguage={locale}
-      maxFontSizeMultiplier={variant === 'display' ? LARGEST_DISPLAY_SCALE : undefined}
       {...props}
       style={[
         styles.text,
@@ -34,6 +34,12 @@ export function Text({ variant = 'body', color = 'ink', center, style, ...props 
 /** The header holds a screen's one heading of level 1. */
 export function Heading({ level = 2, ...props }: TextProps & { level?: 1 | 2 | 3 }) {
   return <Text role="heading" aria-level={level} variant="heading" {...props} />;
+}
+
+/** An amount, a time or a reference, in the largest type. */
+export function LargeFigure(props: TextProps & { children: string }) {
+  const largest = useLargestScale(props.children, typeScale.display.fontSize, AROUND_A_FIGURE);
+  return <Text variant="display" maxFontSizeMultiplier={largest} {...props} />;
 }
 
 const variants = StyleSheet.create(typeScale);

@@ -1,13 +1,21 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import {
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type TextInputProps,
+} from 'react-native';
 import { IconButton } from './Button';
 import { Field, useInputStyles, type FieldProps } from './Field';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { space, TOUCH_TARGET } from './tokens';
 import { useSpokenLocale, useWording } from './wording';
+
+const DOLLAR_WIDTH = 12;
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, spellCheck: false } as const;
 
@@ -38,6 +46,7 @@ export function TextField({ label, hint, error, kind = 'text', ...props }: TextF
   const locale = useSpokenLocale();
   const { colors } = useTheme();
   const { box, text } = useInputStyles(error);
+  const { fontScale } = useWindowDimensions();
   const [revealed, setRevealed] = useState(false);
   const { trailing, ...input } = props;
 
@@ -72,12 +81,12 @@ export function TextField({ label, hint, error, kind = 'text', ...props }: TextF
               box,
               text,
               input.multiline && styles.multiline,
-              kind === 'money' && styles.afterDollar,
+              kind === 'money' && { paddingLeft: space.lg + DOLLAR_WIDTH * fontScale },
               Boolean(button) && styles.beforeButton,
             ])}
           />
           {kind === 'money' && (
-            <Text aria-hidden color="inkMuted" maxFontSizeMultiplier={1.4} style={styles.dollar}>
+            <Text aria-hidden color="inkMuted" style={styles.dollar}>
               $
             </Text>
           )}
@@ -91,7 +100,6 @@ export function TextField({ label, hint, error, kind = 'text', ...props }: TextF
 const styles = StyleSheet.create({
   frame: { justifyContent: 'center' },
   multiline: { minHeight: 120, paddingVertical: space.md, textAlignVertical: 'top' },
-  afterDollar: { paddingLeft: space.xl + space.xs },
   beforeButton: { paddingRight: TOUCH_TARGET + space.xs },
   dollar: { position: 'absolute', left: space.md + 2, pointerEvents: 'none' },
   button: { position: 'absolute', right: 2 },

@@ -56,13 +56,6 @@ export function AutopayScreen({ route }: ScreenProps<'Autopay'>) {
         footer={
           <>
             <ErrorNotice error={cancel.error} />
-            {isActive && (
-              <Button
-                kind="secondary"
-                label={t('autopay.change')}
-                onPress={() => setChanging(true)}
-              />
-            )}
             <Button
               kind="danger"
               label={t('autopay.cancel')}
@@ -73,6 +66,9 @@ export function AutopayScreen({ route }: ScreenProps<'Autopay'>) {
         }
       >
         <Standing policy={policy.data} autopay={autopay} />
+        {isActive && (
+          <Button kind="secondary" label={t('autopay.change')} onPress={() => setChanging(true)} />
+        )}
       </Screen>
     );
   }

@@ -60,7 +60,7 @@ function ChangeForm({ policy, kind }: { policy: PolicyDetail; kind: ChangeKind }
   const { form, submit, busy, error, refusal } = useChangeForm(policy, kind);
 
   useEffect(() => {
-    if (error || refusal) scroller.current?.scrollToEnd();
+    if (error || refusal) scroller.current?.scrollToEnd({ animated: false });
   }, [error, refusal]);
 
   return (

@@ -34,7 +34,7 @@ export function OpenRequest({ request, notice, onRefresh }: OpenRequestProps) {
   const error = problemCodeOf(answer.error) === 'quote_stale' ? null : answer.error;
 
   useEffect(() => {
-    scroller.current?.scrollTo({ y: 0 });
+    scroller.current?.scrollTo({ y: 0, animated: false });
   }, [answer.error, quote?.id]);
 
   async function accept(dueNow: string) {

@@ -7,19 +7,17 @@ import {
 } from '@insurance/domain/change-details';
 import { stageOf } from '@insurance/domain/change-flow';
 import type { Schemas } from '@insurance/api-client';
-import ExternalLink from 'lucide-react-native/icons/external-link';
-import { Linking } from 'react-native';
-import { apiOrigin } from '../../platform/installation';
 import { useDeployment } from '../../services/deployment';
 import { useFormat, useLanguage } from '../../services/i18n';
 import {
-  Button,
   Card,
+  ConsoleLink,
   DemoHint,
   Divider,
   Heading,
   Inline,
   KeyValue,
+  LargeFigure,
   Sign,
   Stack,
   Text,
@@ -73,9 +71,7 @@ export function Price({ quote }: { quote: Schemas['Quote'] }) {
           <Text variant="label" color="onSign">
             {t('request.delta')}
           </Text>
-          <Text variant="display" color="onSign">
-            {formatDelta(quote.premiumDelta)}
-          </Text>
+          <LargeFigure color="onSign">{formatDelta(quote.premiumDelta)}</LargeFigure>
         </Stack>
         <Text color="onSign">
           {t('request.goodThrough', { date: format.date(quote.goodThrough) })}
@@ -108,14 +104,7 @@ export function Waiting({ request }: { request: ChangeRequest }) {
       </Card>
       {demo && (
         <DemoHint message={t('request.demo')}>
-          <Button
-            compact
-            kind="secondary"
-            role="link"
-            icon={ExternalLink}
-            label={t('request.openDesk')}
-            onPress={() => void Linking.openURL(`${apiOrigin}/console/underwriting/${request.id}`)}
-          />
+          <ConsoleLink page={`underwriting/${request.id}`} label={t('request.openDesk')} />
         </DemoHint>
       )}
     </>

@@ -3,7 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Button, IconButton, Inline, Sheet, space, Tappable } from '../../ui';
+import { Badge, Button, IconButton, Inline, Sheet, space, Tappable, useCramped } from '../../ui';
 import { Picture, type Photo } from './Picture';
 import { useT } from './strings';
 import { ZoomablePicture } from './ZoomablePicture';
@@ -16,6 +16,8 @@ interface Props {
 /** Thumbnails, each of which opens the viewer. */
 export function PhotoGrid({ photos, onRemove }: Props) {
   const t = useT();
+  // A third of the width leaves no room for the badge.
+  const cramped = useCramped();
   const [opened, setOpened] = useState(-1);
   const photo = photos[opened];
   const nameOf = (index: number) => t('photo', { number: index + 1, total: photos.length });
@@ -34,7 +36,7 @@ export function PhotoGrid({ photos, onRemove }: Props) {
           key={each.id}
           aria-label={each.pending ? `${nameOf(index)}, ${t('pending')}` : nameOf(index)}
           onPress={() => setOpened(index)}
-          style={styles.cell}
+          style={[styles.cell, cramped && styles.wide]}
         >
           <Picture photo={each} />
           {each.pending && (
@@ -85,6 +87,7 @@ export function PhotoGrid({ photos, onRemove }: Props) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -space.xs },
   cell: { width: '33.33%', aspectRatio: 1, padding: space.xs },
+  wide: { width: '100%', aspectRatio: 3 / 2 },
   controls: { paddingTop: space.sm },
   mark: { position: 'absolute', left: space.sm, right: 0, bottom: space.sm },
 });

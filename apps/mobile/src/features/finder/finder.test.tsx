@@ -1,8 +1,9 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import { http } from 'msw';
 import { Linking } from 'react-native';
 import { apiUrl, json, problem, renderScreen, server } from '../../testing';
+import { useReducedMotion } from '../../ui';
 import { FinderScreen } from '.';
 
 jest.mock('expo-location', () => ({
@@ -51,7 +52,7 @@ test('with no position and no geocoding, the finder asks again', async () => {
   expect(screen.queryByTestId('map')).toBeNull();
 });
 
-test("the phone's map and the list follow each other, and the list outlives the map", async () => {
+test("the phone's map and the list follow each other, motion can be reduced, and the list outlives the map", async () => {
   const coords = { latitude: 41.77, longitude: -72.66, accuracy: 8 };
   jest.mocked(Location.getCurrentPositionAsync).mockResolvedValue({ coords });
   const openUrl = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
@@ -65,6 +66,14 @@ test("the phone's map and the list follow each other, and the list outlives the 
 
   fireEvent.press(screen.getByRole('button', { name: /^Near Shop/ }));
   expect(screen.getByTestId('camera').props.center).toEqual([-72.7, 41.8]);
+
+  const motion = () => ({
+    map: screen.getByTestId('camera').props.duration,
+    screens: screen.UNSAFE_getByType('RNSScreen' as never).props.stackAnimation,
+  });
+  expect(motion()).toEqual({ map: 300, screens: 'default' });
+  act(() => useReducedMotion.setState(true, true));
+  expect(motion()).toEqual({ map: 0, screens: 'none' });
 
   fireEvent(screen.getByTestId('map'), 'didFailLoadingMap');
   expect(screen.queryByTestId('map')).toBeNull();

@@ -1,6 +1,6 @@
 import { dateIn } from '@insurance/domain/dates';
 import { useFormat } from '../../services/i18n';
-import { Inline, Sign, Stack, Text } from '../../ui';
+import { Inline, LargeFigure, Sign, Stack, Text } from '../../ui';
 import { usePolicyName } from '../policy';
 import type { Bill } from './queries';
 import { useT } from './strings';
@@ -33,9 +33,7 @@ export function BillSign({ bill, holder }: { bill: Bill; holder?: string }) {
         <Text variant="caption" color="onSign">
           {t('amountDue')}
         </Text>
-        <Text variant="display" color="onSign">
-          {format.money(bill.amountDue)}
-        </Text>
+        <LargeFigure color="onSign">{format.money(bill.amountDue)}</LargeFigure>
       </Stack>
       <Inline spread wrap>
         <Figure label={t('minimumDue')} value={format.money(bill.minimumDue)} />

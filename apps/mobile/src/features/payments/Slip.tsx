@@ -3,7 +3,17 @@ import { View } from 'react-native';
 import Svg, { Polyline } from 'react-native-svg';
 import { useInsurer } from '../../services/deployment';
 import { useFormat, useLanguage } from '../../services/i18n';
-import { Divider, Inline, KeyValue, makeStyles, space, Stack, Text, useTheme } from '../../ui';
+import {
+  Divider,
+  Inline,
+  KeyValue,
+  LargeFigure,
+  makeStyles,
+  space,
+  Stack,
+  Text,
+  useTheme,
+} from '../../ui';
 import type { Payment } from './gateway';
 import { PaymentBadge } from './PaymentBadge';
 import { useT } from './strings';
@@ -27,9 +37,7 @@ export function Slip({ payment }: { payment: Payment }) {
           <Text variant="label" color="inkMuted" center>
             {legalName}
           </Text>
-          <Text variant="display" center>
-            {format.money(payment.amount)}
-          </Text>
+          <LargeFigure center>{format.money(payment.amount)}</LargeFigure>
           <Inline>
             <PaymentBadge payment={payment} />
           </Inline>

@@ -3,6 +3,7 @@ import {
   CallButton,
   Card,
   Heading,
+  LargeFigure,
   Sign,
   Stack,
   Text,
@@ -76,9 +77,9 @@ function Figure({ label, value }: { label: string; value: string }) {
       <Text variant="label" color="onSign">
         {label}
       </Text>
-      <Text variant="display" color="onSign" selectable>
+      <LargeFigure color="onSign" selectable>
         {value}
-      </Text>
+      </LargeFigure>
     </Stack>
   );
 }

@@ -55,6 +55,7 @@ ${number},${number},Ines Okafor,${email},auto,active,9 Elm St,Hartford,CT,06103,
     await button(other, 'Email me a code').click();
     await field(other, 'Code from the email').fill(codeIn(await server.mailTo(email, /Reset/)));
     await field(other, 'New password').fill('copper meadow sandal frost');
+    await look(other, 'reset-password-code');
     await button(other, 'Save password').click();
     await expect(title(other)).toHaveText('Dashboard');
     await page.goto('/dashboard');
@@ -66,6 +67,7 @@ ${number},${number},Ines Okafor,${email},auto,active,9 Elm St,Hartford,CT,06103,
     await field(other, 'Your password').fill('copper meadow sandal frost');
     await look(other, 'delete-account');
     await button(other, 'Delete my account').click();
+    await look(other, 'delete-account-confirm');
     await other.getByRole('dialog').getByRole('button', { name: 'Delete my account' }).click();
     await expect(button(other, /Express Pay/)).toBeVisible();
     await fillSignIn(page, email, 'copper meadow sandal frost');

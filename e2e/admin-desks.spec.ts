@@ -16,6 +16,7 @@ test('an admin invites a colleague, who enrolls, signs in with a code and is dis
   await page.getByRole('button', { name: 'Invite', exact: true }).click();
   await page.getByLabel('Name').fill(name);
   await page.getByLabel('Email').fill(email);
+  await look(page, 'console-invite');
   await page.getByRole('button', { name: 'Send invitation' }).click();
   await expect(page.getByRole('row', { name })).toContainText('Invited');
   await look(page, 'console-staff');
@@ -42,11 +43,13 @@ test('an admin invites a colleague, who enrolls, signs in with a code and is dis
   await colleague.getByLabel('Password').fill(password);
   await colleague.keyboard.press('Enter');
   await colleague.getByLabel('Authenticator code').fill(code(30));
+  await look(colleague, 'console-sign-in-code');
   await colleague.keyboard.press('Enter');
   await expect(colleague.getByRole('heading', { name: 'Claims' })).toBeVisible();
 
   await page.getByRole('link', { name: 'Staff', exact: true }).click();
   await page.getByRole('button', { name: `Disable ${name}` }).click();
+  await look(page, 'console-disable');
   await page.getByRole('dialog').getByRole('button', { name: 'Disable' }).click();
   await expect(page.getByRole('row', { name })).toContainText('Disabled');
   await colleague.reload();

@@ -132,6 +132,7 @@ test('saved methods, autopay, paying in three taps, and a refund', async ({
   await signIn(page, email);
   await button(page, 'Payment Methods').click();
   await expect(shown(page, 'No saved payment methods')).toBeVisible();
+  await look(page, 'methods-empty');
 
   await test.step('a card that ends this month, and an account that needs verifying', async () => {
     await button(page, 'Add a payment method').click();
@@ -145,6 +146,7 @@ test('saved methods, autopay, paying in three taps, and a refund', async ({
     await button(page, 'Add a payment method').click();
     await choose(page, 'Bank account');
     await button(page, 'Needs verifying').click();
+    await look(page, 'method-add-bank');
     await button(page, 'Agree and save').click();
     await button(page, 'Done').click();
     await expect(shown(page, 'Not verified yet')).toBeVisible();
@@ -175,6 +177,7 @@ test('saved methods, autopay, paying in three taps, and a refund', async ({
     await button(page, 'Remove').click();
     await button(page, 'Yes, remove it').click();
     await expect(shown(page, 'Autopay uses this method')).toBeVisible();
+    await look(page, 'method-remove');
     await button(page, 'Keep it').click();
     await page.goBack();
     await button(page, 'Cancel autopay').click();
@@ -187,6 +190,7 @@ test('saved methods, autopay, paying in three taps, and a refund', async ({
   await expect(page.getByRole('radio', { name: /4242/ })).toBeVisible();
   await look(page, 'pay-saved');
   await button(page, 'Review payment').click();
+  await look(page, 'pay-confirm');
   await button(page, 'Pay $120.00').click();
   await expect(title(page)).toHaveText('Receipt');
   const reference = await shown(page, /^PAY-/).innerText();
@@ -240,6 +244,7 @@ test('saved methods, autopay, paying in three taps, and a refund', async ({
     await look(admin, 'billing-stuck');
     await button(admin, 'Mark reviewed').click();
     await admin.getByLabel('Reason').fill('Matches the statement');
+    await look(admin, 'billing-review');
     await admin.getByRole('dialog').getByRole('button', { name: 'Mark reviewed' }).click();
     await expect(shown(admin, 'Why it is stuck')).toBeHidden();
   });

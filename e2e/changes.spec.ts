@@ -3,8 +3,8 @@ import { todayIn } from '@insurance/domain/local-day';
 import type { Page } from '@playwright/test';
 import { oldBookOf } from '../apps/api/src/modules/changes/testing/old-book';
 import { vehicles } from '../apps/api/src/db/schema/policies';
-import { desk, expect, look, test } from './support';
-import { button, field, signIn } from './support/app';
+import { desk, expect, look, lookAtDialog, test } from './support';
+import { button, field, nextPoll, signIn } from './support/app';
 import { signInToConsole } from './support/console';
 
 const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
@@ -30,6 +30,7 @@ test('a car is replaced: request, quote, accept, new card, new amount due', asyn
   server,
 }) => {
   const { email, policy } = await server.addCustomer();
+  await page.clock.install();
   await signIn(page, email);
   await button(page, 'Save to device').click();
   await expect(shown(page, 'Saved on this device')).toBeVisible();
@@ -66,10 +67,12 @@ test('a car is replaced: request, quote, accept, new card, new amount due', asyn
   await expect(button(staff, 'Quote again')).toBeVisible();
   await look(staff, 'underwriting-request');
 
+  await nextPoll(page);
   await expect(shown(page, '+$184.00')).toBeVisible();
   await look(page, 'change-quoted');
   await button(page, 'Accept quote').click();
   await expect(shown(page, '$46.00 is added to your amount due')).toBeVisible();
+  await look(page, 'change-accept-confirm');
   await inDialog(page, 'Accept').click();
   await expect(button(page, /Pay bill.*\$166\.00/)).toBeVisible();
   await look(page, 'change-accepted');
@@ -106,6 +109,7 @@ test('a teenager is added once old enough, and a move is rejected with its reaso
   await field(page, 'Date of birth').fill('2008-02-29');
   await button(page, 'Request a quote').click();
   await expect(shown(page, 'CT ••••8901')).toBeVisible();
+  await lookAtDialog(button(page, 'Withdraw request'), 'change-withdraw');
 
   await page.goto(`/policies/${policy.id}/changes/address`);
   await field(page, 'Street address').fill('9 New Road');

@@ -1,6 +1,6 @@
 import { addDays, dateIn, formatDate } from '@insurance/domain/dates';
-import { desk, expect, look, test } from './support';
-import { button, goOffline, goOnline } from './support/app';
+import { desk, expect, look, lookAtDialog, test } from './support';
+import { button, goOffline, goOnline, nextPoll } from './support/app';
 import {
   addPhotos,
   answerAsGuest,
@@ -22,6 +22,7 @@ test('a claim goes from an offline guest to closed, with messages both ways', as
   const policy = await server.addPolicy();
   const messages = page.getByRole('log');
 
+  await page.clock.install();
   await page.goto('/report-claim');
   await answerAsGuest(page, policy.number);
   await goOffline(page);
@@ -46,6 +47,7 @@ test('a claim goes from an offline guest to closed, with messages both ways', as
     'What happens next': 'I will call you to book an inspection.',
     'Expected by': expectedOn,
   });
+  await nextPoll(page);
   await expect(shown(page, 'I will call you to book an inspection.')).toBeVisible();
   await expect(shown(page, `Expected by ${formatDate(expectedOn, 'en')}`)).toBeVisible();
   await expect(button(page, 'Call handler')).toBeVisible();
@@ -79,9 +81,11 @@ test('a claim goes from an offline guest to closed, with messages both ways', as
   await moveClaim(handler, 'Start inspection');
   await moveClaim(handler, 'Settle', { 'Amount paid': '1,840.50' });
   await moveClaim(handler, 'Close claim');
+  await nextPoll(page);
   await expect(shown(page, '$1,840.50')).toBeVisible();
   await expect(shown(page, 'What happens next')).toHaveCount(0);
   await look(page, 'claim-closed');
+  await lookAtDialog(button(page, 'Remove from this device'), 'claim-remove');
 
   await page.goto('/claims');
   await expect(shown(page, 'No open claims')).toBeVisible();

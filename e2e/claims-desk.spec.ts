@@ -1,8 +1,9 @@
 import { addDays, dateIn } from '@insurance/domain/dates';
 import { eq } from 'drizzle-orm';
 import { sessions } from '../apps/api/src/db/schema/users';
-import { desk, expect, look, test } from './support';
+import { desk, expect, look, lookAtDialog, test } from './support';
 import { moveClaim, openClaim, replyToClaim, signInToConsole } from './support/console';
+import { SMALL_PHONE } from './support/look';
 
 test.use(desk);
 
@@ -44,6 +45,7 @@ test('a handler works an unmatched report to the end', async ({ page, server }) 
   await page.getByText('Reply', { exact: true }).click();
   await replyToClaim(page, 'I will, this afternoon.');
 
+  await lookAtDialog(page.getByRole('button', { name: 'Take claim' }), 'console-take');
   await page.getByRole('combobox', { name: 'Handler' }).click();
   await page.getByRole('option', { name: 'Sample Handler' }).click();
   const expectedOn = addDays(dateIn(), 5);
@@ -80,7 +82,17 @@ test('the desk works by keyboard, and keeps typed work through an ended session'
 }) => {
   await page.goto('/console/claims');
   await look(page, 'console-sign-in');
-  await signInToConsole(page, '/claims?view=mine');
+  await signInToConsole(page, '/nowhere');
+  await look(page, 'console-not-found');
+  await lookAtDialog(page.getByRole('button', { name: 'Keyboard shortcuts' }), 'console-shortcuts');
+  await page.setViewportSize(SMALL_PHONE);
+  await page.getByRole('button', { name: 'Menu' }).click();
+  await look(page, 'console-menu');
+  await page.getByRole('link', { name: 'Claims' }).press('Enter');
+  await expect(page.getByRole('heading', { name: 'Claims' })).toBeFocused();
+  await expect(page.getByRole('navigation')).toBeHidden();
+  await page.setViewportSize(desk.viewport);
+  await page.goto('/console/claims?view=mine');
   await expect(page.getByRole('radio', { name: 'Mine' })).toBeChecked();
 
   await page.keyboard.press('/');
@@ -98,9 +110,11 @@ test('the desk works by keyboard, and keeps typed work through an ended session'
   await expect(page.getByAltText('Photo 2, full size')).toHaveJSProperty('naturalWidth', 1000);
   await look(page, 'console-photo');
   await page.keyboard.press('Escape');
+  await expect(page.getByRole('button', { name: 'Photo 1' })).toBeFocused();
 
   await page.getByRole('button', { name: 'Close early' }).click();
   await page.getByLabel('Reason').fill('Half a sentence');
+  await look(page, 'console-close-early');
   const { db } = server.context;
   await db
     .update(sessions)

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { expect, look, test } from './support';
+import { expect, look, lookAtDialog, test } from './support';
 import { button, field, fillSignIn, goOffline, goOnline, signIn } from './support/app';
 import {
   addPhotos,
@@ -33,6 +33,7 @@ test('8. Offline claim queued', async ({ page, server }) => {
     await button(page, 'Done').click();
     await page.reload();
     await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(2);
+    await lookAtDialog(button(page, 'Start over'), 'checklist-start-over');
   });
 
   await test.step('the draft survives the app being killed', async () => {
@@ -69,6 +70,7 @@ test('8. Offline claim queued', async ({ page, server }) => {
     await field(page, 'State where it happened').selectOption('NY');
     await expect(shown(page, /^Sample wording for New York/)).toBeVisible();
     await look(page, 'report-4');
+    await lookAtDialog(button(page, 'Start over'), 'report-start-over');
   });
 
   await button(page, 'Submit report').click();
@@ -130,6 +132,7 @@ test('9. Eleventh photo rejected', async ({ page, server }) => {
     await button(page, 'Discard').scrollIntoViewIfNeeded();
     await look(page, 'photo-parked');
     await button(page, 'Discard').click();
+    await look(page, 'photo-discard');
     await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
     await expect(shown(page, 'Not uploaded')).toHaveCount(0);
   });
@@ -219,6 +222,7 @@ test('offline, a claim opens, feedback waits, and signing out warns of it', asyn
   await button(page, 'Settings').click();
   await button(page, /^Sign out$/i).click();
   await expect(page.getByRole('dialog')).toContainText('1 item has not been sent yet');
+  await look(page, 'sign-out-unsent');
   await page.keyboard.press('Escape');
 
   const delivery = page.waitForResponse('**/api/v1/feedback');

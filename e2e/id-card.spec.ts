@@ -6,8 +6,9 @@ import { renderPdf } from '../apps/api/src/adapters/pdf';
 import { readPdf } from '../apps/api/src/adapters/pdf/testing';
 import { documents } from '../apps/api/src/db/schema/documents';
 import { policies, terms, vehicles } from '../apps/api/src/db/schema/policies';
-import { expect, look, test } from './support';
+import { expect, look, lookAtDialog, test } from './support';
 import { button, fillSignIn, goOffline, goOnline, signIn, title } from './support/app';
+import { SMALL_PHONE } from './support/look';
 
 const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
 const SAVED_COPY = /^Saved copy, last updated \w+ \d+, \d{4}$/;
@@ -82,9 +83,11 @@ test('5. Offline ID card', async ({ page, server }) => {
   await button(page, 'ID Card').click();
   await expect(shown(page, policy.vehicle.vin)).toBeVisible();
   await expect(shown(page, SAVED_COPY)).toHaveCount(0);
+  await expect(button(page, 'Save to device')).toBeInViewport({ ratio: 1 });
   await look(page, 'id-card');
   await button(page, 'Save to device').click();
-  await expect(shown(page, 'Saved on this device')).toBeVisible();
+  await expect(shown(page, 'Saved on this device')).toBeInViewport();
+  await look(page, 'id-card-saved');
 
   await goOffline(page);
   await page.goto('/dashboard');
@@ -103,6 +106,11 @@ test('5. Offline ID card', async ({ page, server }) => {
     await tab.getByRole('radio', { name: '2012 Toyota Camry' }).click();
     await expect(shown(tab, older.vin)).toBeVisible();
     await look(tab, 'saved-card');
+    await tab.setViewportSize(SMALL_PHONE);
+    await tab.getByRole('combobox').selectOption({ label: '2019 Honda Accord' });
+    await expect(shown(tab, 'Expires')).toBeInViewport({ ratio: 1 });
+    await tab.getByRole('combobox').selectOption({ label: '2012 Toyota Camry' });
+    await lookAtDialog(button(tab, 'Remove from device'), 'saved-card-remove');
 
     await button(tab, 'Print/Share PDF').click();
     await look(tab, 'share-pdf');
@@ -132,6 +140,7 @@ test('5. Offline ID card', async ({ page, server }) => {
     await expect.poll(() => page.evaluate(savedFiles)).toBe(0);
     await page.goto('/saved-cards');
     await expect(shown(page, 'Your saved card was withdrawn')).toBeVisible();
+    await look(page, 'saved-card-withdrawn');
   });
 });
 

@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
-import { desk, expect, look, test } from './support';
-import { button, field, goOffline, goOnline, signIn } from './support/app';
+import { desk, expect, look, lookAtDialog, test } from './support';
+import { button, field, goOffline, goOnline, nextPoll, signIn, title } from './support/app';
 import { signInToConsole } from './support/console';
 
 const heading = (page: Page, name: string) => page.getByRole('heading', { name });
@@ -20,6 +20,7 @@ test('a customer gets a tow in four taps, and the desk takes it through to done'
   newDevice,
 }) => {
   const staff = await newDevice(desk);
+  await Promise.all([page.clock.install(), staff.clock.install()]);
   await signInToConsole(staff, '/dispatch');
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation({ latitude: 41.7702, longitude: -72.6589, accuracy: 10 });
@@ -37,6 +38,7 @@ test('a customer gets a tow in four taps, and the desk takes it through to done'
   await expect(heading(page, 'We have your request')).toBeVisible();
   const reference = await referenceOn(page);
 
+  await nextPoll(staff);
   const row = staff.getByRole('row').filter({ hasText: reference });
   await expect(row).toContainText(`${policy.number}, active`);
   await look(staff, 'dispatch-queue');
@@ -51,12 +53,18 @@ test('a customer gets a tow in four taps, and the desk takes it through to done'
   await field(staff, 'Arrives in (minutes)').fill('25');
   await staff.keyboard.press('Enter');
 
+  await expect(dialog).toBeHidden();
+  await nextPoll(page);
   await expect(heading(page, 'Help is on the way')).toBeVisible();
   await expect(page.getByText(/^Expected around\d+:\d\d\s[AP]M$/)).toBeVisible();
   await expect(button(page, 'Call Test Towing')).toBeVisible();
   await look(page, 'request-dispatched');
   await look(staff, 'dispatch-request');
+  await lookAtDialog(button(staff, 'Cancel request'), 'dispatch-cancel');
   await button(staff, 'Complete').click();
+  await expect(button(staff, 'Complete')).toBeHidden();
+  await expect(title(staff)).toBeFocused();
+  await nextPoll(page);
   await expect(heading(page, 'All done')).toBeVisible();
 });
 
@@ -97,6 +105,7 @@ test('a guest with no location and no signal is offered the call, then asks, com
   await look(page, 'home-open-request');
   await button(page, new RegExp(reference)).click();
   await button(page, 'Cancel the request').click();
+  await look(page, 'request-cancel-confirm');
   await button(page, 'Yes, cancel it').click();
   await expect(heading(page, 'This request was canceled')).toBeVisible();
   await look(page, 'request-cancelled');

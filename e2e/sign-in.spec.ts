@@ -156,6 +156,7 @@ test('a link, a 401 and the lock each lead to Sign In and back', async ({ page, 
     await button(page, 'Sign out Unnamed device').waitFor();
     await look(page, 'devices');
     await button(page, 'Sign out Unnamed device').click();
+    await look(page, 'device-sign-out');
     await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
     await expect(text(page, 'Unnamed device is signed out.')).toBeVisible();
   });

@@ -31,8 +31,33 @@ export async function installBrowserIfMissing() {
   );
 }
 
+/** Chromium reads one such list, so this repeats what Playwright turns off. */
+const UNWANTED_FEATURES = [
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+  // The address bar's suggestions, which cost each new window a second of CPU.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxFullPopup',
+  'WebUIOmniboxPopup',
+];
+
 export const launchOptions = () => ({
   executablePath: findBrowser(),
   // Without a graphics card, the map draws in software.
-  args: ['--enable-unsafe-swiftshader', '--disable-quic'],
+  args: [
+    '--enable-unsafe-swiftshader',
+    '--disable-quic',
+    `--disable-features=${UNWANTED_FEATURES.join()}`,
+  ],
 });

@@ -29,4 +29,7 @@ export async function goOffline(page: Page) {
   await page.context().setOffline(true);
 }
 
+/** Skips the wait for a screen's next poll. Needs `clock.install()` before the page loads. */
+export const nextPoll = (page: Page) => page.clock.fastForward(5000);
+
 export const goOnline = (page: Page) => page.context().setOffline(false);

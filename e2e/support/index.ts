@@ -5,10 +5,12 @@ import {
   type BrowserContextOptions,
   type Page,
 } from '@playwright/test';
+import { offerFontScale } from './large-text';
+import { recordMovements } from './motion';
 import { startDemoServer, type DemoServer } from './server';
 
 export { expect };
-export { look } from './look';
+export { look, lookAtDialog } from './look';
 
 export const desk = { viewport: { width: 1280, height: 800 } };
 
@@ -19,7 +21,9 @@ interface Fixtures {
   newDevice: (options?: BrowserContextOptions) => Promise<Page>;
 }
 
-function watch(context: BrowserContext, faults: string[]) {
+async function watch(context: BrowserContext, faults: string[]) {
+  await context.addInitScript(offerFontScale);
+  await context.addInitScript(recordMovements);
   context.on('weberror', (error) => faults.push(String(error.error().stack)));
   context.on('console', (message) => {
     if (message.text().includes('Content Security Policy')) faults.push(message.text());
@@ -47,7 +51,7 @@ export const test = base.extend<Fixtures, { server: DemoServer }>({
   faults: [
     async ({ context, server }, provide) => {
       const faults: string[] = [];
-      watch(context, faults);
+      await watch(context, faults);
       await server.forgetLimits();
       await provide(faults);
       expect(faults).toEqual([]);
@@ -60,7 +64,7 @@ export const test = base.extend<Fixtures, { server: DemoServer }>({
     await provide(async (options) => {
       const context = await browser.newContext(options);
       contexts.push(context);
-      watch(context, faults);
+      await watch(context, faults);
       return context.newPage();
     });
     await Promise.all(contexts.map((context) => context.close()));

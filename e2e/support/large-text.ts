@@ -1,87 +1,89 @@
-import { expect, type Page } from '@playwright/test';
+/** Functions that run in the page, to show its text at 200%. */
+import type { Dimensions } from 'react-native';
 
-/** A phone tells the app its text scale, where react-native-web always says 1. Needs no service worker. */
-export async function reportDoubleFontScale(page: Page) {
-  const scripts = new Map<string, string>();
-  await page.route('**/*.js', async (route) => {
-    const url = route.request().url();
-    const script = scripts.get(url) ?? (await (await route.fetch()).text());
-    scripts.set(url, script);
-    const body = script.replaceAll('fontScale:1,', 'fontScale:2,');
-    await route.fulfill({ contentType: 'text/javascript', body });
-  });
-  return () => expect([...scripts.values()].join()).toContain('fontScale:1,');
+declare global {
+  interface Window {
+    /** Tells the app its text scale, as a phone does. The console has none. */
+    reportFontScale?: (scale: number) => void;
+    restoreText?: () => void;
+  }
 }
 
-/** As a phone does it: the text grows, and boxes, icons and spacing do not. */
-export function doubleText(page: Page) {
-  return page.evaluate(() => {
-    /** The app's `maxFontSizeMultiplier`s: a screen's title, a money field's sign, a large figure. */
-    function scaleOf(text: HTMLElement, fontSize: number) {
-      if (text.tagName === 'H1') return 1.6;
-      if (text.textContent === '$') return 1.4;
-      return fontSize >= 36 ? 1.25 : 2;
-    }
+/** react-native-web always says that the scale is 1, so this catches its `Dimensions` as they load. */
+export function offerFontScale() {
+  type Factory = (...parameters: { exports: { default: Dimensions } }[]) => void;
+  let define: (factory: Factory, ...rest: unknown[]) => void;
 
-    const texts = [...document.querySelectorAll<HTMLElement>('[dir], [dir] > span, input, select')];
-    const sizes = texts
-      .filter((text) => text !== document.documentElement && !text.dataset.doubled)
-      .map((text) => {
-        const { fontSize, lineHeight } = getComputedStyle(text);
-        return { text, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
-      });
+  function takeOver(dimensions: Dimensions) {
+    let fontScale = 1;
+    dimensions.addEventListener('change', ({ window }) => Object.assign(window, { fontScale }));
+    window.reportFontScale = (scale) => {
+      fontScale = scale;
+      visualViewport?.dispatchEvent(new Event('resize'));
+    };
+  }
 
-    for (const { text, fontSize, lineHeight } of sizes) {
-      const cap = scaleOf(text, fontSize);
-      text.dataset.doubled = 'yes';
-      text.style.fontSize = `${fontSize * cap}px`;
-      if (lineHeight) text.style.lineHeight = `${lineHeight * cap}px`;
-    }
+  function defineAndWatch(factory: Factory, ...rest: unknown[]) {
+    if (!String(factory).includes('fontScale:1,')) return define(factory, ...rest);
+    const watched: Factory = (...parameters) => {
+      factory(...parameters);
+      takeOver(parameters[4].exports.default);
+    };
+    define(watched, ...rest);
+  }
+
+  // Metro's name for what registers a module.
+  Object.defineProperty(window, '__d', {
+    get: () => define && defineAndWatch,
+    set: (original) => (define = original),
   });
 }
 
-/** Every word that sticks out of a box around it, and every short word or amount that is split. */
-export function lostText(page: Page) {
-  return page.evaluate(() => {
-    function fault(word: Range, parent: HTMLElement) {
-      const ink = word.getBoundingClientRect();
-      const isWhole = /^(\p{L}{1,7}|[+-]?\$[\d,.]+)$/u.test(word.toString());
-      if (isWhole && word.getClientRects().length > 1) return 'split';
-      // Letters may be taller than their line.
-      const slack = parseFloat(getComputedStyle(parent).fontSize) / 2;
-
-      let isScrolled = false;
-      for (let box: HTMLElement | null = parent; box; box = box.parentElement) {
-        const { display, overflowY } = getComputedStyle(box);
-        if (display === 'inline' || display === 'contents') continue;
-        const edge = box.getBoundingClientRect();
-        if (ink.left < edge.left - 2 || ink.right > edge.right + 2) return 'too wide';
-        isScrolled ||= overflowY === 'auto' || box === document.body;
-        const isOver = ink.top < edge.top - slack || ink.bottom > edge.bottom + slack;
-        if (isOver && !isScrolled) return 'too tall';
-        // What floats is held by the window, and not by the elements around it.
-        if (getComputedStyle(box).position === 'fixed') break;
-      }
-      return null;
+/** As a phone does it: each text grows as far as it allows, and boxes, icons and spacing do not. */
+export async function doubleAppText() {
+  /** react-native-web ignores `maxFontSizeMultiplier`, so it is read from React's own tree. */
+  function readLimits(first, largest = 2, limits = new Map<Element, number>()) {
+    for (let fiber = first; fiber; fiber = fiber.sibling) {
+      const limit = Math.min(fiber.memoizedProps?.maxFontSizeMultiplier ?? largest, 2);
+      if (fiber.stateNode instanceof Element) limits.set(fiber.stateNode, limit);
+      readLimits(fiber.child, limit, limits);
     }
+    return limits;
+  }
 
-    const faults: string[] = [];
-    const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
-    while (walker.nextNode()) {
-      const node = walker.currentNode as Text;
-      const parent = node.parentElement as HTMLElement;
-      // Tables, charts, maps and a PDF's pages have two dimensions, so WCAG lets them scroll both ways.
-      const isExempt = parent.closest('table, svg, .maplibregl-map, .textLayer, [role=document]');
-      const isOnlySpoken = parent.closest('.mantine-VisuallyHidden-root, .skip-link');
-      if (isExempt || isOnlySpoken || !parent.checkVisibility()) continue;
-      for (const { 0: letters, index } of node.data.matchAll(/\S+/g)) {
-        const word = new Range();
-        word.setStart(node, index);
-        word.setEnd(node, index + letters.length);
-        const found = fault(word, parent);
-        if (found) faults.push(`${found}: "${letters}" in ${node.data}`);
-      }
-    }
-    return faults;
-  });
+  if (!window.reportFontScale) throw new Error('The app was not told its text scale');
+  window.reportFontScale(2);
+  await new Promise(requestAnimationFrame);
+  await new Promise(requestAnimationFrame);
+
+  const texts = [
+    ...document.body.querySelectorAll<HTMLElement>('[dir], [dir] > span, input, select'),
+  ]
+    .filter((text) => !text.closest('[data-behind=true]'))
+    .map((text) => {
+      const { fontSize, lineHeight } = getComputedStyle(text);
+      const own = { fontSize: text.style.fontSize, lineHeight: text.style.lineHeight };
+      return { text, own, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
+    });
+  const [, root] = Object.entries(document.getElementById('root')!).find(([key]) =>
+    key.startsWith('__reactContainer'),
+  )!;
+  const limits = readLimits(root.stateNode.current);
+  for (const { text, fontSize, lineHeight } of texts) {
+    const scale = limits.get(text) ?? 2;
+    text.style.fontSize = `${fontSize * scale}px`;
+    if (lineHeight) text.style.lineHeight = `${lineHeight * scale}px`;
+  }
+
+  window.restoreText = () => {
+    for (const { text, own } of texts) Object.assign(text.style, own);
+    window.reportFontScale?.(1);
+  };
+}
+
+/** As a browser's font setting does it, since the console is measured in rem. */
+export function doubleConsoleText() {
+  const { style } = document.documentElement;
+  style.fontSize = '200%';
+  window.restoreText = () => style.removeProperty('font-size');
 }

@@ -8,7 +8,7 @@ import {
   useNavigationBuilder,
 } from '@react-navigation/native';
 import type { NativeStackNavigatorProps } from '@react-navigation/native-stack';
-import type { CSSProperties } from 'react';
+import { useDeferredValue, type CSSProperties } from 'react';
 
 const IN_FRONT: CSSProperties = {
   position: 'absolute',
@@ -25,14 +25,15 @@ const BEHIND: CSSProperties = CSS.supports('content-visibility', 'hidden')
 function StackNavigator(props: NativeStackNavigatorProps) {
   const { state, descriptors, render } = useNavigationBuilder(StackRouter, props as never);
 
+  const screens = state.routes.map(({ key }) => ({ key, element: descriptors[key]?.render() }));
+  const frontKey = screens[state.index]?.key;
+  // Taking a screen apart costs as much as the rest of Back, so it waits behind for a frame.
+  const leaving = useDeferredValue(screens).filter(({ key }) => !(key in descriptors));
+
   return render(
-    state.routes.map(({ key }, index) => (
-      <div
-        key={key}
-        data-behind={index !== state.index}
-        style={index === state.index ? IN_FRONT : BEHIND}
-      >
-        {descriptors[key]?.render()}
+    [...screens, ...leaving].map(({ key, element }) => (
+      <div key={key} data-behind={key !== frontKey} style={key === frontKey ? IN_FRONT : BEHIND}>
+        {element}
       </div>
     )),
   );

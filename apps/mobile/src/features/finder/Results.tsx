@@ -2,6 +2,7 @@ import { MOST_PLACES, type PlaceKind } from '@insurance/domain/place';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SearchX from 'lucide-react-native/icons/search-x';
+import { useDeferredValue } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useDeployment } from '../../services/deployment';
@@ -57,6 +58,8 @@ export function Results(props: ResultsProps) {
   const { height, fontScale } = useWindowDimensions();
   const query = usePlaces(kind, origin, radiusMi);
   const { chosenId, list, scrollTo, toggle, pick, reset } = useChosenPlace();
+  // A place's card opens before the map starts to move.
+  const markedId = useDeferredValue(chosenId);
 
   const places = query.data;
   const count = places?.length ?? 0;
@@ -70,7 +73,7 @@ export function Results(props: ResultsProps) {
       origin={origin}
       places={places}
       radiusMi={radiusMi}
-      chosenId={chosenId}
+      chosenId={markedId}
       height={Math.max(160, Math.round(height * 0.32))}
       onPick={pick}
       onSearchAt={(center) => {

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { authorisationText } from '@insurance/domain/authorisation';
 import type { PaymentMethod } from '@insurance/domain/payment';
 import Landmark from 'lucide-react-native/icons/landmark';
-import { useRef, useState } from 'react';
+import { useDeferredValue, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { callerNow } from '../../services/api';
 import { useDeployment } from '../../services/deployment';
@@ -22,7 +22,9 @@ export function AddMethodScreen({ navigation }: ScreenProps<'AddPaymentMethod'>)
   const language = useLanguage();
   const { insurer, stripePublishableKey } = useDeployment();
   const kinds = useNewMethodOptions('plain');
-  const [method, setMethod] = useState<PaymentMethod>('card');
+  const [choice, setChoice] = useState<PaymentMethod>('card');
+  // The choice shows at once, and its fields follow.
+  const method = useDeferredValue(choice);
   const [byDeposits, setByDeposits] = useState(false);
   const fields = useRef<TokenSource>(null);
   const form = useForm({ resolver: zodResolver(nameForm), defaultValues: { name: '' } });
@@ -64,7 +66,7 @@ export function AddMethodScreen({ navigation }: ScreenProps<'AddPaymentMethod'>)
         </>
       }
     >
-      <Choice segmented label={t('kind')} options={kinds} value={method} onChange={setMethod} />
+      <Choice segmented label={t('kind')} options={kinds} value={choice} onChange={setChoice} />
       {method === 'bank' && stripePublishableKey !== null && (
         <Choice
           label={t('verify.how')}

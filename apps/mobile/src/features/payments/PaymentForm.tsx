@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { email } from '@insurance/domain/fields';
 import { useMutation } from '@tanstack/react-query';
-import { useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { z } from 'zod';
@@ -62,6 +62,8 @@ export function PaymentForm(props: PaymentFormProps) {
   const [choice, setChoice] = useState(savedMethods.find(canPay)?.id ?? 'card');
   const saved = savedMethods.find(({ id }) => id === choice);
   const newMethod = choice === 'bank' ? 'bank' : 'card';
+  // The choice shows at once, and its fields follow.
+  const typedMethod = useDeferredValue(saved ? null : newMethod);
   const fields = useRef<TokenSource>(null);
   const form = useForm({
     resolver: zodResolver(extrasForm),
@@ -76,6 +78,10 @@ export function PaymentForm(props: PaymentFormProps) {
       return { ...extras, save: extras.save && !saved, amount: amount.value, means };
     },
   });
+
+  // The button is busy until the confirmation has been drawn.
+  const isConfirming = useDeferredValue(Boolean(review.data));
+  const isReviewing = review.isPending || (Boolean(review.data) && !isConfirming);
 
   function startReview() {
     flow.clearError();
@@ -96,7 +102,7 @@ export function PaymentForm(props: PaymentFormProps) {
           <Button
             label={t('review')}
             disabled={amount.value === undefined}
-            busy={review.isPending || flow.isSending}
+            busy={isReviewing || flow.isSending}
             onPress={startReview}
           />
         </>
@@ -116,17 +122,17 @@ export function PaymentForm(props: PaymentFormProps) {
           onChange={setChoice}
         />
       </Section>
-      {!saved && <NewMethodFields ref={fields} method={newMethod} caller={caller} />}
-      {!saved && !isGuest && (
+      {typedMethod && <NewMethodFields ref={fields} method={typedMethod} caller={caller} />}
+      {typedMethod && !isGuest && (
         <Card>
-          <FormCheckbox control={form.control} name="save" label={t(`save.${newMethod}`)} />
+          <FormCheckbox control={form.control} name="save" label={t(`save.${typedMethod}`)} />
         </Card>
       )}
       {isGuest && (
         <FormText control={form.control} name="receiptEmail" kind="email" label={t('email')} />
       )}
       {props.links}
-      {review.data && !flow.attempt && (
+      {review.data && isConfirming && !flow.attempt && (
         <Confirmation bill={bill} draft={review.data} onPay={pay} onClose={review.reset} />
       )}
     </Screen>

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useFormat, useLanguage } from '../../services/i18n';
 import { useAppNavigation } from '../../services/navigation';
 import {
+  Arriving,
   Button,
   Choice,
   ErrorNotice,
@@ -95,24 +96,26 @@ export function CardDeck({ cards, vehicleId: firstId, above, beside, below }: Pr
         />
         {card.form === 'state' ? <StateForm key={card.id} card={card} /> : <CardFace card={card} />}
       </Stack>
-      {ofVehicle.length > 1 && (
-        <Choice
-          label={t('whichTerm')}
-          options={ofVehicle.map((each) => ({
-            value: each.id,
-            label: t(`standings.${standingOf(each, today)}`),
-            detail: `${format.date(each.effective)} – ${format.date(each.expires)}`,
-          }))}
-          value={card.id}
-          onChange={setChosenId}
+      <Arriving>
+        {ofVehicle.length > 1 && (
+          <Choice
+            label={t('whichTerm')}
+            options={ofVehicle.map((each) => ({
+              value: each.id,
+              label: t(`standings.${standingOf(each, today)}`),
+              detail: `${format.date(each.effective)} – ${format.date(each.expires)}`,
+            }))}
+            value={card.id}
+            onChange={setChosenId}
+          />
+        )}
+        <PdfButton
+          key={`pdf ${card.id}`}
+          filename={cardFilename(card.vehicle.name, language)}
+          load={() => loadCardPdf(card)}
         />
-      )}
-      <PdfButton
-        key={`pdf ${card.id}`}
-        filename={cardFilename(card.vehicle.name, language)}
-        load={() => loadCardPdf(card)}
-      />
-      {below(card)}
+        {below(card)}
+      </Arriving>{' '}
     </Screen>
   );
 }

@@ -40,6 +40,7 @@ test('a claim goes from an offline guest to closed, with messages both ways', as
 
   const handler = await newDevice(desk);
   const expectedOn = addDays(dateIn(), 3);
+  await handler.clock.install();
   await signInToConsole(handler);
   await openClaim(handler, reference);
   await moveClaim(handler, 'Take claim', {
@@ -73,6 +74,7 @@ test('a claim goes from an offline guest to closed, with messages both ways', as
     await expect(messages).toContainText(/still be driven.*Pending\s*Yes, but the trunk/s);
     await goOnline(page);
     await expect(messages).not.toContainText('Pending');
+    await nextPoll(handler);
     await expect(
       handler.getByRole('log').getByText('Yes, but the trunk is tied shut.'),
     ).toHaveCount(1);

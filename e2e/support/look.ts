@@ -22,7 +22,13 @@ const expectNone = (find: () => Promise<string[]>, message: string) =>
   expect.poll(find, message).toEqual([]);
 
 async function violations(runOnly: string[]) {
-  const results = await window.axe.run({ runOnly, resultTypes: ['violations'] });
+  // What is behind a dialog is dimmed and out of reach, and has a look of its own.
+  const scope = [...document.querySelectorAll('[aria-modal=true]')].at(-1) ?? document;
+  const results = await window.axe.run(scope, {
+    runOnly,
+    resultTypes: ['violations'],
+    selectors: false,
+  });
   return results.violations.flatMap(({ id, nodes }) =>
     nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`),
   );

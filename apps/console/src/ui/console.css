@@ -105,7 +105,7 @@ body:has(.entrance) [data-portal] {
 
   /* It scrolls sideways there anyway, so its text need not be squeezed. */
   @media (width < 48em) {
-    min-width: 48em;
+    min-width: 64em;
   }
 
   th,

@@ -47,9 +47,11 @@ export function Row({ title, detail, icon, value, trailing, onPress, danger, ...
         </View>
         {value && cramped ? <Text>{value}</Text> : null}
         {props.children ? <View style={styles.under}>{props.children}</View> : null}
+        {trailing && cramped ? trailing : null}
       </Stack>
       {value && !cramped ? <Text style={styles.value}>{value}</Text> : null}
-      {trailing ?? (onPress && <Icon as={ChevronRight} size={20} color="inkMuted" />)}
+      {trailing && !cramped ? trailing : null}
+      {onPress && !trailing && <Icon as={ChevronRight} size={20} color="inkMuted" />}
     </>
   );
 

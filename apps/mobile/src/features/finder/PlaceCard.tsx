@@ -12,6 +12,7 @@ import {
   Stack,
   Tappable,
   Text,
+  useCramped,
 } from '../../ui';
 import type { Place } from './queries';
 import { useT } from './strings';
@@ -33,6 +34,7 @@ export const PlaceCard = memo(function PlaceCard({
 }: PlaceCardProps) {
   const t = useT();
   const styles = useStyles();
+  const cramped = useCramped();
   const { name, phone } = place;
 
   return (
@@ -40,8 +42,12 @@ export const PlaceCard = memo(function PlaceCard({
       onLayout={({ nativeEvent }) => isChosen && onOpened(nativeEvent.layout.y)}
       style={[styles.card, isChosen && styles.chosen]}
     >
-      <Tappable aria-expanded={isChosen} onPress={() => onToggle(place.id)} style={styles.summary}>
-        <Stack grow gap="none">
+      <Tappable
+        aria-expanded={isChosen}
+        onPress={() => onToggle(place.id)}
+        style={[styles.summary, !cramped && styles.inRow]}
+      >
+        <Stack grow={!cramped} gap="none">
           <Text variant="strong">{name}</Text>
           <Text variant="caption" color="inkMuted">
             {place.addressText}
@@ -88,7 +94,8 @@ const useStyles = makeStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   chosen: { borderColor: colors.accent },
-  summary: { flexDirection: 'row', gap: space.md, padding: space.md, borderRadius: radius.plate },
+  summary: { columnGap: space.md, padding: space.md, borderRadius: radius.plate },
+  inRow: { flexDirection: 'row' },
   details: { paddingHorizontal: space.md, paddingBottom: space.md },
   action: { flexGrow: 1, maxWidth: '100%' },
 }));

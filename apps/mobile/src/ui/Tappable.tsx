@@ -26,6 +26,7 @@ export function Tappable({ role = 'button', style, onPress, disabled, ...props }
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
+  // A browser would otherwise search every open screen for a place to put the caret, at each tap.
+  target: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, userSelect: 'none' },
   pressed: { opacity: 0.7 },
 });

@@ -1,9 +1,13 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { View, type ViewProps } from 'react-native';
+import { drawnWhenNear } from '../platform/offscreen';
 import { Inline } from './Stack';
 import { Heading } from './Text';
 import { makeStyles } from './theme';
 import { radius, space } from './tokens';
+
+/** About as many as fill a phone's screen. */
+const ROWS_IN_VIEW = 10;
 
 /** A plate with padding, for free content. */
 export function Card({ style, ...props }: ViewProps) {
@@ -18,7 +22,10 @@ export function List({ children }: { children: ReactNode }) {
   return (
     <View style={styles.plate}>
       {rows.map((row, index) => (
-        <View key={row.key} style={index > 0 && styles.divider}>
+        <View
+          key={row.key}
+          style={[index > 0 && styles.divider, index >= ROWS_IN_VIEW && styles.far]}
+        >
           {row}
         </View>
       ))}
@@ -63,6 +70,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.plate,
     backgroundColor: colors.surface,
   },
+  far: drawnWhenNear,
   padded: { padding: space.lg, gap: space.md },
   divider: { borderTopWidth: 1, borderColor: colors.line },
   rule: { height: 1, overflow: 'hidden' },

@@ -23,6 +23,11 @@ const propertiesThatPhonesLack = [
   { property: 'toSorted' },
   { property: 'throwIfAborted' },
 ];
+// Spaces count too, unless they only part lines.
+const bareText = [
+  'JSXText[value=/\\S|^ +$/]',
+  "JSXExpressionContainer[expression.type='Literal'][expression.raw!='null']",
+];
 
 export default defineConfig(
   globalIgnores([
@@ -69,6 +74,13 @@ export default defineConfig(
       'no-restricted-properties': [
         'error',
         ...propertiesThatPhonesLack.map((entry) => ({ ...entry, message: notOnPhones })),
+      ],
+      'no-restricted-syntax': [
+        'error',
+        ...bareText.map((child) => ({
+          selector: `:matches(JSXFragment, JSXElement[openingElement.name.name!='Text']) > ${child}`,
+          message: 'A browser draws text anywhere, but a phone only inside a <Text>.',
+        })),
       ],
     },
   },

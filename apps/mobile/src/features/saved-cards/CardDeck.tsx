@@ -115,7 +115,7 @@ export function CardDeck({ cards, vehicleId: firstId, above, beside, below }: Pr
           load={() => loadCardPdf(card)}
         />
         {below(card)}
-      </Arriving>{' '}
+      </Arriving>
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 import { afterAll, expect, test } from 'vitest';
 import { signEvent, startFakeStripe } from '../../adapters/payments/stripe/testing';
+import { readPdf } from '../../adapters/pdf/testing';
 import { startApi } from '../../testing';
 import { loadPayment } from './payments';
 import { settle } from './settle';
@@ -44,6 +45,8 @@ test('a part refund is due again once, however its news comes, and a full refund
     outcome: null,
     stuckReason: null,
   });
+  const [receipt] = await readPdf((await customer.get(`/payments/${payment.id}/receipt`)).bytes);
+  expect(receipt).toMatch(/Refunded in part\s*\$15\.50/);
 
   await (await api.admin()).post(`${path}/refund`, { reason: 'Paid by mistake' });
   await deliver([...first, ...stripe.takeEvents()]);

@@ -3,7 +3,7 @@ import { formatZonedInstant } from '@insurance/domain/dates';
 import { describeInstrument } from '@insurance/domain/instrument';
 import type { Language } from '@insurance/domain/language';
 import { formatMoney } from '@insurance/domain/money';
-import { renderPdf } from '../../adapters/pdf';
+import { renderPdf, type Labelled } from '../../adapters/pdf';
 import type { Context } from '../../context';
 import { findAuthorisation } from '../saved-methods';
 import { notInForce } from './letters';
@@ -18,6 +18,7 @@ const wording = {
     policy: 'Policy',
     holder: 'Policyholder',
     method: 'Paid with',
+    partRefunded: 'Refunded in part',
     returned: 'This payment was returned by the bank on',
     refunded: 'This payment was refunded on',
     authorisation: 'Authorization',
@@ -30,6 +31,7 @@ const wording = {
     policy: 'Póliza',
     holder: 'Titular',
     method: 'Pagado con',
+    partRefunded: 'Reembolso parcial',
     returned: 'El banco devolvió este pago el',
     refunded: 'Este pago se reembolsó el',
     authorisation: 'Autorización',
@@ -45,6 +47,14 @@ export async function renderReceipt(
   const when = (instant: Date) => formatZonedInstant(instant, language, insurer.timeZone);
   const authorisation = await findAuthorisation(db, payment.authorisationId);
   const reversal = payment.stage === 'refunded' ? words.refunded : words.returned;
+  const rows: Labelled[] = [
+    [words.reference, payment.reference],
+    [words.date, when(payment.createdAt)],
+    [words.policy, isMasked ? maskPolicyNumber(policy.number) : policy.number],
+    [words.holder, isMasked ? maskName(policy.holderName) : policy.holderName],
+    [words.method, describeInstrument(payment, language)],
+  ];
+  if (payment.partRefunded > 0) rows.push([words.partRefunded, formatMoney(payment.partRefunded)]);
 
   return renderPdf({
     insurer,
@@ -53,15 +63,7 @@ export async function renderReceipt(
     blocks: [
       { figure: [words.amount, formatMoney(payment.amount)] },
       ...(payment.reversedAt ? [{ heading: `${reversal} ${when(payment.reversedAt)}` }] : []),
-      {
-        rows: [
-          [words.reference, payment.reference],
-          [words.date, when(payment.createdAt)],
-          [words.policy, isMasked ? maskPolicyNumber(policy.number) : policy.number],
-          [words.holder, isMasked ? maskName(policy.holderName) : policy.holderName],
-          [words.method, describeInstrument(payment, language)],
-        ],
-      },
+      { rows },
       ...(policy.status === 'active' ? [] : [{ text: notInForce[language] }]),
       ...(authorisation
         ? [{ heading: words.authorisation }, { smallPrint: authorisation.text }]

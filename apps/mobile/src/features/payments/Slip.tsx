@@ -46,6 +46,9 @@ export function Slip({ payment }: { payment: Payment }) {
         <KeyValue label={t('policy')} value={payment.policyNumber} />
         <KeyValue label={t('method')} value={describeInstrument(payment, language)} />
         <KeyValue label={t('date')} value={format.instant(payment.createdAt)} />
+        {Number(payment.partRefunded) > 0 && (
+          <KeyValue label={t('partRefunded')} value={format.money(payment.partRefunded)} />
+        )}
         {payment.reversedAt ? (
           <KeyValue label={t('reversed')} value={format.instant(payment.reversedAt)} />
         ) : null}

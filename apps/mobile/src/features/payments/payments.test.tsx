@@ -41,8 +41,10 @@ describe('the amount', () => {
     await press('Close');
 
     await type('Amount', '$1,659.84');
+    api.result = { status: 'authorised', partRefunded: '15.50' };
     await reviewAndPay();
     await sees('Payment received');
+    await sees('$15.50');
     expect(api.sent.map(({ order }) => order)).toEqual([
       {
         policyId: bill.policyId,

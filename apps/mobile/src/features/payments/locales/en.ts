@@ -7,6 +7,7 @@ export const en = {
   policy: 'Policy',
   method: 'Method',
   date: 'Date',
+  partRefunded: 'Refunded in part',
   reversed: 'Reversed',
   reference: 'Reference',
   done: 'Done',

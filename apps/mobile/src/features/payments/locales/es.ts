@@ -9,6 +9,7 @@ export const es: typeof en = {
   policy: 'Póliza',
   method: 'Método',
   date: 'Fecha',
+  partRefunded: 'Reembolso parcial',
   reversed: 'Revertido',
   reference: 'Referencia',
   done: 'Listo',

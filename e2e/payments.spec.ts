@@ -36,7 +36,9 @@ test('6. Express Pay refusal', async ({ page, server }) => {
   await field(page, 'Amount').fill('50');
   await fillCard(page, '4000 0000 0000 0002');
   await look(page, 'express-form');
-  await reviewAndPay(page, '$50.00');
+  // Pay comes up where Review was, and must not get the second tap.
+  await button(page, 'Review payment').dblclick({ delay: 150 });
+  await button(page, 'Pay $50.00').click();
   await expect(shown(page, 'Payment declined')).toBeVisible();
   await expect(shown(page, 'The bank declined it.')).toBeVisible();
   await look(page, 'payment-declined');

@@ -97,3 +97,29 @@ test('a device that cannot call shows the number', async () => {
   expect(Linking.openURL).toHaveBeenCalledWith('tel:8005550100');
   await screen.findByText(/cannot make calls/);
 });
+
+test('the second half of a double tap does not press the button that has come up under it', () => {
+  const pay = jest.fn();
+  show(
+    <>
+      <Button label="Review" onPress={() => {}} />
+      <Button label="Pay" onPress={pay} />
+    </>,
+  );
+  const clock = jest.spyOn(performance, 'now');
+  function tap(name: string, at: number, pageY: number) {
+    clock.mockReturnValue(at);
+    const button = screen.getByRole('button', { name });
+    fireEvent(button, 'pressIn', { nativeEvent: { pageX: 200, pageY } });
+    fireEvent.press(button);
+  }
+
+  tap('Review', 0, 700);
+  tap('Pay', 200, 705);
+  expect(pay).not.toHaveBeenCalled();
+  tap('Pay', 900, 705);
+  tap('Review', 2000, 300);
+  tap('Pay', 2200, 705);
+  expect(pay).toHaveBeenCalledTimes(2);
+  clock.mockRestore();
+});

@@ -86,4 +86,14 @@ test('an import shows its errors by line, and a dry run writes nothing', async (
   await look(page, 'console-import-checked');
   await page.getByRole('button', { name: 'Import' }).click();
   await expect(page.getByRole('region', { name: 'was imported' })).toContainText('New1');
+
+  await test.step('a desk whose script a new release has replaced loads on a retry', async () => {
+    await page.route('**/console/assets/*.js', (route) => route.abort());
+    await page.getByRole('link', { name: 'Audit trail' }).click();
+    await expect(page.getByRole('heading', { name: 'This page cannot be shown' })).toBeFocused();
+    await look(page, 'console-crashed');
+    await page.unrouteAll();
+    await page.getByRole('button', { name: 'Try again' }).click();
+    await expect(page.getByRole('heading', { name: 'Audit trail' })).toBeVisible();
+  });
 });

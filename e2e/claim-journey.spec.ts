@@ -30,7 +30,8 @@ test('a claim goes from an offline guest to closed, with messages both ways', as
   await answerWhere(page);
   await next(page);
   await answerWhat(page);
-  await next(page);
+  // Submit takes the place of Next, and must not get the second tap.
+  await button(page, 'Next').dblclick({ delay: 80 });
   await addPhotos(page, [await makePhoto(1)]);
   await expect(button(page, 'Photo 1 of 1')).toBeVisible();
   await button(page, 'Submit report').click();
@@ -93,4 +94,12 @@ test('a claim goes from an offline guest to closed, with messages both ways', as
   await expect(shown(page, 'No open claims')).toBeVisible();
   await expect(button(page, /^Collision.*Closed$/)).toBeVisible();
   await look(page, 'claims-closed');
+
+  await test.step('once staff move it to the account, the guest is told where it is', async () => {
+    const id = handler.url().split('/').at(-1);
+    await server.call('POST', `/staff/claims/${id}/join`, { verifiedBy: 'The number on file' });
+    await button(page, /^Collision/).click();
+    await expect(shown(page, 'Sign in to follow it there.')).toBeVisible();
+    await look(page, 'claim-moved');
+  });
 });

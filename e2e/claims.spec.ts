@@ -123,6 +123,22 @@ test('9. Eleventh photo rejected', async ({ page, server }) => {
   await look(page, 'report-3-home');
   await next(page);
   await expect(shown(page, /^Sample wording for New York/)).toBeVisible();
+
+  await test.step('a report that the API refuses waits to be corrected', async () => {
+    await page.route('**/api/v1/claims', (route) => {
+      const report = route.request().postDataJSON();
+      return route.continue({ postData: report && { ...report, policyNumber: 'NOT-THEIRS' } });
+    });
+    await button(page, 'Submit report').click();
+    await expect(page.getByRole('alert')).toContainText('Your report was not sent');
+    await look(page, 'claim-refused');
+    await page.unrouteAll();
+    await button(page, 'Edit report').click();
+    for (const step of [1, 2, 3]) {
+      await expect(shown(page, `Step ${step} of 4`)).toBeVisible();
+      await next(page);
+    }
+  });
   await button(page, 'Submit report').click();
   await expect(shown(page, REFERENCE)).toBeVisible();
 

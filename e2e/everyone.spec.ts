@@ -4,6 +4,7 @@ import { demoPassword } from '@insurance/domain/demo';
 import type * as Navigation from '../apps/mobile/src/services/navigation/routes';
 import { expect, look, test } from './support';
 import { button, field, title } from './support/app';
+import { radio } from './support/claims';
 import { expectArrived, lookAtLargeText, SMALL_PHONE } from './support/look';
 import { paymentsOn } from './support/paying';
 import type { DemoServer } from './support/server';
@@ -208,18 +209,44 @@ test('every screen keeps its text in Spanish, at 200% and 320 wide', async ({ pa
   const visited: string[] = [...forGuests, 'Home', 'FullScreenCard'];
   for (const name of routeNames) if (!visited.includes(name)) await visit(name);
 
+  async function checkStep(opener: string | RegExp, heading: string, name: string) {
+    await button(page, opener).click();
+    await checkOnceShown(page.getByRole('heading', { name: heading }), name);
+  }
+
   await visit('ReportClaim');
-  await button(page, 'Siguiente').click();
-  await checkOnceShown(button(page, /^Atrás, /), 'ReportClaim-when');
+  await checkStep('Siguiente', '¿Cuándo y dónde?', 'ReportClaim-when');
+  await field(page, 'Dirección o código postal').fill('Elm St, Hartford, CT');
+  await checkStep('Siguiente', '¿Qué pasó?', 'ReportClaim-what');
+  await radio(page, 'Choque').click();
+  await field(page, 'Descripción').fill('Me chocaron por detrás.');
+  await radio(page, /^Sí$/).click();
+  await checkStep('Siguiente', 'Agregue fotos y revise', 'ReportClaim-review');
+
+  await visit('Roadside');
+  await checkStep('Sí, todos están a salvo', '¿Qué necesita?', 'Roadside-service');
+  await checkStep(/^Grúa/, 'Grúa', 'Roadside-details');
 
   await visit('Finder');
   await field(page, 'Código postal o dirección').fill('06103');
   await button(page, 'Buscar').click();
   await checkOnceShown(page.getByText(/el más cercano primero/), 'Finder-results');
 
-  await visit('PayBill');
-  await button(page, 'Revisar el pago').click();
-  await checkOnceShown(page.getByRole('dialog'), 'Confirmation');
+  const dialogs = [
+    ['PayBill', 'Revisar el pago'],
+    ['PaymentMethods', /Visa/],
+    ['Claim', 'Enviar mensaje'],
+    ['ChangeRequest', 'Aceptar cotización'],
+    ['ServiceRequest', 'Cancelar la solicitud'],
+    ['Document', 'Imprimir o compartir PDF'],
+    ['Settings', 'Cerrar sesión'],
+  ] as const;
+  for (const [name, opener] of dialogs) {
+    await visit(name);
+    await button(page, opener).click();
+    await checkOnceShown(page.getByRole('dialog'), `${name}-dialog`);
+    await page.keyboard.press('Escape');
+  }
 
   await visit('SavedCards');
   await button(page, 'Pantalla completa').click();

@@ -1,5 +1,5 @@
 import { Component, type ReactNode } from 'react';
-import { ProblemAlert } from '../ui';
+import { Page, ProblemAlert } from '../ui';
 
 /** Mostly this catches a desk whose script is gone, because a new release has replaced it. */
 export class CrashGuard extends Component<{ children: ReactNode }, { error?: unknown }> {
@@ -11,6 +11,10 @@ export class CrashGuard extends Component<{ children: ReactNode }, { error?: unk
 
   override render() {
     if (!this.state.error) return this.props.children;
-    return <ProblemAlert error={this.state.error} onRetry={() => location.reload()} />;
+    return (
+      <Page title="This page cannot be shown">
+        <ProblemAlert error={this.state.error} onRetry={() => location.reload()} />
+      </Page>
+    );
   }
 }

@@ -218,7 +218,7 @@ test('every screen keeps its text in Spanish, at 200% and 320 wide', async ({ pa
   await checkStep('Siguiente', '¿Cuándo y dónde?', 'ReportClaim-when');
   await field(page, 'Dirección o código postal').fill('Elm St, Hartford, CT');
   await checkStep('Siguiente', '¿Qué pasó?', 'ReportClaim-what');
-  await radio(page, 'Choque').click();
+  await radio(page, /^Choque$/).click();
   await field(page, 'Descripción').fill('Me chocaron por detrás.');
   await radio(page, /^Sí$/).click();
   await checkStep('Siguiente', 'Agregue fotos y revise', 'ReportClaim-review');

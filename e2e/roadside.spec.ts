@@ -29,7 +29,8 @@ test('a customer gets a tow in four taps, and the desk takes it through to done'
 
   await button(page, 'Roadside').click();
   await look(page, 'roadside-safety');
-  await button(page, 'Yes, everyone is safe').click();
+  // The second tap lands on a service, and must not choose it.
+  await button(page, 'Yes, everyone is safe').dblclick({ delay: 80 });
   await look(page, 'roadside-service');
   await button(page, /^Tow/).click();
   await expect(page.getByText(/^Near .*Hartford, CT/)).toBeVisible();

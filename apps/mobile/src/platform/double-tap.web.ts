@@ -1,4 +1,9 @@
 /** The browser counts the taps and clicks in a row by itself. */
-export function noteTap(): void {}
-
-export const isRepeatTap = () => window.event instanceof MouseEvent && window.event.detail > 1;
+export function singleTap(press: () => void) {
+  return {
+    onPress() {
+      const isRepeat = window.event instanceof MouseEvent && window.event.detail > 1;
+      if (!isRepeat) press();
+    },
+  };
+}

@@ -1,5 +1,5 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { isRepeatTap, noteTap } from '../platform/double-tap';
+import { singleTap } from '../platform/double-tap';
 import { Icon, type Glyph } from './Icon';
 import { Keyline } from './Sign';
 import { Tappable } from './Tappable';
@@ -47,19 +47,13 @@ export function Button(props: ButtonProps) {
   const { colors } = useTheme();
   const { ink, fill, edge, keyline } = finishOf(kind, disabled);
 
-  // A double tap's second half lands on what the first brought up, such as Pay in place of Review.
-  function press() {
-    if (!busy && !isRepeatTap()) props.onPress();
-  }
-
   return (
     <Tappable
       role={props.role}
       aria-label={props['aria-label']}
       aria-busy={busy}
       disabled={disabled}
-      onPressIn={noteTap}
-      onPress={press}
+      {...singleTap(() => !busy && props.onPress())}
       style={[
         styles.button,
         compact ? styles.compact : kind !== 'plain' && styles.tall,

@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { singleTap } from '../platform/double-tap';
 import { Icon, type Glyph } from './Icon';
 import { useCramped } from './large-text';
 import { Stack } from './Stack';
@@ -57,7 +58,7 @@ export function Row({ title, detail, icon, value, trailing, onPress, danger, ...
 
   if (!onPress) return <View style={styles.row}>{content}</View>;
   return (
-    <Tappable aria-label={props['aria-label']} onPress={onPress} style={styles.row}>
+    <Tappable aria-label={props['aria-label']} {...singleTap(onPress)} style={styles.row}>
       {content}
     </Tappable>
   );

@@ -1,6 +1,7 @@
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { Children, isValidElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
+import { singleTap } from '../platform/double-tap';
 import { Icon, type Glyph } from './Icon';
 import { Keyline } from './Sign';
 import { Inline, Stack } from './Stack';
@@ -44,7 +45,7 @@ export function Tile({ label, icon, detail, kind = 'plate', wide, onPress }: Til
   return (
     <Tappable
       aria-label={detail ? `${label}. ${detail}` : label}
-      onPress={onPress}
+      {...singleTap(onPress)}
       style={[styles.tile, styles[kind], !wide && styles.inCell]}
     >
       {!isPlate && <Keyline color={ink} />}

@@ -123,7 +123,13 @@ export async function stopAutopaysWith(
     .where(paysWithIt)
     .orderBy(autopays.policyId);
   for (const { policyId } of standing) {
-    await stopAutopay(context, transaction, await lockPolicy(transaction, policyId), 'cancelled');
+    const policy = await lockPolicy(transaction, policyId);
+    // It may have been moved to another method while the lock was awaited.
+    const isStill = await transaction.$count(
+      autopays,
+      and(paysWithIt, eq(autopays.policyId, policyId)),
+    );
+    if (isStill) await stopAutopay(context, transaction, policy, 'cancelled');
   }
 }
 
